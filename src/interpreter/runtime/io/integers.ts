@@ -1,0 +1,46 @@
+/** A C++ integer: a number while its magnitude is below 2^53, a BigInt from there on. */
+export type IntegerValue = number | bigint;
+
+export type IntegerBitCount = 8 | 16 | 32 | 64;
+
+/** Returns `value` as a number if that is exact. */
+export function normalizeInteger(value: bigint): IntegerValue {
+  const approximation = Number(value);
+  return Number.isSafeInteger(approximation) ? approximation : value;
+}
+
+/** Reduces `value` modulo 2^`bitCount` into the range of the integer type. */
+export function wrapInteger(
+  value: IntegerValue,
+  bitCount: IntegerBitCount,
+  isSigned: boolean
+): IntegerValue {
+  if (typeof value === 'number') {
+    if (bitCount < 64) {
+      const shift = 32 - bitCount;
+      return isSigned ? (value << shift) >> shift : (value << shift) >>> shift;
+    }
+    if (isSigned || value >= 0) return value;
+  }
+  const modulus = 1n << BigInt(bitCount);
+  const residue = BigInt(value) & (modulus - 1n);
+  return normalizeInteger(isSigned && residue >= modulus >> 1n ? residue - modulus : residue);
+}
+
+/** Returns the limit of the integer type that `value` exceeds, or undefined if `value` is in range. */
+export function findExceededLimit(
+  value: IntegerValue,
+  bitCount: IntegerBitCount,
+  isSigned: boolean
+): IntegerValue | undefined {
+  if (typeof value === 'number' && wrapInteger(value, bitCount, isSigned) === value) {
+    return undefined;
+  }
+  const maximum = (1n << BigInt(isSigned ? bitCount - 1 : bitCount)) - 1n;
+  const minimum = isSigned ? -maximum - 1n : 0n;
+  const exactValue = BigInt(value);
+  if (exactValue > maximum) return normalizeInteger(maximum);
+  // As in strtoul, an unsigned type accepts a minus sign if the magnitude fits.
+  if (!isSigned) return -exactValue > maximum ? normalizeInteger(maximum) : undefined;
+  return exactValue < minimum ? normalizeInteger(minimum) : undefined;
+}
