@@ -1,0 +1,8 @@
+- { level: 1, title: 'First programs, branches and loops' }
+- { level: 2, title: Nested loops and maths functions }
+- { level: 3, title: 'Binary, arrays and strings' }
+- { level: 4, title: 'Functions, pointers and sorting' }
+- { level: 5, title: 'Number theory, recursion and greedy' }
+- { level: 6, title: 'Trees, search and classes' }
+- { level: 7, title: Graphs and dynamic programming }
+- { level: 8, title: Counting and graph algorithms }
