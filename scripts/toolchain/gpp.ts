@@ -133,18 +133,20 @@ async function precompileHeader(directory: string, flags: string[]): Promise<str
 
   await mkdir(path.dirname(outputPath), { recursive: true });
   const temporaryPath = `${outputPath}.${randomUUID()}`;
+  const headerPath = `${temporaryPath}.h`;
+  await writeFile(headerPath, '#include <bits/stdc++.h>\n');
   const { status, stderr } = await runCompiler(
-    [...flags, '-x', 'c++-header', '-', '-o', temporaryPath],
-    directory,
-    '#include <bits/stdc++.h>\n'
+    [...flags, headerPath, '-o', temporaryPath],
+    directory
   );
+  await rm(headerPath);
   if (status !== 'success') throw new Error(`g++ failed to precompile bits/stdc++.h: ${stderr}`);
   await rename(temporaryPath, outputPath);
   return directory;
 }
 
-async function runCompiler(args: string[], directory: string, stdin = ''): Promise<GppResult> {
-  const result = await runProcess('g++', args, directory, stdin, COMPILE_TIMEOUT_MS);
+async function runCompiler(args: string[], directory: string): Promise<GppResult> {
+  const result = await runProcess('g++', args, directory, '', COMPILE_TIMEOUT_MS);
   if (result.status === 'timeout') throw new Error(`g++ exceeded ${COMPILE_TIMEOUT_MS} ms`);
   return result;
 }
