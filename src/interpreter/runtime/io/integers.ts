@@ -3,10 +3,14 @@ export type IntegerValue = number | bigint;
 
 export type IntegerBitCount = 8 | 16 | 32 | 64;
 
-/** Returns `value` as a number if that is exact. */
+const MAX_SAFE_BIGINT = 9007199254740991n;
+
+/**
+ * Returns `value` as a number if that is exact. The range is tested on the BigInt, because Hermes
+ * 0.12 converts a BigInt from 2^63 to 2^64 to a negative number.
+ */
 export function normalizeInteger(value: bigint): IntegerValue {
-  const approximation = Number(value);
-  return Number.isSafeInteger(approximation) ? approximation : value;
+  return value <= MAX_SAFE_BIGINT && value >= -MAX_SAFE_BIGINT ? Number(value) : value;
 }
 
 /** Reduces `value` modulo 2^`bitCount` into the range of the integer type. */
