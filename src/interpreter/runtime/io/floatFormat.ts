@@ -71,6 +71,10 @@ function formatGeneral(magnitude: number, precision: number, keepsPoint: boolean
   }
   const digitCount = keepsPoint ? precision : Math.min(precision, MAX_FRACTION_DIGITS);
   const { digits, exponent } = roundToSignificantDigits(magnitude, digitCount);
+  // glibc drops the trailing zeros when rounding alone takes a number out of fixed notation.
+  if (keepsPoint && exponent === precision && magnitude < Number(`1e${precision}`)) {
+    return '1.' + formatExponent(exponent);
+  }
   const isScientific = exponent < -4 || exponent >= precision;
   const integerDigitCount = isScientific ? 1 : exponent + 1;
   const integerPart = integerDigitCount > 0 ? digits.slice(0, integerDigitCount) : '0';
