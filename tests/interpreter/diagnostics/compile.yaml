@@ -1,0 +1,838 @@
+- name: missing semicolon before the next statement
+  line: 4
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1
+
+        cout << a;
+    }
+
+- name: missing semicolon after output
+  line: 4
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << "Hi" << endl
+        return 0;
+    }
+
+- name: missing semicolon before a closing brace
+  line: 4
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        return 0
+    }
+
+- name: missing semicolon after a struct
+  line: 5
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Point {
+        int x, y;
+    }
+    int main() {
+        Point p;
+    }
+
+- name: missing semicolon after do-while
+  line: 5
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        do {
+        } while (false)
+        return 0;
+    }
+
+- name: missing semicolon after using namespace
+  line: 2
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std
+    int main() {}
+
+- name: commas in a for header
+  line: 4
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        for (int i = 0, i < 3, i++) {}
+    }
+
+- name: misspelt variable
+  line: 5
+  mentions: ["totl", "total"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int total = 0;
+        cout << totl;
+    }
+
+- name: misspelt cout
+  line: 4
+  mentions: ["cuot", "cout"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cuot << 1;
+    }
+
+- name: digit one in endl
+  line: 4
+  mentions: ["end1", "endl"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << 1 << end1;
+    }
+
+- name: capitalised type
+  line: 4
+  mentions: ["Int", "int"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        Int a = 1;
+    }
+
+- name: misspelt return
+  line: 4
+  mentions: ["retrun", "return"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        retrun 0;
+    }
+
+- name: misspelt member
+  line: 6
+  mentions: ["scroe", "score"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Student { int score; };
+    int main() {
+        Student s;
+        s.scroe = 1;
+    }
+
+- name: misspelt library member
+  line: 5
+  mentions: ["lenght", "length"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        string s;
+        cout << s.lenght();
+    }
+
+- name: misspelt header
+  line: 1
+  mentions: ["iostrem", "iostream"]
+  source: |
+    #include <iostrem>
+    int main() {}
+
+- name: missing iostream
+  line: 3
+  mentions: ["iostream"]
+  source: |
+    using namespace std;
+    int main() {
+        cout << 1;
+    }
+
+- name: missing vector header
+  line: 4
+  mentions: ["<vector>"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        vector<int> v;
+    }
+
+- name: missing cmath
+  line: 4
+  mentions: ["cmath"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << sqrt(2.0);
+    }
+
+- name: missing iomanip
+  line: 4
+  mentions: ["iomanip"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << setw(3) << 1;
+    }
+
+- name: missing using namespace
+  line: 3
+  mentions: ["std"]
+  source: |
+    #include <iostream>
+    int main() {
+        cout << 1;
+    }
+
+- name: missing main
+  line: 1
+  mentions: ["main"]
+  source: |
+    int mian() { return 0; }
+
+- name: void main
+  line: 1
+  mentions: ["main", "int"]
+  source: |
+    void main() {}
+
+- name: cin with the output operator
+  line: 5
+  mentions: [">>"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a;
+        cin << a;
+    }
+
+- name: cout with the input operator
+  line: 4
+  mentions: ["<<"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout >> "Hi";
+    }
+
+- name: reading into endl
+  line: 5
+  mentions: ["endl"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a;
+        cin >> a >> endl;
+    }
+
+- name: comparison in output without parentheses
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1, b = 2;
+        cout << a < b << endl;
+    }
+
+- name: missing closing parenthesis
+  line: 4
+  mentions: [")"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = (1 + 2;
+    }
+
+- name: extra closing parenthesis
+  line: 4
+  mentions: [")"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1 + 2);
+    }
+
+- name: missing closing bracket
+  line: 5
+  mentions: ["]"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[3];
+        a[0 = 1;
+    }
+
+- name: missing closing brace
+  line: 1
+  mentions: ["}"]
+  source: |
+    int main() {
+
+- name: extra closing brace
+  line: 3
+  mentions: ["}"]
+  source: |
+    int main() {
+    }
+    }
+
+- name: unclosed string
+  line: 4
+  mentions: ["\""]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << "Hello << endl;
+    }
+
+- name: unclosed character
+  line: 4
+  mentions: ["'"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        char c = 'a;
+    }
+
+- name: empty character literal
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        char c = '';
+    }
+
+- name: unclosed comment
+  line: 4
+  mentions: ["*/"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        /* note
+    }
+
+- name: loop variable out of scope
+  line: 5
+  mentions: ["step"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        for (int step = 0; step < 3; step++) {}
+        cout << step;
+    }
+
+- name: variable of another function
+  line: 5
+  mentions: ["total"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    void setUp() { int total = 1; }
+    int main() {
+        cout << total;
+    }
+
+- name: redeclared variable
+  line: 5
+  mentions: ["total"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int total = 1;
+        int total = 2;
+    }
+
+- name: function used before its declaration
+  line: 2
+  mentions: ["twice"]
+  source: |
+    int main() {
+        return twice(1);
+    }
+    int twice(int n) { return 2 * n; }
+
+- name: function defined twice
+  line: 4
+  mentions: ["greet"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    void greet() {}
+    void greet() {}
+    int main() {
+        greet();
+    }
+
+- name: function declared but not defined
+  line: 5
+  mentions: ["greet"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    void greet();
+    int main() {
+        greet();
+    }
+
+- name: function defined inside main
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int twice(int n) { return 2 * n; }
+    }
+
+- name: remainder of a double
+  line: 5
+  mentions: ["%"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        double d = 5;
+        cout << d % 2;
+    }
+
+- name: too few arguments
+  line: 5
+  mentions: ["add"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int add(int a, int b) { return a + b; }
+    int main() {
+        add(1);
+    }
+
+- name: too many arguments
+  line: 5
+  mentions: ["add"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int add(int a, int b) { return a + b; }
+    int main() {
+        add(1, 2, 3);
+    }
+
+- name: wrong argument type
+  line: 5
+  mentions: ["twice"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int twice(int n) { return 2 * n; }
+    int main() {
+        twice("two");
+    }
+
+- name: literal for a reference parameter
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    void bump(int &n) { n++; }
+    int main() {
+        bump(1);
+    }
+
+- name: max of different types
+  line: 5
+  mentions: ["max"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        long long a = 1;
+        cout << max(a, 0);
+    }
+
+- name: full-width semicolon
+  line: 4
+  mentions: ["；", ";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1；
+    }
+
+- name: full-width parenthesis
+  line: 4
+  mentions: ["（", "("]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if （true) {}
+    }
+
+- name: full-width comma
+  line: 4
+  mentions: ["，", ","]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a，b;
+    }
+
+- name: curly quotes
+  line: 4
+  mentions: ["“", "\""]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << “Hello”;
+    }
+
+- name: assignment to a constant
+  line: 5
+  mentions: ["limit"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        const int limit = 1;
+        limit = 2;
+    }
+
+- name: assignment to an expression
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1;
+        if (a % 2 = 0) {}
+    }
+
+- name: assignment to an array
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[2], b[2] = {1, 2};
+        a = b;
+    }
+
+- name: string stored in an int
+  line: 4
+  mentions: ["int"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = "5";
+    }
+
+- name: string stored in a char
+  line: 4
+  mentions: ["char"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        char c = "a";
+    }
+
+- name: char compared with a string literal
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        char c = 'a';
+        if (c == "a") {}
+    }
+
+- name: adding two string literals
+  line: 4
+  mentions: ["+"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        string s = "a" + "b";
+    }
+
+- name: adding an int to a string
+  line: 5
+  mentions: ["+"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        string s = "a";
+        s = s + 1;
+    }
+
+- name: index of type double
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[3] = {};
+        cout << a[1.5];
+    }
+
+- name: indexing an int
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int total = 0;
+        total[0] = 1;
+    }
+
+- name: too many initializers
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[2] = {1, 2, 3};
+    }
+
+- name: global array of variable size
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int n = 3;
+    int a[n];
+    int main() {
+        return 0;
+    }
+
+- name: narrowing in braces
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[1] = {1.5};
+    }
+
+- name: else without if
+  line: 6
+  mentions: ["else"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (true);
+        cout << 1;
+        else cout << 2;
+    }
+
+- name: condition without parentheses
+  line: 5
+  mentions: ["("]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1;
+        if a > 0 cout << a;
+    }
+
+- name: break outside a loop
+  line: 4
+  mentions: ["break"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        break;
+    }
+
+- name: duplicate case
+  line: 6
+  mentions: ["case"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        switch (1) {
+        case 1: break;
+        case 1: break;
+        }
+    }
+
+- name: switch on a string
+  line: 5
+  mentions: ["switch"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        string s;
+        switch (s) {}
+    }
+
+- name: keyword as a name
+  line: 4
+  mentions: ["class"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int class = 3;
+    }
+
+- name: name starting with a digit
+  line: 4
+  mentions: ["2nd"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int 2nd = 1;
+    }
+
+- name: eight in an octal literal
+  line: 4
+  mentions: ["08"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int month = 08;
+    }
+
+- name: implied multiplication
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1;
+        int b = 2(a + 1);
+    }
+
+- name: value returned from a void function
+  line: 4
+  mentions: ["void"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    void greet() {
+        return 1;
+    }
+    int main() {
+        greet();
+    }
+
+- name: using the result of a void function
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    void greet() {}
+    int main() {
+        int a = greet();
+    }
+
+- name: private member
+  line: 6
+  mentions: ["secret", "private"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    class Box { int secret; };
+    int main() {
+        Box box;
+        box.secret = 1;
+    }
+
+- name: dot on a pointer
+  line: 6
+  mentions: ["->"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Node { int value; };
+    int main() {
+        Node *node = new Node;
+        node.value = 1;
+    }
+
+- name: printing a struct
+  line: 6
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Point { int x; };
+    int main() {
+        Point p = {1};
+        cout << p;
+    }
+
+- name: reference without an initializer
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int &alias;
+    }
+
+- name: abstract class instantiated
+  line: 5
+  mentions: ["Shape"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Shape { virtual int area() = 0; };
+    int main() {
+        Shape shape;
+    }
+
+- name: global that collides with the standard library
+  line: 5
+  mentions: ["left"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int left = 0;
+    int main() {
+        cout << left + 1;
+    }

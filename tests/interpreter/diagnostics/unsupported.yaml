@@ -1,0 +1,74 @@
+- name: thread header
+  line: 1
+  source: |
+    #include <thread>
+    int main() {}
+
+- name: regex header
+  line: 1
+  source: |
+    #include <regex>
+    int main() {}
+
+- name: POSIX header
+  line: 1
+  source: |
+    #include <unistd.h>
+    int main() {}
+
+- name: class template
+  line: 3
+  source: |
+    #include <iostream>
+    using namespace std;
+    template <typename T> struct Box { T value; };
+    int main() {
+        Box<int> box;
+    }
+
+- name: variadic template
+  line: 3
+  source: |
+    #include <iostream>
+    using namespace std;
+    template <typename... Values> void log(Values... values) {}
+    int main() {
+        log(1, 2);
+    }
+
+- name: library type reached through bits/stdc++.h
+  line: 4
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+        valarray<int> values(3);
+    }
+
+- name: library function reached through bits/stdc++.h
+  line: 4
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+        this_thread::yield();
+    }
+
+- name: library member
+  line: 5
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        string s;
+        s.get_allocator();
+    }
+
+- name: inline assembly
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        asm("nop");
+    }

@@ -1,0 +1,78 @@
+- name: variable read before it has a value
+  line: 5
+  mentions: ["total"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int total;
+        total += 1;
+    }
+
+- name: assignment in a condition
+  line: 5
+  mentions: ["=="]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1;
+        if (a = 2) cout << a;
+    }
+
+- name: semicolon after if
+  line: 4
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (false);
+            cout << 1;
+    }
+
+- name: semicolon after for
+  line: 4
+  mentions: [";"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        for (int i = 0; i < 3; i++);
+            cout << 1;
+    }
+
+- name: missing return
+  line: 3
+  mentions: ["return"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int getOne() { cout << 1; }
+    int main() {
+        return 0;
+    }
+
+- name: printf format does not match
+  line: 6
+  mentions: ["%d"]
+  source: |
+    #include <cstdio>
+    #include <iostream>
+    using namespace std;
+    int main() {
+        double d = 1.5;
+        printf("%d", d);
+    }
+
+- name: scanf format does not match
+  line: 6
+  mentions: ["%d"]
+  source: |
+    #include <cstdio>
+    #include <iostream>
+    using namespace std;
+    int main() {
+        long long n = 0;
+        scanf("%d", &n);
+    }

@@ -1,0 +1,7 @@
+source: |-
+  #include <iostream>
+  int main() {
+      std::cout << "done\n";
+  }
+stdout: |
+  done
