@@ -1,0 +1,617 @@
+level: 8
+title: Sample paper A
+kind: sample
+premium: false
+items:
+  - id: c1
+    type: choice
+    stem: |-
+      A lunch is one of 4 main dishes, together with either one of 3 soups or one of 5 puddings, but not both. How many different lunches are there?
+    options:
+      - '60'
+      - '12'
+      - '32'
+      - '17'
+    answer: C
+    explanation: |-
+      Soup or pudding gives 3 + 5 = 8 choices, and each goes with any of the 4 mains. Multiplying all three numbers gives 60, which counts lunches with a soup and a pudding.
+    tags: [combinatorics]
+
+  - id: c2
+    type: choice
+    stem: |-
+      Six children stand in a row. Ada and Ben insist on standing next to each other. How many orders are possible?
+    options:
+      - '480'
+      - '240'
+      - '120'
+      - '360'
+    answer: B
+    explanation: |-
+      Treat the pair as one block, so 5 things are arranged in 5! = 120 ways. The pair can stand either way round inside the block, which doubles that.
+    tags: [combinatorics]
+
+  - id: c3
+    type: choice
+    stem: |-
+      What is the total weight of a minimum spanning tree of this graph?
+    images:
+      - id: paper-8a-spanning-tree
+        description: |-
+          An undirected graph with vertices A, B, C, D, E, F. Edges and weights: A to B (2), A to C (3), B to C (4), B to D (7), C to E (6), D to E (1), D to F (5), E to F (8).
+    options:
+      - '21'
+      - '17'
+      - '18'
+      - '15'
+    answer: B
+    explanation: |-
+      Take the edges 1, 2 and 3, skip 4 because it closes a cycle, then take 5 and 6. The five lightest edges add up to 15, but they leave the graph in two pieces.
+    tags: [spanning-trees]
+
+  - id: c4
+    type: choice
+    stem: |-
+      Dijkstra's algorithm starts at S. In which order does it settle the other vertices, that is, make their distances final?
+    images:
+      - id: paper-8a-settle-order
+        description: |-
+          A directed graph with vertices S, A, B, C, D. Edges and weights: S to A (7), S to B (2), B to A (3), A to C (1), B to D (6), C to D (4).
+    options:
+      - 'B, A, C, D'
+      - 'B, A, D, C'
+      - 'A, B, C, D'
+      - 'B, D, A, C'
+    answer: A
+    explanation: |-
+      It always settles the nearest remaining vertex: B at 2, A at 5, C at 6 and D at 8. D gets a distance before C does, but being found earlier does not mean being settled earlier.
+    tags: [shortest-paths]
+
+  - id: c5
+    type: choice
+    stem: |-
+      Floyd's algorithm should print the shortest distance from vertex 0 to vertex 3. The value 99 means no edge. What goes in the gap?
+    code: |
+      int d[4][4] = {{0, 9, 2, 99},
+                     {99, 0, 99, 1},
+                     {99, 3, 0, 8},
+                     {99, 99, 99, 0}};
+      for (int k = 0; k < 4; k++)
+        for (int i = 0; i < 4; i++)
+          for (int j = 0; j < 4; j++)
+            d[i][j] = min(d[i][j], ____);
+      cout << d[0][3];
+    options:
+      - 'd[i][k] + d[k][j]'
+      - 'd[k][i] + d[k][j]'
+      - 'max(d[i][k], d[k][j])'
+      - 'd[i][k] + d[j][k]'
+    optionFormat: code
+    answer: A
+    check: fill
+    prints: '6'
+    explanation: |-
+      A route through k goes from i to k and then from k to j. Writing `d[j][k]` follows the second part backwards, which is wrong in a directed graph.
+    tags: [floyd]
+
+  - id: c6
+    type: choice
+    stem: |-
+      In Pascal's triangle, one row begins 1, 7, 21. What do all the numbers in that row add up to?
+    options:
+      - '128'
+      - '256'
+      - '64'
+      - '49'
+    answer: A
+    explanation: |-
+      The row holds C(7, 0) to C(7, 7), which together count all the subsets of 7 things: 2⁷. The row has 8 numbers, but the sum is not 2⁸.
+    tags: [combinatorics]
+
+  - id: c7
+    type: choice
+    stem: |-
+      `up[v][k]` is the ancestor 2ᵏ levels above node v. Which values of k make one jump each to climb exactly 22 levels?
+    options:
+      - '4, 2 and 0'
+      - '4, 3 and 1'
+      - '5, 3 and 2'
+      - '4, 2 and 1'
+    answer: D
+    explanation: |-
+      22 = 16 + 4 + 2 = 2⁴ + 2² + 2¹. Numbering the binary digits from 1 instead of 0 gives 5, 3 and 2, which climbs 44 levels.
+    tags: [binary-lifting]
+
+  - id: c8
+    type: choice
+    stem: |-
+      Each small square has area 1. What is the area of the shaded triangle?
+    images:
+      - id: paper-8a-triangle-area
+        description: |-
+          A triangle on a grid 6 squares wide and 4 high. Measured from the bottom left, its corners are at (0, 0), (6, 1) and (2, 4).
+    options:
+      - '12'
+      - '11'
+      - '10'
+      - '13'
+    answer: B
+    explanation: |-
+      Take the 6 by 4 rectangle and remove three right-angled triangles of areas 3, 6 and 4. Half the rectangle, 12, would be right only if one side of the triangle were a whole side of the rectangle.
+    tags: [algebra-geometry]
+
+  - id: c9
+    type: choice
+    stem: |-
+      What is the time complexity of this code, as n grows?
+    code: |
+      int n = 12, steps = 0;
+      for (int i = 1; i <= n; i++)
+        for (int j = i; j <= n; j += i)
+          steps++;
+      cout << steps;
+    options:
+      - 'Θ(n log n)'
+      - 'Θ(n)'
+      - 'Θ(n √n)'
+      - 'Θ(n²)'
+    answer: A
+    prints: '35'
+    explanation: |-
+      The inner loop runs about n / i times, and n / 1 + n / 2 + … + n / n grows like n log n. Two nested loops do not always mean n²: here the inner one takes longer and longer strides.
+    tags: [complexity]
+
+  - id: c10
+    type: choice
+    stem: |-
+      Nine identical sweets are shared among 4 children so that everyone gets at least one. In how many ways can this be done?
+    options:
+      - '84'
+      - '56'
+      - '126'
+      - '220'
+    answer: B
+    explanation: |-
+      Lay the sweets in a row and choose 3 of the 8 gaps for dividers: C(8, 3) = 56. The answer 220 also counts the ways in which some children get nothing.
+    tags: [combinatorics]
+
+  - id: c11
+    type: choice
+    stem: |-
+      Three pens and two rulers cost 31 coins. Two pens and five rulers cost 39 coins. What do one pen and one ruler cost together?
+    options:
+      - '10'
+      - '13'
+      - '14'
+      - '12'
+    answer: D
+    explanation: |-
+      From 3p + 2r = 31 and 2p + 5r = 39, we get 6p + 4r = 62 and 6p + 15r = 117. Subtracting gives r = 5, so p = 7. Dividing the total 70 by 5 fails, because it pays for 5 pens and 7 rulers.
+    tags: [algebra-geometry]
+
+  - id: c12
+    type: choice
+    stem: |-
+      A program must add a number to every value in a range, for q different ranges of an array of n values. It prints the array only once, at the end. Which method takes O(n + q) time?
+    options:
+      - 'Sort the ranges, then loop over each one in turn'
+      - 'Rebuild the prefix sums after every single range'
+      - 'Mark each range''s ends, then take prefix sums'
+      - 'Use binary search to find where each range starts'
+    answer: C
+    explanation: |-
+      Add x where a range starts and subtract it just after the end. One pass of prefix sums then spreads all the changes. Looping over each range takes O(n × q), sorted or not.
+    tags: [optimisation, prefix-sums]
+
+  - id: c13
+    type: choice
+    stem: |-
+      The code should print 3¹³ mod 1000. What goes in the gap?
+    code: |
+      int base = 3, e = 13, result = 1;
+      while (e > 0) {
+        if (e & 1)
+          result = result * base % 1000;
+        ____;
+        e >>= 1;
+      }
+      cout << result;
+    options:
+      - 'base = base * result % 1000'
+      - 'base = base * 3 % 1000'
+      - 'base = base * 2 % 1000'
+      - 'base = base * base % 1000'
+    optionFormat: code
+    answer: D
+    check: fill
+    prints: '323'
+    explanation: |-
+      The bits of e stand for 3¹, 3², 3⁴ and 3⁸, and each is the square of the one before. It is the exponent that doubles each time, not the base.
+    tags: [binary-lifting]
+
+  - id: c14
+    type: choice
+    stem: |-
+      What is the running time of Dijkstra's algorithm with adjacency lists and a binary heap, on a connected graph with n vertices and m edges?
+    options:
+      - 'O(n log n)'
+      - 'O(m + log n)'
+      - 'O(m log n)'
+      - 'O(n + m)'
+    answer: C
+    explanation: |-
+      Every edge may cause one heap operation, which takes O(log n). O(n + m) is breadth-first search, which needs no heap because all its edges count the same.
+    tags: [shortest-paths, complexity]
+
+  - id: c15
+    type: choice
+    stem: |-
+      How many different strings can be made by rearranging all the letters of PEPPER?
+    options:
+      - '144'
+      - '120'
+      - '60'
+      - '720'
+    answer: C
+    explanation: |-
+      Six different letters would give 720. Swapping the three Ps or the two Es changes nothing, so divide by 3! × 2! = 12. Dividing only for the Ps gives 120.
+    tags: [combinatorics]
+
+  - id: t1
+    type: truefalse
+    stem: |-
+      There are as many ways to choose 3 books from 10 as to choose 7 books from 10.
+    answer: true
+    explanation: |-
+      Choosing 3 to take is the same as choosing 7 to leave behind. Both numbers are 120.
+    tags: [combinatorics]
+
+  - id: t2
+    type: truefalse
+    stem: |-
+      Dijkstra's algorithm, which never reopens a settled vertex, still gives correct distances when some edges are negative, as long as there is no negative cycle.
+    answer: false
+    explanation: |-
+      A vertex is settled on the belief that going further can only cost more. One negative edge found later can break that, even with no cycle at all.
+    tags: [shortest-paths]
+
+  - id: t3
+    type: truefalse
+    stem: |-
+      If all the edge weights of a connected graph are different, it has exactly one minimum spanning tree.
+    answer: true
+    explanation: |-
+      Different minimum trees come only from swapping edges of equal weight. With no ties, Kruskal and Prim must end with the same tree.
+    tags: [spanning-trees]
+
+  - id: t4
+    type: truefalse
+    stem: |-
+      An O(n log n) program is faster than an O(n²) program on every input.
+    answer: false
+    explanation: |-
+      Big O describes growth and hides constant factors. On small inputs, the simple O(n²) program is often the faster one.
+    tags: [complexity]
+
+  - id: t5
+    type: truefalse
+    stem: |-
+      This code prints 15.
+    code: |
+      int c[7] = {1};
+      for (int i = 1; i <= 6; i++)
+        for (int j = i; j >= 1; j--)
+          c[j] += c[j - 1];
+      cout << c[2];
+    answer: true
+    prints: '15'
+    explanation: |-
+      Each pass turns one row of Pascal's triangle into the next, so `c[2]` ends as C(6, 2). Going from right to left keeps the old value on the left until it has been used.
+    tags: [combinatorics]
+
+  - id: t6
+    type: truefalse
+    stem: |-
+      The path between two vertices in a minimum spanning tree is always a shortest path between them in the original graph.
+    answer: false
+    explanation: |-
+      In a triangle with weights 2, 2 and 3, the tree leaves out the 3. Its ends are then 4 apart in the tree, but only 3 apart in the graph.
+    tags: [spanning-trees, shortest-paths]
+
+  - id: t7
+    type: truefalse
+    stem: |-
+      This code prints the area of a triangle with base 5 and height 3.
+    code: |
+      int base = 5, height = 3;
+      double area = base * height / 2;
+      cout << area;
+    answer: false
+    prints: '7'
+    explanation: |-
+      The area is 7.5, but 15 / 2 is an integer division and gives 7 before it is stored in the `double`. Divide by `2.0` instead.
+    tags: [algebra-geometry]
+
+  - id: t8
+    type: truefalse
+    stem: |-
+      A binary lifting table for a tree with n nodes needs O(n log n) memory.
+    answer: true
+    explanation: |-
+      Each node stores jumps of 1, 2, 4, 8, … levels, which is about log₂ n entries. Storing every ancestor of every node could need O(n²).
+    tags: [binary-lifting, complexity]
+
+  - id: t9
+    type: truefalse
+    stem: |-
+      In the usual three loops of Floyd's algorithm, the loop over the middle vertex k may be placed innermost without changing the results.
+    answer: false
+    explanation: |-
+      Round k relies on all the routes through earlier middle vertices being finished. With k innermost, a pair is dealt with only once, perhaps before its parts are known.
+    tags: [floyd]
+
+  - id: t10
+    type: truefalse
+    stem: |-
+      In a sorted array, two indices moving inwards from the ends can find two values with a given sum in O(n) time.
+    answer: true
+    explanation: |-
+      If the sum is too small, the left value is useless with every remaining partner. If it is too large, the right one is. Each step rules out one value, so we need not try all the pairs.
+    tags: [optimisation]
+
+  - id: p1
+    type: program
+    title: Water for the villages
+    stem: |-
+      There are n villages, and each needs water. Village i can dig its own well for wᵢ coins. There are also m pipes that could be laid, each joining two villages at a given cost. Water flows both ways along a pipe.
+
+      A village has water if it has a well, or if pipes lead from it to a village with a well. What is the least total cost of giving every village water?
+    inputFormat: |-
+      The first line has n and m. The second line has the n costs wᵢ. Each of the next m lines has u, v and c: a pipe between the different villages u and v costs c.
+    outputFormat: |-
+      One integer: the least total cost.
+    constraints: |-
+      1 ≤ n ≤ 2000, 0 ≤ m ≤ 4000, 1 ≤ wᵢ, c ≤ 10⁹
+    samples:
+      - input: "3 2\n5 9 4\n1 2 2\n2 3 8\n"
+        expected: "11\n"
+      - input: "2 0\n3 6\n"
+        expected: "9\n"
+    tests:
+      - input: "1 0\n7\n"
+        expected: "7\n"
+      - input: "2 2\n10 10\n1 2 9\n2 1 3\n"
+        expected: "13\n"
+      - input: "3 3\n1 1 1\n1 2 5\n2 3 5\n1 3 5\n"
+        expected: "3\n"
+      - input: "4 4\n50 40 30 20\n1 2 1\n2 3 1\n3 4 1\n4 1 1\n"
+        expected: "23\n"
+      - input: "4 0\n1000000000 1000000000 1000000000 1000000000\n"
+        expected: "4000000000\n"
+      - input: "5 2\n8 3 9 9 2\n1 2 4\n3 4 1\n"
+        expected: "19\n"
+      - generate: "40 100\n{ints 40 1 100}\n{graph 40 100 1 100}\n"
+        expected: "913\n"
+      - generate: "300 400\n{ints 300 1 1000000000}\n{graph 300 400 1 1000000000}\n"
+        expected: "78747336908\n"
+      - generate: "2000 4000\n{ints 2000 100 999}\n{graph 2000 4000 1 999}\n"
+        expected: "460293\n"
+    referenceCode: |
+      #include <bits/stdc++.h>
+      using namespace std;
+
+      struct Edge { int u, v, cost; };
+      int parent[2001];
+
+      bool isCheaper(Edge a, Edge b) {
+        return a.cost < b.cost;
+      }
+
+      int findRoot(int x) {
+        if (parent[x] == x) return x;
+        parent[x] = findRoot(parent[x]);
+        return parent[x];
+      }
+
+      int main() {
+        int n, m;
+        cin >> n >> m;
+        vector<Edge> edges;
+        // A well is a pipe to vertex 0, the
+        // water under the ground.
+        for (int i = 1; i <= n; i++) {
+          int w;
+          cin >> w;
+          edges.push_back({0, i, w});
+          parent[i] = i;
+        }
+        while (m--) {
+          Edge e;
+          cin >> e.u >> e.v >> e.cost;
+          edges.push_back(e);
+        }
+        // Kruskal's algorithm.
+        sort(edges.begin(), edges.end(),
+             isCheaper);
+        long long total = 0;
+        for (Edge e : edges) {
+          int a = findRoot(e.u);
+          int b = findRoot(e.v);
+          if (a == b) continue;
+          parent[a] = b;
+          total += e.cost;
+        }
+        cout << total << endl;
+      }
+    wrongCode: |
+      #include <bits/stdc++.h>
+      using namespace std;
+
+      struct Edge { int u, v, cost; };
+      int parent[2001];
+
+      bool isCheaper(Edge a, Edge b) {
+        if ((a.u == 0) != (b.u == 0))
+          return b.u == 0;
+        return a.cost < b.cost;
+      }
+
+      int findRoot(int x) {
+        if (parent[x] == x) return x;
+        parent[x] = findRoot(parent[x]);
+        return parent[x];
+      }
+
+      int main() {
+        int n, m;
+        cin >> n >> m;
+        vector<Edge> edges;
+        for (int i = 1; i <= n; i++) {
+          int w;
+          cin >> w;
+          edges.push_back({0, i, w});
+          parent[i] = i;
+        }
+        while (m--) {
+          Edge e;
+          cin >> e.u >> e.v >> e.cost;
+          edges.push_back(e);
+        }
+        sort(edges.begin(), edges.end(),
+             isCheaper);
+        long long total = 0;
+        for (Edge e : edges) {
+          int a = findRoot(e.u);
+          int b = findRoot(e.v);
+          if (a == b) continue;
+          parent[a] = b;
+          total += e.cost;
+        }
+        cout << total << endl;
+      }
+    explanation: |-
+      Add an extra vertex for the water under the ground, and treat each well as an edge to it. Every village has water exactly when the graph is connected, so the answer is a minimum spanning tree. Wells and pipes must be sorted together. Laying all the useful pipes first misses cases where a second well is cheaper than a pipe.
+    tags: [spanning-trees]
+
+  - id: p2
+    type: program
+    title: Flags on the fence
+    stem: |-
+      A straight fence has n posts. You have k identical flags, and will tie each one to a different post. So that the flags do not tangle, there must be at least d empty posts between any two of them.
+
+      In how many ways can you choose the posts? Answer q such questions. Give each answer modulo 1000000007.
+    inputFormat: |-
+      The first line has q. Each of the next q lines has n, k and d.
+    outputFormat: |-
+      For each question, one line with the number of ways, modulo 1000000007.
+    constraints: |-
+      1 ≤ q ≤ 3000, 1 ≤ n, k ≤ 600, 0 ≤ d ≤ 600
+    samples:
+      - input: "2\n5 2 1\n4 2 0\n"
+        expected: "6\n6\n"
+      - input: "2\n7 3 2\n6 3 2\n"
+        expected: "1\n0\n"
+    tests:
+      - input: "1\n1 1 0\n"
+        expected: "1\n"
+      - input: "2\n9 1 600\n600 1 0\n"
+        expected: |
+          9
+          600
+      - input: "2\n3 4 0\n600 600 600\n"
+        expected: |
+          0
+          0
+      - input: "2\n600 600 0\n600 300 0\n"
+        expected: |
+          1
+          272165270
+      - input: "3\n599 300 1\n600 300 1\n598 300 1\n"
+        expected: |
+          1
+          301
+          0
+      - generate: "30\n{rows 30 1..20 1..5 0..3}\n"
+        expected: "105\n1\n3060\n120\n6\n330\n0\n0\n715\n1001\n6\n0\n20\n0\n0\n286\n120\n4\n0\n0\n14\n8568\n126\n56\n19\n20\n10\n136\n78\n0\n"
+      - generate: "200\n{rows 200 1..600 1..30 0..25}\n"
+        expected: "34587556\n547596588\n547814668\n0\n0\n0\n833486668\n11238513\n0\n990679621\n655259043\n600995223\n82215\n860489582\n0\n762045135\n0\n606783935\n0\n299907465\n872009707\n564697608\n94647600\n428761520\n0\n0\n578299394\n164059875\n701951083\n0\n715334988\n211928504\n0\n814582643\n0\n595621300\n432274455\n982465529\n0\n0\n976263179\n0\n219635900\n134596\n692085352\n0\n0\n809398737\n98730724\n0\n0\n766503111\n0\n0\n0\n0\n930327823\n0\n441630468\n405134127\n816\n708668180\n10937255\n726945025\n0\n426397667\n0\n137691163\n928399670\n38053981\n889294061\n0\n762876054\n682640\n998950814\n30453108\n931610894\n0\n0\n0\n0\n678478113\n625462797\n66795\n800861907\n717056589\n576110429\n978960826\n344582213\n361247316\n523563731\n283222205\n0\n0\n0\n86493225\n1\n206970803\n58990139\n671597658\n59961489\n643270669\n987579907\n0\n399481111\n892538880\n407228425\n575521406\n957043434\n145490881\n636279772\n604975083\n142911397\n674824662\n739402650\n0\n9001629\n681146753\n930713009\n346\n666853992\n0\n36856\n768638323\n718935130\n0\n796765890\n366336486\n0\n0\n704521444\n315062940\n97020\n0\n880845065\n0\n793842291\n201359550\n0\n616385996\n1235780\n295922027\n136503\n990363045\n939929\n0\n0\n751755460\n85\n172983577\n17766\n815581525\n295834144\n236628226\n0\n852865149\n549943502\n30260340\n0\n922805165\n0\n449398197\n490314\n773802509\n0\n17578\n931829450\n0\n234531275\n0\n431902442\n463971893\n0\n1184040\n175947201\n0\n366472329\n652697735\n0\n342173839\n944849748\n6786\n134044\n889766926\n977332314\n0\n0\n345974830\n94143280\n0\n168462123\n0\n0\n0\n944015829\n427265826\n218943542\n402803903\n0\n546025312\n"
+      - generate: "3000\n{rows 3000 550..600 100..290 0..1}\n"
+        expected: "251174570\n657773219\n242603314\n938546977\n124170543\n459250142\n161885629\n13615669\n888927669\n538874445\n45770061\n489891850\n746935955\n478819863\n336751471\n949081523\n345860797\n627360100\n362264797\n304712664\n277556708\n622440973\n685330005\n229360366\n47037137\n710992169\n16668901\n75489746\n347452698\n580457901\n232242107\n692201869\n901497900\n668720944\n458464346\n737024970\n333893360\n930165715\n395889210\n241239626\n145811844\n350784718\n717263026\n808858886\n438605507\n635837722\n504446049\n88249382\n131073966\n279\n880090661\n917170264\n207743675\n421221736\n923857058\n234576278\n552537658\n633481663\n230917570\n290084039\n531297989\n258183528\n136585964\n601258479\n58472480\n785390593\n469694912\n347630100\n41052158\n774350128\n3331423\n740412695\n119894014\n803863211\n104285688\n478935083\n883097527\n719945513\n945411416\n17161409\n839058611\n577681955\n336105222\n447819942\n126028607\n768089379\n72377948\n683036082\n228804951\n745602320\n65505854\n757639343\n869288671\n827275233\n766679696\n546337004\n926076947\n606352765\n368407293\n474351149\n0\n296352547\n465474727\n273036100\n184461224\n375475557\n145803440\n896597934\n880749375\n442109512\n687501056\n102583553\n654950688\n505910665\n932948790\n457369016\n441901175\n263029654\n33708169\n626703437\n529089678\n903332553\n908729004\n62766639\n689261433\n926753444\n949556963\n817482717\n817531211\n732426845\n282290222\n774986763\n826186635\n890224608\n65425650\n929398801\n37795760\n717010622\n249453811\n993991633\n754045313\n409925872\n115595912\n911745094\n200264103\n916952694\n186104971\n779108720\n365552443\n87024017\n12776245\n456656517\n61390320\n919348900\n0\n24057166\n822380934\n758913504\n131398652\n385519336\n171158810\n871456252\n757193240\n189224931\n38021304\n278169736\n530810529\n185590295\n400188254\n907168165\n998109628\n715836238\n809579374\n0\n825341116\n784850802\n596293698\n946781630\n526079911\n137542782\n721809142\n892651804\n756250384\n489119090\n144480691\n580466803\n448302773\n374325029\n103121244\n698515319\n825749420\n689184534\n302487685\n729493392\n649676465\n3737581\n496911284\n809182026\n469073161\n726061994\n265658347\n858631355\n382465976\n623018921\n257263614\n311432059\n19321880\n851103649\n304482853\n543196231\n658779077\n634030396\n744155657\n42408076\n484833412\n996762841\n0\n662599837\n532943641\n791469085\n127122383\n579358964\n814453103\n360693627\n19263463\n955251785\n497914679\n0\n637926772\n534597427\n402726031\n628523443\n875080017\n405398481\n219668184\n376487401\n287523115\n690613269\n487985593\n845407800\n754458004\n585896898\n707752897\n363259936\n790393955\n914901172\n452320123\n650246337\n462214573\n364690882\n171432820\n552089057\n436147941\n347924914\n323347247\n358402896\n560815588\n273136302\n641061375\n81407172\n197978948\n79476351\n192414779\n887985318\n222827056\n318187614\n1889116\n202562170\n8902606\n19204555\n611784499\n728070215\n826577783\n3021799\n534174189\n629910433\n982705521\n670813692\n967249251\n394866538\n768488756\n275665212\n267982949\n65411675\n671147278\n494359503\n618424440\n33644877\n80468370\n736752499\n234037562\n23154931\n437049271\n929589697\n800947004\n386395011\n806343285\n610938629\n388184014\n649340917\n516896216\n910153319\n469548360\n198490379\n934319654\n838666296\n728474187\n780741239\n130355525\n232242107\n502256742\n147300995\n557338927\n655290929\n648291660\n120038529\n945314391\n903172219\n361001961\n838830754\n54411424\n574834801\n55569129\n0\n142145018\n953471746\n481130622\n619674775\n480810392\n42408076\n159526209\n164397072\n518455358\n885422463\n796370354\n36360139\n840289332\n360693627\n651010715\n460297917\n826001751\n920553229\n517555539\n786702574\n669817481\n640183266\n431568797\n239514965\n977130650\n175379301\n351525845\n126371259\n257697846\n963936764\n620525010\n633911248\n409569599\n907683673\n534601190\n80795519\n675138613\n860565943\n936332647\n862767071\n187247265\n278286094\n257929956\n945081427\n398918182\n567268397\n478249400\n803165736\n657338887\n882575808\n354430369\n987748507\n750177836\n636229381\n599560206\n89405323\n811548471\n313610927\n281141064\n944920316\n37028235\n306257222\n190091288\n979927775\n225407796\n824307626\n117572055\n17620620\n552499822\n245324376\n194778676\n465999215\n293947043\n94338351\n382570017\n86762969\n576930961\n586203687\n636672124\n970514218\n663708364\n0\n582457341\n914901172\n439702711\n818129939\n505384589\n983574375\n148037991\n354430369\n396688754\n47248149\n488133855\n274407957\n979602230\n94885935\n692679982\n27979354\n430763168\n481938432\n403643647\n986377423\n929931925\n634907148\n367014906\n627954554\n282626823\n210933769\n308991712\n114657975\n893541023\n978997041\n457999905\n84807995\n156616824\n882960512\n364625916\n492667136\n219094267\n664137943\n624937388\n218522682\n83614876\n48004506\n496728475\n984366350\n128318427\n671354511\n746253416\n667530627\n545127615\n108105038\n431335096\n837469273\n892919956\n726335634\n661277961\n232495249\n302210313\n303503936\n178150092\n689246057\n469291914\n524935650\n868783490\n311017772\n110264593\n4106980\n124637611\n431055161\n654421261\n560396626\n133627946\n410170863\n503497905\n323568458\n557018226\n655528920\n206026311\n942920393\n104061945\n141917904\n636584455\n876644357\n847840624\n104168153\n389856773\n574902183\n289362415\n51828550\n335724925\n496865061\n823600313\n441893423\n406028726\n341387565\n508218506\n835488316\n136373171\n747165017\n859356071\n810589935\n606424613\n244716287\n409886105\n130355525\n195757240\n834381555\n667591176\n871426253\n50696311\n19263463\n914750609\n828875062\n497337872\n94153928\n853495014\n251231671\n931507416\n387157599\n213120050\n192921\n162956863\n11810928\n777668863\n819055713\n953271288\n217406869\n158268699\n673156909\n866826857\n528638261\n365893366\n531246451\n908719856\n285828912\n88387847\n382431826\n815068570\n373667593\n154534851\n367914828\n554127433\n329780195\n902320161\n292248518\n93558382\n751911908\n519531698\n280921453\n608026057\n789117328\n284627293\n87199620\n232618196\n73536763\n447332239\n0\n162764397\n115674889\n653599381\n765561541\n658309146\n155998132\n69810900\n690551260\n93514185\n338949245\n462332493\n405153933\n26690641\n218315586\n337841723\n634317412\n616341033\n545864415\n407729726\n660998471\n123280891\n696055128\n490404311\n253535315\n187247265\n69302010\n109396647\n143755217\n128742589\n924455782\n923457169\n765737609\n166127270\n250666947\n243631932\n327208617\n374357711\n658027968\n3818159\n0\n460242672\n43125988\n261981186\n827415060\n924027588\n506420317\n430547443\n873635173\n964920014\n357494906\n151971971\n941677700\n201609645\n360788440\n516427237\n146954095\n671685566\n413924347\n870673377\n548650736\n799610775\n435246895\n296318057\n841388670\n242603314\n897184084\n804679901\n992080009\n678054510\n957669125\n927801251\n362284375\n615646184\n409541938\n702212704\n336485669\n580911407\n948627353\n974871140\n939701893\n0\n229370686\n899279374\n631552880\n639406783\n777272268\n748590279\n696891941\n789921163\n239855231\n287935773\n557319307\n395940117\n452667071\n277611172\n782211669\n651446033\n16405114\n660014590\n738037476\n151195606\n702791610\n783242932\n522319366\n808314009\n996762555\n103976594\n574675575\n673501392\n586305192\n86635578\n480043810\n889170741\n902824812\n401584590\n947661577\n497559647\n0\n269365243\n921456325\n386586956\n641523734\n197002619\n345678115\n234470024\n552916525\n643965178\n0\n902686777\n93435968\n931910900\n136097482\n239330392\n651835445\n399902168\n881809524\n435620935\n479536571\n209719337\n160225237\n2945433\n216655398\n40815600\n902434331\n954606694\n760734263\n128086146\n296703448\n489537201\n839705136\n89058417\n796362821\n346489331\n982297339\n333893360\n320646289\n144891385\n834931497\n4265403\n855376350\n151619015\n411731613\n396274876\n902642872\n221174843\n796050250\n688049209\n844195785\n474497694\n505413199\n123280891\n257652664\n281399761\n514301826\n778471058\n568721096\n584905915\n823818703\n541599032\n601455799\n210161001\n0\n360260425\n696999188\n808468192\n573106066\n901335793\n860963142\n451822137\n247789667\n698591997\n430435823\n248865102\n676493443\n526739735\n16441547\n172085578\n395546154\n712835681\n644017487\n296803908\n461366441\n612884747\n399471337\n750954600\n362284375\n960729605\n286087315\n430435823\n279653731\n875743837\n374886259\n372979990\n330956894\n684111476\n247649361\n573749516\n140476624\n415605259\n993543832\n962949086\n890350312\n276182501\n323237650\n344572768\n633424964\n631486150\n498545049\n854429686\n477019406\n250637685\n920179279\n291916900\n321450549\n201148636\n506420317\n380046722\n90795428\n751911908\n309272249\n327342857\n401165160\n671073404\n482299141\n407530609\n930924377\n111420198\n327315301\n686216568\n573005042\n922359544\n66548153\n88088850\n920553229\n129346878\n161534070\n217286746\n675755104\n293811571\n413763306\n344036172\n555264471\n937490130\n280\n997845805\n840996340\n753264422\n833333860\n546618243\n260702125\n839188218\n955664289\n155810136\n110900443\n304790975\n123445152\n629719512\n746224672\n971831087\n204375867\n741092143\n916948832\n398129696\n309547269\n829132092\n29896077\n172306636\n609682812\n145501761\n847157938\n401165160\n533693347\n371501273\n931260858\n694555970\n503372653\n206026311\n22120209\n865756529\n790798487\n505290560\n899400421\n811655759\n214003969\n469706974\n659183688\n890011415\n312239517\n15183687\n550780537\n775338553\n70402614\n968577922\n361014389\n460169550\n62483886\n941274949\n771202713\n327378801\n262415691\n746187353\n753700921\n488467010\n56445149\n361501767\n140685015\n367931261\n591720268\n596322837\n82233275\n459668442\n634185841\n34224600\n179698041\n954228390\n516896216\n508247976\n911131562\n539269240\n693368416\n787742215\n529536728\n361993826\n112613148\n431583309\n818568971\n905687215\n718341340\n782611092\n246222452\n265621421\n616319128\n923017718\n647701299\n721335612\n87514428\n358336635\n366044989\n278512291\n974883325\n797380216\n561937796\n176444364\n649333179\n568456957\n460412080\n752793001\n628475438\n662916101\n480579307\n966128109\n95409276\n290438810\n126581790\n206021251\n452320123\n436955142\n528996397\n347576005\n103614402\n473389641\n241455323\n42551485\n345972068\n305720691\n150872125\n340913804\n77229372\n35419564\n660386267\n410530137\n934491834\n330903646\n9220297\n238888208\n116410812\n981110564\n884710319\n40755\n327865721\n732831986\n973235188\n939282642\n617471314\n77990698\n974457129\n126765013\n712182074\n402080858\n67431391\n489852095\n644582311\n289790294\n0\n383939003\n217286746\n712158291\n644125248\n835248750\n737280496\n479810373\n691610625\n822532019\n989184560\n540295893\n617411881\n290875372\n589341232\n39049662\n552164279\n728887190\n467786834\n909340555\n371015637\n98380829\n457723324\n225266735\n472462020\n866826857\n805219727\n451261482\n547324993\n958829257\n838830754\n387084527\n23584714\n594739179\n248685501\n70766480\n730241763\n76009408\n907602238\n209853535\n646229188\n819246228\n491020616\n994285548\n664869593\n230373813\n96617528\n424529387\n138112358\n388413332\n814215244\n419460003\n818689648\n414754994\n66220324\n484710867\n604251373\n809049958\n549700193\n497877198\n989258935\n64575465\n319233859\n888407651\n164675628\n601710370\n72943548\n868358792\n758868364\n65706117\n898893892\n4183845\n219965529\n926795773\n779548390\n660558073\n506420317\n230257316\n847927946\n573312999\n623835648\n116265041\n250637685\n385381501\n145701174\n147400596\n972168582\n164927642\n426827718\n294163312\n89405323\n816500426\n24715443\n394476507\n557577095\n294978139\n578428578\n78706041\n0\n873022525\n538147502\n221423066\n103896384\n170436713\n279283402\n660487681\n293189364\n950033395\n941738464\n606082789\n746187353\n797806455\n609776636\n283316539\n888041650\n458440405\n800855456\n543493659\n655492277\n924241888\n737935990\n563450680\n167573227\n165791573\n733436678\n13446317\n706077028\n283904236\n83121788\n42860952\n0\n55479475\n504321084\n431055161\n393639672\n656903865\n13268704\n403388985\n552113665\n340908238\n565840815\n917170264\n53805518\n156447438\n776758331\n314176481\n665623526\n759848193\n499658660\n416191412\n560396626\n76859078\n754167225\n643557785\n142028139\n483711542\n252589473\n962627721\n119368940\n16768923\n227133656\n642318457\n409604691\n200060364\n750528067\n482076238\n161534070\n226883597\n651698423\n281110792\n524454491\n652325910\n137133859\n727734959\n432753\n946684892\n52446148\n442109512\n941846161\n933407266\n0\n844362923\n941274949\n241451805\n443140870\n584819337\n89923330\n173828512\n295074615\n580653041\n915864506\n881198603\n313380094\n965468686\n39903\n985307193\n573106066\n858447392\n955363711\n176653188\n84362226\n569193482\n667991836\n459721473\n861637816\n104064306\n680080482\n400039160\n731208337\n882715606\n411517458\n498545049\n953176481\n74563649\n273036100\n644017487\n72604618\n34447449\n819246228\n490198740\n170737253\n244345968\n268859194\n62619053\n922363960\n94093654\n312220584\n605296319\n471097623\n802747253\n39975708\n995691438\n24796200\n809049958\n983328683\n698146704\n45638584\n827415060\n746916170\n985549726\n574706932\n72776873\n717115810\n472204004\n766752833\n753482337\n151252324\n657737010\n423946578\n752178817\n522205667\n516976086\n932431442\n466874524\n133111309\n173139893\n123604465\n625422070\n600334325\n743162572\n309480560\n250552502\n940117422\n92261042\n810494577\n393120419\n792700560\n447819942\n103562903\n759816858\n989090522\n640387022\n802950162\n516860188\n920280549\n411539150\n596422890\n2089291\n734039998\n434948478\n11497111\n331402911\n859711652\n968934808\n826310258\n399995472\n464597338\n577944728\n3025324\n925784266\n664231689\n516382269\n7396150\n927869010\n859975994\n477522893\n418599928\n505842169\n958608322\n10737980\n227136957\n328512709\n731579293\n3772400\n915864506\n968009974\n11497111\n296395714\n483693810\n436035781\n293645351\n436967456\n140614541\n141861858\n281110792\n949062694\n435246895\n971602214\n361538661\n105053679\n908352248\n378531236\n974715289\n555761637\n300255821\n364850770\n283869919\n573005042\n425226727\n247342853\n907002879\n25887280\n462282082\n225407796\n638639566\n12849311\n428431860\n9584140\n176623829\n608891659\n986209836\n781358395\n202898542\n33644877\n201058852\n989225240\n140883664\n883105491\n402061943\n934837190\n878260358\n440139570\n175768076\n405699966\n451822137\n899915207\n56445149\n743919631\n192758796\n412239881\n873688650\n166003443\n245870032\n160270861\n194227076\n701576769\n0\n84807995\n754167225\n536849836\n63001559\n274291545\n87540826\n874291236\n41760375\n514172315\n758913504\n957669125\n505657183\n152513246\n78870908\n536778855\n405699966\n522045527\n758469191\n615144187\n999319718\n535537297\n978467621\n851438003\n862131163\n824940440\n161336642\n684100325\n123334556\n110454862\n105339351\n225338889\n637917609\n86320330\n302085448\n474211454\n722450793\n457626494\n933403386\n950454599\n775410863\n471000065\n998919176\n788962388\n788071376\n190093381\n481906307\n963942196\n374632544\n733122536\n951898962\n444170313\n574940726\n267101830\n291446011\n828255907\n173666436\n376487401\n363745740\n792118268\n376698474\n568586616\n119959538\n156451438\n890308201\n383528483\n144711578\n534269477\n573401446\n833333860\n990311768\n39777426\n925414967\n531666333\n40642381\n31535426\n69882258\n447818637\n187247265\n317987407\n853787147\n883292473\n638668885\n117202332\n35583986\n843310023\n962437746\n329929664\n0\n189405725\n892963542\n541619337\n178205347\n285828912\n427651314\n834993220\n189241223\n124008286\n52624470\n968722169\n199017601\n579395267\n340911244\n810057304\n87372524\n0\n903732221\n998452304\n122905380\n67486997\n109032119\n702728580\n948972176\n931139218\n529089678\n263029654\n110007677\n53302346\n344572768\n165125093\n878068141\n968149847\n167738820\n527211155\n199290372\n477372437\n33432493\n905608079\n915783436\n484667501\n458763521\n852372206\n433118500\n493300032\n980860347\n960092576\n821984886\n836129965\n189782570\n320118293\n976082206\n665767857\n706960932\n493102647\n120317557\n769627452\n286128001\n90011944\n0\n401754452\n345348389\n11810928\n753493161\n205373167\n155570392\n665623526\n13627319\n885517260\n363664999\n689137442\n909235721\n887477050\n681989295\n752014939\n686690752\n292578358\n43413303\n838671245\n278579177\n515658634\n696044986\n498392723\n4403692\n729522180\n88392260\n0\n826015763\n99511316\n803825536\n262415691\n213599112\n220508169\n997890278\n261589732\n134405332\n166615240\n458763521\n338159498\n379859754\n818048340\n526678816\n538259958\n87199620\n353187232\n951650903\n767920201\n100707655\n222677324\n840677352\n863344908\n918767795\n932155608\n421518647\n988076020\n901126313\n211665386\n819731114\n348683363\n517691351\n510667128\n589511400\n919992704\n918391619\n233629197\n729965758\n781029037\n324052299\n97019756\n255194898\n844397933\n94554295\n898886687\n203231026\n289122797\n61179421\n504761480\n843988979\n493770990\n587744404\n85131345\n620273103\n294498131\n111506180\n331782631\n854997888\n867279218\n92384628\n318402309\n30069679\n636672124\n304120932\n15587493\n145928402\n602178864\n654421261\n655022322\n498391299\n644723598\n641757630\n376649269\n972792585\n502555827\n503302734\n282409377\n598065957\n306257222\n488883922\n384924853\n54843551\n328265035\n515935297\n782402748\n835089516\n636229381\n177860296\n397019878\n792272678\n478633239\n480397160\n999336775\n358984027\n858074355\n81617136\n937185667\n164675628\n107222648\n493217224\n314416563\n911811689\n343191069\n579932581\n385661206\n467862839\n840936830\n85626678\n290201204\n122816411\n186820965\n0\n705916921\n384937376\n946087037\n286827704\n693477007\n99511316\n0\n232931068\n160872632\n906257330\n373956382\n89170950\n971784868\n689750514\n0\n132122262\n470397076\n0\n745107329\n892487273\n258249001\n144964271\n593437107\n418044623\n82660072\n826953913\n948182243\n407861798\n339034539\n749833865\n930715959\n622954663\n151252324\n462756519\n667591176\n78964146\n794108441\n876062285\n489537201\n356221793\n93558382\n502636244\n925726092\n258457595\n386814337\n235413588\n333681741\n622033122\n757438595\n853495014\n668736075\n451310376\n952410907\n900603632\n785718933\n507124816\n752017870\n57191432\n331670688\n859472314\n417384458\n540979216\n481247826\n239855231\n264052951\n270173757\n791469431\n210657799\n107895328\n664692478\n773887104\n580466803\n500405883\n484664847\n791093899\n630048682\n446342054\n314402652\n419881517\n867081846\n627930752\n156239973\n914589869\n640763340\n0\n432753\n874159165\n433043863\n565077844\n645844685\n335724925\n277\n276326184\n572418407\n553317428\n39386767\n588067025\n388589437\n0\n351222444\n0\n139639166\n652048099\n824899291\n250004963\n385519336\n697523099\n731380468\n708670508\n798414000\n419199603\n18920767\n492344839\n745662676\n66638634\n381998536\n118790257\n771001091\n479391725\n261074624\n0\n815580129\n324229198\n84858471\n61390320\n916366482\n678975720\n892038821\n280406075\n449273975\n94234101\n248806315\n590609574\n426884517\n303083164\n593624344\n726913996\n907346716\n704177162\n660018635\n501267456\n566805454\n90733302\n330631867\n327064495\n431568797\n329592197\n720977876\n41310263\n286912312\n777188206\n644192635\n217406869\n11573823\n758792262\n642373264\n923419754\n766161465\n354208279\n85669683\n932898136\n131955237\n899113755\n662047407\n627861760\n704291615\n370794968\n61758053\n78055786\n231493494\n504456205\n573006604\n226849720\n743647676\n311410591\n554701505\n760753861\n659783632\n228431129\n399625563\n592281612\n618672874\n813757970\n455724792\n535812174\n212031898\n282619743\n716085522\n269624378\n142527975\n990478012\n839058611\n629916932\n767443784\n591657455\n800511526\n523226747\n892038821\n300823328\n792809339\n70766480\n156447438\n592285273\n733945535\n941065947\n728474187\n132440358\n541231071\n753586631\n724358382\n275415873\n562496364\n152969494\n618134071\n91236937\n756024579\n718261116\n686057171\n211223854\n839274816\n684217823\n478983512\n438565328\n201253314\n191970957\n877125814\n879354234\n622297759\n616512146\n766571183\n549164582\n73178335\n653458639\n904481360\n994443817\n423986567\n318115053\n645765998\n531794743\n500483936\n560894261\n355992452\n378892125\n113658234\n406133850\n564182409\n613996054\n112222820\n886050069\n789117328\n29779338\n136958138\n712672453\n356381015\n754533913\n951986671\n430874569\n86635578\n894921712\n954450742\n138942055\n309659864\n664707050\n288578633\n819634851\n981096007\n705057987\n17964543\n200412952\n651883708\n630582885\n769421709\n987680860\n651542914\n451682194\n398856418\n628004209\n262170646\n901223892\n220936677\n23227868\n355575129\n424220965\n370232261\n947257506\n164635067\n596191804\n374989501\n214159707\n600801196\n623043397\n644505242\n234026652\n830980368\n155995175\n623172951\n989424856\n508218506\n485718425\n186264174\n713089203\n516427237\n218965109\n0\n203612194\n438894279\n884278105\n922718969\n362730173\n287934762\n236188227\n244600005\n154423147\n594409795\n281575546\n190093381\n728122195\n277523179\n102373275\n580867909\n134231819\n295489060\n381561196\n799618704\n861825341\n367914828\n87980452\n972733274\n0\n221129296\n821946875\n93275031\n689261433\n325638898\n759134083\n140476624\n561729566\n282619743\n261318215\n762924997\n539320563\n517764395\n272613235\n817956579\n163895769\n754141734\n117572055\n316207700\n333392511\n747201220\n311491122\n910363312\n740397780\n556766194\n196073099\n573883709\n675186929\n844515215\n786892487\n403764324\n634934751\n696247902\n512600657\n128772133\n462044468\n154505141\n226530095\n581077423\n260268150\n938949710\n410442432\n274615161\n12903453\n525872250\n704864764\n281110792\n971168705\n462214573\n615775198\n87239579\n748312129\n397205881\n418155538\n995606043\n787971847\n150853692\n554128862\n696283177\n753708840\n670461357\n247445845\n363745740\n714251713\n419680896\n507492501\n304577092\n741230337\n232945002\n401786967\n418920134\n24715443\n508136857\n551192979\n220703411\n599884297\n85176368\n485827018\n620769629\n750177836\n817445719\n787220430\n516896216\n203965882\n771680179\n873841166\n18681280\n217725927\n426419013\n483496376\n83259343\n227965721\n741201468\n380939615\n774660028\n897909123\n35183915\n536513712\n355516004\n945751820\n900452042\n508212542\n444935862\n32382920\n335747077\n659428073\n903172219\n700837159\n826971294\n182347247\n675203531\n994371791\n665297399\n114563993\n866548100\n205881335\n431336771\n997991641\n872451641\n617173536\n706960932\n146721683\n764001619\n989470836\n45945017\n732098955\n759566297\n723919375\n0\n170788300\n958507078\n430874569\n26530634\n964949170\n95560583\n56043550\n676282069\n93961378\n63964043\n827358587\n474766161\n375990511\n316426973\n761920022\n993356285\n419263706\n331402911\n791451558\n524028024\n471241856\n296328540\n622297759\n601170137\n755107257\n770409710\n205373167\n858184417\n167300925\n580911407\n533396191\n651308344\n442410818\n955535799\n599266128\n74941058\n49970960\n753209601\n643067883\n97871749\n746947315\n267304575\n403643647\n406068386\n134820947\n959467435\n309141750\n968934808\n953977196\n835488316\n540979216\n726539964\n450022917\n293926230\n89529667\n333478796\n534457415\n874208354\n112409346\n175379301\n781841007\n488307652\n631817699\n558183251\n0\n198796450\n711836570\n771344714\n703897675\n627001360\n885375143\n412239881\n869520991\n766927002\n498902753\n267509058\n957305199\n884497412\n345764276\n713378791\n596322837\n196193308\n218345766\n817210041\n646742721\n567931662\n658051503\n682950575\n531316769\n387194798\n54146079\n427343676\n17209530\n899277013\n954132645\n767367251\n665623526\n417698847\n636900830\n296453878\n968513632\n712174710\n936686783\n816377964\n219488513\n671393631\n985308832\n853639692\n743454207\n16729392\n285828912\n347466953\n516212424\n635970662\n27072963\n859975994\n312239517\n885003209\n628232869\n47531226\n395624455\n129190823\n440377494\n629686528\n718185562\n871724944\n714143978\n318914660\n218752757\n516444586\n862204393\n889223013\n894536102\n753767797\n431055161\n440872562\n367253538\n716288015\n368614590\n44088997\n889170741\n204416418\n64621411\n377493778\n894902559\n132911342\n755095205\n989271156\n787393248\n959132255\n860791742\n182620358\n990548359\n153883135\n881809524\n958200997\n593437107\n675437134\n79275177\n744021456\n311055383\n763906461\n870400007\n650495526\n500121509\n593782703\n285743387\n668579681\n967848091\n698932669\n210157025\n923857058\n861298053\n829028465\n793230349\n393120419\n772127838\n107799147\n479234226\n285729154\n407903779\n410398568\n328463839\n732729643\n923877210\n595098526\n86499689\n319233859\n295074615\n474766161\n747507209\n234421781\n663365414\n542636661\n117589203\n956900885\n166127270\n138145723\n136733414\n990548359\n135244665\n490618301\n854981998\n226715289\n22601523\n902468765\n81827126\n939701893\n171700553\n359715468\n887032373\n54992627\n882507132\n264181131\n745616594\n961669448\n919759994\n186813459\n141361464\n619782235\n426328547\n96796453\n243699657\n86784488\n168123480\n894064143\n230495590\n800855456\n624620620\n868087590\n509814776\n90965544\n576244315\n291583516\n32793303\n91345673\n529971860\n875743837\n689857485\n965371391\n9850006\n0\n482962992\n616830766\n766043204\n167308776\n69543886\n912968193\n42939923\n358710091\n147400596\n153057203\n960092576\n68685290\n669030854\n998563807\n461877911\n830712980\n981841940\n875628242\n88387847\n292821386\n577066557\n510860887\n74941058\n437232973\n668116105\n255749287\n389823509\n910760432\n553617680\n314728075\n403109654\n135511635\n306569678\n811547536\n299380353\n602092392\n25993089\n184753357\n497681624\n415784208\n487669105\n335931635\n534546154\n146210373\n926795773\n826835667\n119911541\n334537399\n1\n13982374\n871346871\n997591904\n212322825\n362585695\n531336936\n444935862\n280957734\n397658112\n22300559\n86245040\n965217710\n716838009\n939428258\n865270018\n621084163\n700724401\n527583101\n144574666\n7333389\n767698678\n408529116\n295517300\n537739582\n526079911\n568267382\n204615349\n925784266\n488883922\n878400070\n986053665\n47605195\n786146495\n211351009\n300033556\n568602438\n409054258\n923272718\n379074240\n756237504\n219580183\n518955257\n53166071\n347119245\n787971847\n783212011\n516896216\n690023451\n358083869\n793245563\n646572557\n136825415\n844024008\n542051619\n561072401\n379961077\n1045804\n136208506\n0\n581823356\n261610262\n195363306\n430961924\n697251450\n891607259\n725492205\n23601676\n799042810\n134735190\n406028726\n698591997\n578745889\n611342731\n490073725\n869538090\n145555729\n294360404\n896459717\n778021028\n827201793\n940620087\n588731631\n605660151\n258681828\n973758219\n865546074\n269895363\n554242084\n152513246\n949628970\n275123391\n189898220\n72596213\n376746025\n276951143\n824197482\n281418906\n190176959\n903275819\n968948274\n697251450\n976913363\n78055786\n334830772\n968897055\n943646838\n459604748\n736385028\n436944139\n28621795\n240804482\n351924631\n965217710\n247342853\n736385028\n735766983\n266160941\n346861957\n749978994\n903206684\n270421154\n416425001\n473993077\n954063467\n463870907\n532446186\n987229152\n441239260\n272963405\n601258479\n669230111\n13689072\n742502737\n864026116\n713718116\n84858471\n189405725\n817482717\n940869751\n526149605\n654550235\n0\n251653677\n252871249\n90078428\n792118268\n237232847\n650178954\n184753357\n275845959\n736385028\n880637677\n123602343\n568323938\n0\n242498105\n229461082\n466857973\n159475468\n281\n576689848\n84914899\n91345673\n46559992\n669581033\n635442639\n857956428\n164752325\n902207895\n253266468\n852648384\n375224458\n380939615\n222274662\n264637751\n753167770\n345232922\n671591933\n702492247\n537652290\n390435781\n371036766\n989184560\n756400358\n854981998\n918099723\n137968412\n913430051\n322285670\n888927669\n972404381\n843091568\n862458821\n366391698\n205711226\n999122683\n709945110\n117470243\n203810385\n488047820\n364094904\n919158143\n650617573\n520175056\n563462763\n707463113\n283476348\n446401659\n983960418\n602698909\n175818644\n809802037\n792353438\n339034539\n808324715\n123616958\n73213410\n496941173\n696696790\n701441237\n335328467\n547011447\n790835702\n974091448\n909996510\n225641320\n785744754\n736322539\n708255330\n666681793\n106057574\n698258968\n283349332\n6415823\n314336765\n582417823\n534758877\n510001185\n516310712\n138411199\n965950378\n957751080\n183699758\n235392765\n549535832\n30679230\n574892288\n749296744\n152513246\n866524029\n919491580\n517130034\n132886757\n650829738\n134724456\n433323661\n422525559\n227155890\n104195850\n383683130\n799126238\n823855795\n664633759\n393278240\n30739585\n407837513\n756083067\n973922495\n561022217\n520571810\n325638898\n907002879\n744217399\n915519576\n988352940\n561021223\n53166071\n426827718\n934940962\n779853299\n64998448\n0\n589184403\n856037603\n984458794\n874909901\n598148979\n0\n853397006\n282225668\n179478311\n935555472\n407507364\n766270311\n236064303\n338367720\n321745690\n224638977\n922464539\n212055861\n122310869\n56624803\n337865172\n930165715\n87315063\n238240334\n596191804\n255234390\n734230626\n799403180\n396274876\n143013625\n472647369\n630131873\n605155833\n312505523\n328269392\n41041\n70470555\n916134165\n537652290\n746935955\n871531263\n274801496\n201070585\n243283774\n333372563\n350782302\n914358408\n807438419\n961839964\n579556496\n481499090\n247566780\n560609567\n324461868\n823423037\n988116692\n152141284\n486155952\n336842311\n93870136\n711661775\n51828550\n933383688\n144634771\n650819435\n576764757\n126316907\n684578057\n766047984\n889189582\n62092158\n508982108\n88993517\n969908592\n682371404\n884497412\n839553146\n136825415\n882173172\n204395080\n926561868\n964736284\n865374629\n659109301\n660487681\n561465524\n202899432\n538800547\n304667349\n239514965\n944058411\n867561843\n702202972\n707376088\n465779822\n693477007\n135086027\n248518581\n264886817\n475635893\n925700664\n200479944\n857432728\n205844444\n601241672\n45030552\n692539602\n300386680\n200921975\n294978139\n311471057\n756578845\n921417884\n953324728\n717691873\n646466297\n616090830\n624682243\n278314616\n611696883\n967052488\n518410833\n771680179\n837565213\n608666488\n774286400\n617260867\n304959634\n65148008\n281614400\n619140377\n940743118\n598660102\n284161598\n669140321\n389823509\n661145759\n492620173\n541231830\n0\n913709622\n345860797\n488663464\n796365637\n861637816\n633956359\n759567879\n384171668\n537625100\n855962290\n599648553\n184512403\n727316993\n49434733\n50390364\n869194246\n350728080\n245846948\n181027551\n923017718\n208674686\n671183230\n189241223\n283140125\n960724670\n744513952\n783242932\n322090039\n805751876\n858747408\n902204191\n9404753\n816818007\n12868773\n785293187\n259421154\n550780537\n892689945\n570698707\n63709303\n250004963\n984703572\n917782917\n149362209\n703270288\n313610927\n855543318\n367253538\n955244938\n13695572\n281121906\n246528193\n86565811\n686570722\n470422464\n380575998\n918767795\n666681793\n795025135\n304667349\n150524632\n160618223\n0\n774898027\n431345898\n14359637\n436955142\n534139855\n652048099\n327489779\n372418220\n908449862\n392877297\n39691841\n934867769\n936180668\n112708697\n683184488\n680901904\n189236529\n848211072\n481499090\n542666998\n337628166\n0\n304684970\n27564846\n468689769\n166127270\n798628071\n619790430\n575187157\n534269477\n715898030\n426869605\n575085032\n419515252\n354666317\n206970486\n103562903\n367453204\n81559119\n989271156\n887903166\n946450673\n602156383\n310305221\n314733280\n99063642\n106236672\n418814145\n328732213\n483711542\n363806300\n288\n806894027\n173666436\n498860503\n875775300\n744354442\n138112358\n878021601\n993053175\n874288984\n751701167\n198904877\n741201468\n415434422\n312775684\n556779970\n500718878\n426058777\n390823574\n66995035\n659470399\n0\n78055786\n719173602\n701015891\n811615766\n722945309\n379325080\n270893908\n112602587\n28550156\n623602558\n441743785\n441239260\n411460134\n43283836\n458763521\n918440440\n643810587\n707611189\n119387715\n47442793\n515935297\n343214898\n403935770\n869288671\n355174584\n147143048\n866996480\n744520124\n639828832\n912396955\n189262849\n851553080\n660905250\n217050043\n566158031\n184753357\n997869297\n23983945\n954675575\n698924404\n817068966\n940474658\n127442781\n72194439\n0\n519531698\n134817653\n893081500\n180664208\n281219948\n547108474\n303119739\n687398133\n930610740\n340484238\n240751586\n792118268\n787535235\n524671212\n491233090\n473340830\n270648146\n68320091\n"
+    referenceCode: |
+      #include <bits/stdc++.h>
+      using namespace std;
+
+      const int MOD = 1000000007;
+      // Pascal's triangle: c[n][k].
+      int c[601][601];
+
+      int main() {
+        for (int i = 0; i <= 600; i++) {
+          c[i][0] = 1;
+          for (int j = 1; j <= i; j++)
+            c[i][j] = (c[i - 1][j - 1] +
+                       c[i - 1][j]) % MOD;
+        }
+        int q;
+        cin >> q;
+        while (q--) {
+          int n, k, d;
+          cin >> n >> k >> d;
+          // Set aside the posts that must
+          // stay empty in the k - 1 gaps.
+          int rest = n - (k - 1) * d;
+          if (rest < k) cout << 0 << "\n";
+          else cout << c[rest][k] << "\n";
+        }
+      }
+    wrongCode: |
+      #include <bits/stdc++.h>
+      using namespace std;
+
+      const int MOD = 1000000007;
+      int c[601][601];
+
+      int main() {
+        for (int i = 0; i <= 600; i++) {
+          c[i][0] = 1;
+          for (int j = 1; j <= i; j++)
+            c[i][j] = (c[i - 1][j - 1] +
+                       c[i - 1][j]) % MOD;
+        }
+        int q;
+        cin >> q;
+        while (q--) {
+          int n, k, d;
+          cin >> n >> k >> d;
+          int rest = n - k * d;
+          if (rest < k) cout << 0 << "\n";
+          else cout << c[rest][k] << "\n";
+        }
+      }
+    slowCode: |
+      #include <bits/stdc++.h>
+      using namespace std;
+
+      const int MOD = 1000000007;
+      int f[601][601];
+
+      int main() {
+        for (int i = 0; i <= 600; i++)
+          f[i][0] = 1;
+        int q;
+        cin >> q;
+        while (q--) {
+          int n, k, d;
+          cin >> n >> k >> d;
+          for (int i = 1; i <= n; i++) {
+            int back = max(0, i - d - 1);
+            for (int j = 1; j <= k; j++)
+              f[i][j] = (f[i - 1][j] +
+                f[back][j - 1]) % MOD;
+          }
+          cout << f[n][k] << "\n";
+        }
+      }
+    explanation: |-
+      Remove d empty posts from each of the k − 1 gaps between flags; the last flag needs none after it. What remains is a free choice of k posts from n − (k − 1) × d, and every such choice gives one valid fence. Build Pascal's triangle once and look each answer up. Running a new DP for every question is too slow.
+    tags: [combinatorics]
