@@ -4,7 +4,7 @@ const { readdirSync } = require('node:fs');
 
 /** Each layer may import only the layers after it. */
 const LAYERS = [
-  ['app'],
+  ['app', 'src/shell'],
   ['src/features'],
   ['src/components'],
   ['src/database'],

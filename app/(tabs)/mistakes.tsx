@@ -1,0 +1,1 @@
+export { MistakeBookScreen as default } from '@/features/mistakes/MistakeBookScreen';

@@ -1,0 +1,1 @@
+export { AlgorithmPathScreen as default } from '@/features/lessons/AlgorithmPathScreen';

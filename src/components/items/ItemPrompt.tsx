@@ -1,0 +1,21 @@
+import type { Item } from '@/catalog/types';
+import { CodeWindow } from '@/components/code/CodeWindow';
+import { ConsoleText } from '@/components/code/ConsoleText';
+import { Diagram } from '@/components/images/Diagram';
+import { Markdown } from '@/components/markdown/Markdown';
+
+/** The layers above the answer controls: stem, code, the code's input, images. */
+export function ItemPrompt({ item }: { item: Item }) {
+  return (
+    <>
+      <Markdown variant={item.type === 'program' ? 'reading' : 'readingStrong'}>
+        {item.stem}
+      </Markdown>
+      {item.code !== undefined && <CodeWindow code={item.code} />}
+      {item.input ? <ConsoleText label="Input" text={item.input} /> : null}
+      {item.images.map((imageId, index) => (
+        <Diagram key={imageId} imageId={imageId} description={item.imageDescriptions[index]} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+export type Clock = {
+  /** Milliseconds since the Unix epoch. */
+  getTime(): number;
+};
+
+export const systemClock: Clock = { getTime: () => Date.now() };

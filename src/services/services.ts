@@ -1,0 +1,25 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { SqlConnection } from './sqlConnection';
+
+/** Everything the app needs from the device. An entry point or a test hands these in. */
+export type Services = {
+  clock: Clock;
+  connectivity: Connectivity;
+  openSqlConnection(): Promise<SqlConnection>;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}
+
+export function useIsConnected(): boolean {
+  const { connectivity } = useServices();
+  return useSyncExternalStore(connectivity.subscribe, connectivity.isConnected);
+}

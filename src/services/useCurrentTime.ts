@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from './services';
+
+/** The clock's time, read again every `intervalMs` and when the app enters the foreground. */
+export function useCurrentTime(intervalMs = 60_000): number {
+  const { clock } = useServices();
+  const [time, setTime] = useState(clock.getTime);
+
+  useEffect(() => {
+    const updateTime = () => setTime(clock.getTime());
+    const timer = setInterval(updateTime, intervalMs);
+    const subscription = AppState.addEventListener('change', updateTime);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [clock, intervalMs]);
+
+  return time;
+}

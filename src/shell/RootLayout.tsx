@@ -1,0 +1,61 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { iconFontAssets, ToastProvider } from '@/components/ui';
+import { useSettings } from '@/database/settings';
+import { ThemeProvider, useTheme } from '@/theme';
+import { fontAssets } from '@/theme/fontAssets';
+
+import { DatabaseProvider } from './DatabaseProvider';
+import { QueryProvider } from './QueryProvider';
+
+/** Puts the tabs below a screen that a deep link opens, so that Back leads to Home. */
+export const routeSettings = { anchor: '(tabs)' };
+
+function RootStack() {
+  const { colors } = useTheme();
+  const settings = useSettings();
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  const isReady = !settings.isPending && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ThemeProvider fontSize={settings.data?.fontSize}>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout() {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <ThemeProvider scheme={scheme}>
+          <StatusBar style="auto" />
+          <ToastProvider>
+            <QueryProvider>
+              <DatabaseProvider>
+                <RootStack />
+              </DatabaseProvider>
+            </QueryProvider>
+          </ToastProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,66 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { openDatabase } from '@/database/database';
+import { ServicesContext } from '@/services/services';
+
+import { createFakeClock } from '../../dev/fakeClock';
+import { createFakeConnectivity } from '../../dev/fakeConnectivity';
+import { applyPreviewSetup, type PreviewSetup } from '../../dev/previewSetup';
+import { openNodeSqlConnection } from './nodeSqlConnection';
+
+/** Longer than a button's double-tap guard. */
+const SETTLE_MS = 400;
+
+/** Runs Jest's fake timers, and the queries and renders that follow from them. */
+export async function advanceTimers(durationMs = SETTLE_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** A fresh install: the real routes and SQL, with stand-ins for the device. */
+export async function installApp(setup: PreviewSetup = {}) {
+  const sql = openNodeSqlConnection();
+  const services = {
+    clock: createFakeClock(),
+    connectivity: createFakeConnectivity(),
+    openSqlConnection: async () => sql,
+  };
+  await applyPreviewSetup(sql, setup, services.clock.getTime());
+  let root;
+
+  return {
+    services,
+    sql,
+    database: await openDatabase(sql),
+    getPathname: () => root.getPathname(),
+    /** Quits the app if it is running, and launches it with the stored data kept. */
+    async launch(initialUrl = '/') {
+      await root?.unmount();
+      root = await renderRouter('app', {
+        initialUrl,
+        wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+      });
+      await screen.findAllByRole('button', {}, { timeout: 10_000 });
+      await advanceTimers();
+    },
+  };
+}
+
+export async function launchApp(initialUrl = '/', setup: PreviewSetup = {}) {
+  const app = await installApp(setup);
+  await app.launch(initialUrl);
+  return app;
+}
+
+/** Presses the control with this accessibility label. A dialog's control wins over the screen's. */
+export async function tap(label: string | RegExp) {
+  const controls = await screen.findAllByLabelText(label);
+  await fireEvent.press(controls.at(-1));
+  await advanceTimers();
+}
+
+export async function fill(label: string | RegExp, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTimers();
+}
+
+export { screen };
