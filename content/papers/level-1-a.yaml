@@ -258,9 +258,9 @@ items:
   - id: c13
     type: choice
     stem: >-
-      This code should multiply the digits of `n` together and print 56. What goes in the gap?
+      This code should multiply the digits of `n` together and print 28. What goes in the gap?
     code: |
-      int n = 274, product = 1;
+      int n = 741, product = 1;
       while (n > 0) {
         product *= n % 10;
         ____;
@@ -274,10 +274,10 @@ items:
     optionFormat: code
     answer: A
     check: fill
-    prints: '56'
+    prints: '28'
     explanation: >-
-      `n /= 10` removes the digit that was just used, so the loop sees 4, 7 and 2. `n -= 10` only
-      makes the number smaller by ten, and its last digit stays 4.
+      `n /= 10` removes the digit that was just used, so the loop sees 1, 4 and 7. `n -= 10` only
+      makes the number smaller by ten, and its last digit stays 1.
     tags: [loops, operators]
 
   - id: c14
@@ -323,50 +323,19 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      Windows, Linux and Android are all operating systems.
+      This code does not compile.
+    code: |
+      const int DAYS = 7;
+      DAYS = DAYS + 1;
+      cout << DAYS;
     answer: true
+    check: compileError
     explanation: >-
-      An operating system runs the hardware and starts other programs. All three do that job.
-      Android is one too, even though it usually runs on a phone.
-    tags: [computer-history]
-
-  - id: t2
-    type: truefalse
-    stem: >-
-      In C++, `total` and `Total` are two ways to write the name of the same variable.
-    answer: false
-    explanation: >-
-      C++ treats capital and small letters as different, so these are two separate names.
+      `const` makes a constant, whose value cannot change. The compiler refuses the second line, so
+      the program never gets to print 8.
     tags: [identifiers]
 
-  - id: t3
-    type: truefalse
-    stem: >-
-      This code prints `123`.
-    code: |
-      cout << 1; // cout << 2;
-      cout << 3;
-    answer: false
-    prints: '13'
-    explanation: >-
-      Everything from `//` to the end of its line is a comment, even if it looks like code. The
-      output is 13.
-    tags: [comments-errors, output]
-
-  - id: t4
-    type: truefalse
-    stem: >-
-      The two expressions in this line have different values.
-    code: |
-      cout << 9 / 2 << " " << 9 / 2.0;
-    answer: true
-    prints: '4 4.5'
-    explanation: >-
-      Dividing two whole numbers drops the fraction, giving 4. When one side has a decimal point the
-      fraction is kept, giving 4.5.
-    tags: [operators, data-types]
-
-  - id: t5
+  - id: t2
     type: truefalse
     stem: >-
       This code prints `6`.
@@ -382,59 +351,30 @@ items:
       last value inside the loop was 4.
     tags: [loops]
 
-  - id: t6
+  - id: t3
     type: truefalse
     stem: >-
-      The body of a `while` loop always runs at least once.
+      In C++, `total` and `Total` are two ways to write the name of the same variable.
     answer: false
     explanation: >-
-      A `while` loop tests its condition first, so its body may never run. It is the `do … while`
-      loop that always runs once.
-    tags: [loops]
-
-  - id: t7
-    type: truefalse
-    stem: >-
-      This code prints `small`.
-    code: |
-      int size = 3;
-      if (size = 8)
-        cout << "big";
-      else
-        cout << "small";
-    answer: false
-    prints: 'big'
-    explanation: >-
-      One `=` stores 8 in `size`, and any value other than 0 counts as true, so it prints big.
-      Comparing needs `==`.
-    tags: [branches, operators]
-
-  - id: t8
-    type: truefalse
-    stem: >-
-      This code does not compile.
-    code: |
-      const int DAYS = 7;
-      DAYS = DAYS + 1;
-      cout << DAYS;
-    answer: true
-    check: compileError
-    explanation: >-
-      `const` makes a constant, whose value cannot change. The compiler refuses the second line, so
-      the program never gets to print 8.
+      C++ treats capital and small letters as different, so these are two separate names.
     tags: [identifiers]
 
-  - id: t9
+  - id: t4
     type: truefalse
     stem: >-
-      `'7'` and `7` are the same value in C++.
+      This code prints `123`.
+    code: |
+      cout << 1; // cout << 2;
+      cout << 3;
     answer: false
+    prints: '13'
     explanation: >-
-      With single quotes it is a character, stored as the code 55. Without quotes it is the number
-      seven.
-    tags: [data-types]
+      Everything from `//` to the end of its line is a comment, even if it looks like code. The
+      output is 13.
+    tags: [comments-errors, output]
 
-  - id: t10
+  - id: t5
     type: truefalse
     stem: >-
       This loop prints exactly four stars.
@@ -450,6 +390,66 @@ items:
       A star is printed when `n` is 20, 10, 5 and 2. Then `n` is 1, and `1 > 1` is false, so there
       is no fifth star.
     tags: [loops]
+
+  - id: t6
+    type: truefalse
+    stem: >-
+      Windows, Linux and Android are all operating systems.
+    answer: true
+    explanation: >-
+      An operating system runs the hardware and starts other programs. All three do that job.
+      Android is one too, even though it usually runs on a phone.
+    tags: [computer-history]
+
+  - id: t7
+    type: truefalse
+    stem: >-
+      `'7'` and `7` are the same value in C++.
+    answer: false
+    explanation: >-
+      With single quotes it is a character, stored as the code 55. Without quotes it is the number
+      seven.
+    tags: [data-types]
+
+  - id: t8
+    type: truefalse
+    stem: >-
+      The two expressions in this line have different values.
+    code: |
+      cout << 9 / 2 << " " << 9 / 2.0;
+    answer: true
+    prints: '4 4.5'
+    explanation: >-
+      Dividing two whole numbers drops the fraction, giving 4. When one side has a decimal point the
+      fraction is kept, giving 4.5.
+    tags: [operators, data-types]
+
+  - id: t9
+    type: truefalse
+    stem: >-
+      The body of a `while` loop always runs at least once.
+    answer: false
+    explanation: >-
+      A `while` loop tests its condition first, so its body may never run. It is the `do … while`
+      loop that always runs once.
+    tags: [loops]
+
+  - id: t10
+    type: truefalse
+    stem: >-
+      This code prints `small`.
+    code: |
+      int size = 3;
+      if (size = 8)
+        cout << "big";
+      else
+        cout << "small";
+    answer: false
+    prints: 'big'
+    explanation: >-
+      One `=` stores 8 in `size`, and any value other than 0 counts as true, so it prints big.
+      Comparing needs `==`.
+    tags: [branches, operators]
 
   - id: p1
     type: program

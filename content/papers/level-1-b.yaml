@@ -314,26 +314,6 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      Adding lots of comments to a C++ program makes it run more slowly.
-    answer: false
-    explanation: >-
-      The compiler throws comments away. They make the source file longer, but the finished program
-      is just the same.
-    tags: [comments-errors]
-
-  - id: t2
-    type: truefalse
-    stem: >-
-      A C++ source file has to be compiled before the computer can run it as a program.
-    answer: true
-    explanation: >-
-      The CPU understands only machine instructions. A compiler translates the source into them.
-      Saving the file is not enough.
-    tags: [computer-basics]
-
-  - id: t3
-    type: truefalse
-    stem: >-
       This line prints `2.68`.
     code: |
       printf("%.2f", 2.678);
@@ -344,7 +324,7 @@ items:
       is not 2.67.
     tags: [formatted-io]
 
-  - id: t4
+  - id: t2
     type: truefalse
     stem: >-
       This code prints nothing.
@@ -360,7 +340,17 @@ items:
       and prints over.
     tags: [branches]
 
-  - id: t5
+  - id: t3
+    type: truefalse
+    stem: >-
+      A C++ source file has to be compiled before the computer can run it as a program.
+    answer: true
+    explanation: >-
+      The CPU understands only machine instructions. A compiler translates the source into them.
+      Saving the file is not enough.
+    tags: [computer-basics]
+
+  - id: t4
     type: truefalse
     stem: >-
       This line prints `1.5`, the remainder when 7.5 is divided by 2.
@@ -373,30 +363,7 @@ items:
       compile.
     tags: [operators]
 
-  - id: t6
-    type: truefalse
-    stem: >-
-      This code prints `1`.
-    code: |
-      bool ready = -4;
-      cout << ready;
-    answer: true
-    prints: '1'
-    explanation: >-
-      Only 0 turns into `false`. Every other number, even a negative one, turns into `true`, which
-      is printed as 1.
-    tags: [data-types, logic]
-
-  - id: t7
-    type: truefalse
-    stem: >-
-      A loop that starts with `while (true)` can still come to an end if its body uses `break`.
-    answer: true
-    explanation: >-
-      The condition never becomes false, but `break` leaves the loop at once without testing it.
-    tags: [loops]
-
-  - id: t8
+  - id: t5
     type: truefalse
     stem: >-
       This code prints `10`.
@@ -414,17 +381,7 @@ items:
       `sum = 0;` from inside the loop.
     tags: [loops]
 
-  - id: t9
-    type: truefalse
-    stem: >-
-      Every `switch` statement must have a `default` part.
-    answer: false
-    explanation: >-
-      `default` is optional. If there is none and no `case` matches, the `switch` simply does
-      nothing.
-    tags: [branches]
-
-  - id: t10
+  - id: t6
     type: truefalse
     stem: >-
       For any `int` values `a` and `b`, the conditions `!(a > b)` and `a <= b` give the same result.
@@ -433,6 +390,49 @@ items:
       If `a` is not greater than `b`, it is either smaller or equal. The opposite of `>` is `<=`,
       not `<`.
     tags: [logic]
+
+  - id: t7
+    type: truefalse
+    stem: >-
+      A loop that starts with `while (true)` can still come to an end if its body uses `break`.
+    answer: true
+    explanation: >-
+      The condition never becomes false, but `break` leaves the loop at once without testing it.
+    tags: [loops]
+
+  - id: t8
+    type: truefalse
+    stem: >-
+      This code prints `1`.
+    code: |
+      bool ready = -4;
+      cout << ready;
+    answer: true
+    prints: '1'
+    explanation: >-
+      Only 0 turns into `false`. Every other number, even a negative one, turns into `true`, which
+      is printed as 1.
+    tags: [data-types, logic]
+
+  - id: t9
+    type: truefalse
+    stem: >-
+      Adding lots of comments to a C++ program makes it run more slowly.
+    answer: false
+    explanation: >-
+      The compiler throws comments away. They make the source file longer, but the finished program
+      is just the same.
+    tags: [comments-errors]
+
+  - id: t10
+    type: truefalse
+    stem: >-
+      Every `switch` statement must have a `default` part.
+    answer: false
+    explanation: >-
+      `default` is optional. If there is none and no `case` matches, the `switch` simply does
+      nothing.
+    tags: [branches]
 
   - id: p1
     type: program

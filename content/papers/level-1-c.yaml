@@ -315,64 +315,14 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      A touch screen is both an input device and an output device.
+      If `n` is a positive `int`, then `n / 8 * 8 + n % 8` always equals `n`.
     answer: true
     explanation: >-
-      It shows pictures, which is output, and it senses your finger, which is input. One device can
-      do both jobs.
-    tags: [computer-basics]
+      `n / 8 * 8` is the part of `n` that makes full groups of 8, and `n % 8` is what is left. For
+      29 that is 24 + 5. The division loses the remainder, but `%` puts it back.
+    tags: [operators]
 
   - id: t2
-    type: truefalse
-    stem: >-
-      After `int a = 2; int b = a; a = 9;` the value of `b` is 9.
-    answer: false
-    explanation: >-
-      `b = a` copies the value that `a` has at that moment. The variables are not linked afterwards,
-      so `b` stays 2.
-    tags: [variables]
-
-  - id: t3
-    type: truefalse
-    stem: >-
-      A `double` can keep more digits of a number than a `float` can.
-    answer: true
-    explanation: >-
-      A `float` keeps about 7 digits and a `double` about 15. Both store decimals, but not equally
-      precisely.
-    tags: [data-types]
-
-  - id: t4
-    type: truefalse
-    stem: >-
-      This code prints two lines.
-    code: |
-      cout << "sun";
-      cout << "flower";
-    answer: false
-    prints: 'sunflower'
-    explanation: >-
-      A new `cout` statement does not start a new line. Without `endl` or `\n` the output is
-      sunflower on one line.
-    tags: [output]
-
-  - id: t5
-    type: truefalse
-    stem: >-
-      This code prints `0`.
-    code: |
-      int tries = 0;
-      if (3 < 2 && ++tries > 0)
-        tries += 10;
-      cout << tries;
-    answer: true
-    prints: '0'
-    explanation: >-
-      When the left side of `&&` is false, C++ does not work out the right side at all. So `++tries`
-      never happens and `tries` does not become 1.
-    tags: [logic]
-
-  - id: t6
     type: truefalse
     stem: >-
       This code is correct C++ and prints `2.5`.
@@ -387,7 +337,7 @@ items:
       not compile.
     tags: [identifiers]
 
-  - id: t7
+  - id: t3
     type: truefalse
     stem: >-
       With the input shown, this code prints `12`.
@@ -403,7 +353,7 @@ items:
       the sum is 12.
     tags: [formatted-io, input]
 
-  - id: t8
+  - id: t4
     type: truefalse
     stem: >-
       This code prints `123`.
@@ -418,7 +368,17 @@ items:
       the loop, when `i` is 4.
     tags: [loops]
 
-  - id: t9
+  - id: t5
+    type: truefalse
+    stem: >-
+      A `double` can keep more digits of a number than a `float` can.
+    answer: true
+    explanation: >-
+      A `float` keeps about 7 digits and a `double` about 15. Both store decimals, but not equally
+      precisely.
+    tags: [data-types]
+
+  - id: t6
     type: truefalse
     stem: >-
       A `switch` can choose between cases using a `double`, as in `case 1.5:`.
@@ -428,15 +388,55 @@ items:
       use `if`.
     tags: [branches]
 
+  - id: t7
+    type: truefalse
+    stem: >-
+      After `int a = 2; int b = a; a = 9;` the value of `b` is 9.
+    answer: false
+    explanation: >-
+      `b = a` copies the value that `a` has at that moment. The variables are not linked afterwards,
+      so `b` stays 2.
+    tags: [variables]
+
+  - id: t8
+    type: truefalse
+    stem: >-
+      This code prints two lines.
+    code: |
+      cout << "sun";
+      cout << "flower";
+    answer: false
+    prints: 'sunflower'
+    explanation: >-
+      A new `cout` statement does not start a new line. Without `endl` or `\n` the output is
+      sunflower on one line.
+    tags: [output]
+
+  - id: t9
+    type: truefalse
+    stem: >-
+      This code prints `0`.
+    code: |
+      int tries = 0;
+      if (3 < 2 && ++tries > 0)
+        tries += 10;
+      cout << tries;
+    answer: true
+    prints: '0'
+    explanation: >-
+      When the left side of `&&` is false, C++ does not work out the right side at all. So `++tries`
+      never happens and `tries` does not become 1.
+    tags: [logic]
+
   - id: t10
     type: truefalse
     stem: >-
-      If `n` is a positive `int`, then `n / 8 * 8 + n % 8` always equals `n`.
+      A touch screen is both an input device and an output device.
     answer: true
     explanation: >-
-      `n / 8 * 8` is the part of `n` that makes full groups of 8, and `n % 8` is what is left. For
-      29 that is 24 + 5. The division loses the remainder, but `%` puts it back.
-    tags: [operators]
+      It shows pictures, which is output, and it senses your finger, which is input. One device can
+      do both jobs.
+    tags: [computer-basics]
 
   - id: p1
     type: program

@@ -342,24 +342,18 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      C++ and Python are both high-level programming languages.
+      This code prints `7`.
+    code: |
+      int a = 12, b = 7, c = 3;
+      cout << max(min(a, b), min(b, c));
     answer: true
+    prints: '7'
     explanation: >-
-      Both use words and formulas that people can read, and neither is tied to one kind of CPU.
-      Being compiled does not make C++ a low-level language like assembly.
-    tags: [languages]
+      Work from the inside: the two `min` calls give 7 and 3, and the larger is 7. The 12 is dropped
+      before `max` sees it.
+    tags: [maths-functions]
 
   - id: t2
-    type: truefalse
-    stem: >-
-      In a flowchart, a question with a yes or no answer is drawn in a rectangle.
-    answer: false
-    explanation: >-
-      A question goes in a diamond, which has two ways out. A rectangle holds an action, such as
-      changing a variable.
-    tags: [flowcharts]
-
-  - id: t3
     type: truefalse
     stem: >-
       This line prints `5`.
@@ -372,44 +366,27 @@ items:
       and 3, but the gap between them is still 5.
     tags: [ascii]
 
+  - id: t3
+    type: truefalse
+    stem: >-
+      The network that joins the computers in one school building is a local area network (LAN).
+    answer: true
+    explanation: >-
+      A LAN covers a small place such as a home or a school. A wide area network joins towns or
+      countries, however many computers a school has.
+    tags: [networks]
+
   - id: t4
     type: truefalse
     stem: >-
-      This code prints `-4`.
-    code: |
-      int n = -3.9;
-      cout << n;
-    answer: false
-    prints: '-3'
+      C++ and Python are both high-level programming languages.
+    answer: true
     explanation: >-
-      Turning a decimal into an `int` throws away the fraction, which moves towards zero. The result
-      is −3. It is `floor` that would give −4.
-    tags: [type-conversion]
+      Both use words and formulas that people can read, and neither is tied to one kind of CPU.
+      Being compiled does not make C++ a low-level language like assembly.
+    tags: [languages]
 
   - id: t5
-    type: truefalse
-    stem: >-
-      This code prints `7`.
-    code: |
-      int a = 12, b = 7, c = 3;
-      cout << max(min(a, b), min(b, c));
-    answer: true
-    prints: '7'
-    explanation: >-
-      Work from the inside: the two `min` calls give 7 and 3, and the larger is 7. The 12 is dropped
-      before `max` sees it.
-    tags: [maths-functions]
-
-  - id: t6
-    type: truefalse
-    stem: >-
-      1 KB of memory holds 1024 bits.
-    answer: false
-    explanation: >-
-      It holds 1024 **bytes**. Each byte is 8 bits, so that is 8192 bits.
-    tags: [storage]
-
-  - id: t7
     type: truefalse
     stem: >-
       This code prints 12 stars.
@@ -425,17 +402,26 @@ items:
       run again.
     tags: [nested-loops]
 
-  - id: t8
+  - id: t6
     type: truefalse
     stem: >-
-      The network that joins the computers in one school building is a local area network (LAN).
-    answer: true
+      In a flowchart, a question with a yes or no answer is drawn in a rectangle.
+    answer: false
     explanation: >-
-      A LAN covers a small place such as a home or a school. A wide area network joins towns or
-      countries, however many computers a school has.
-    tags: [networks]
+      A question goes in a diamond, which has two ways out. A rectangle holds an action, such as
+      changing a variable.
+    tags: [flowcharts]
 
-  - id: t9
+  - id: t7
+    type: truefalse
+    stem: >-
+      1 KB of memory holds 1024 bits.
+    answer: false
+    explanation: >-
+      It holds 1024 **bytes**. Each byte is 8 bits, so that is 8192 bits.
+    tags: [storage]
+
+  - id: t8
     type: truefalse
     stem: >-
       This code prints `2`.
@@ -453,7 +439,7 @@ items:
       divide, not what 72 / 3 is.
     tags: [loops, operators]
 
-  - id: t10
+  - id: t9
     type: truefalse
     stem: >-
       Two calls of `rand() % 6` in a row always give different numbers.
@@ -461,6 +447,20 @@ items:
     explanation: >-
       Each call may give any number from 0 to 5. Like two rolls of a dice, they can match.
     tags: [random-numbers]
+
+  - id: t10
+    type: truefalse
+    stem: >-
+      This code prints `-4`.
+    code: |
+      int n = -3.9;
+      cout << n;
+    answer: false
+    prints: '-3'
+    explanation: >-
+      Turning a decimal into an `int` throws away the fraction, which moves towards zero. The result
+      is −3. It is `floor` that would give −4.
+    tags: [type-conversion]
 
   - id: p1
     type: program

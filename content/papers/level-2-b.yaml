@@ -362,12 +362,13 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      ROM keeps its contents when the computer is switched off.
+      If a program starts with `srand(7);`, `rand()` gives the same list of numbers each time you
+      run it on the same computer.
     answer: true
     explanation: >-
-      ROM holds the instructions that start the computer, so it has to last without power. It is RAM
-      that forgets.
-    tags: [storage]
+      `rand` works its numbers out from the seed, so the same seed gives the same list. For a
+      different list, use a seed that changes, such as the time.
+    tags: [random-numbers]
 
   - id: t2
     type: truefalse
@@ -385,57 +386,6 @@ items:
   - id: t3
     type: truefalse
     stem: >-
-      `sqrt(49)` gives a `double`, even though the answer is a whole number.
-    answer: true
-    explanation: >-
-      The type of a result does not depend on its value. `sqrt(49)` is the `double` 7.0, although
-      `cout` shows it as 7.
-    tags: [maths-functions, data-types]
-
-  - id: t4
-    type: truefalse
-    stem: >-
-      This code prints `6`.
-    code: |
-      double price = 6.75;
-      int pounds = (int)price;
-      cout << price;
-    answer: false
-    prints: '6.75'
-    explanation: >-
-      A cast makes a new value and leaves the variable alone. `pounds` is 6, but `price` is still
-      6.75.
-    tags: [type-conversion]
-
-  - id: t5
-    type: truefalse
-    stem: >-
-      This code prints `36`.
-    code: |
-      int s = 0;
-      for (int i = 1; i <= 3; i++)
-        for (int j = 1; j <= 3; j++)
-          s += i * j;
-      cout << s;
-    answer: true
-    prints: '36'
-    explanation: >-
-      The three rows add 6, 12 and 18. Every pair is used, not just 1 × 1, 2 × 2 and 3 × 3.
-    tags: [nested-loops]
-
-  - id: t6
-    type: truefalse
-    stem: >-
-      An IPv6 address has the same number of bits as an IPv4 address.
-    answer: false
-    explanation: >-
-      IPv4 uses 32 bits and IPv6 uses 128. The longer addresses were invented because the short ones
-      were running out.
-    tags: [networks]
-
-  - id: t7
-    type: truefalse
-    stem: >-
       This code prints `3`.
     code: |
       int count = 0;
@@ -449,33 +399,7 @@ items:
       the `<` test.
     tags: [loops]
 
-  - id: t8
-    type: truefalse
-    stem: >-
-      This code prints `same`.
-    code: |
-      int a = 3, b = 3, c = 3;
-      if (a == b == c) cout << "same";
-      else cout << "different";
-    answer: false
-    prints: 'different'
-    explanation: >-
-      `a == b` is worked out first and gives 1. Then `1 == c` is false. To compare all three, write
-      `a == b && b == c`.
-    tags: [logic, branches]
-
-  - id: t9
-    type: truefalse
-    stem: >-
-      If a program starts with `srand(7);`, `rand()` gives the same list of numbers each time you
-      run it on the same computer.
-    answer: true
-    explanation: >-
-      `rand` works its numbers out from the seed, so the same seed gives the same list. For a
-      different list, use a seed that changes, such as the time.
-    tags: [random-numbers]
-
-  - id: t10
+  - id: t4
     type: truefalse
     stem: >-
       This code prints `11`.
@@ -491,6 +415,82 @@ items:
       `break` ends only the loop that it is directly inside. The outer loop goes on to `i` = 2, so
       the output is 1121.
     tags: [nested-loops]
+
+  - id: t5
+    type: truefalse
+    stem: >-
+      `sqrt(49)` gives a `double`, even though the answer is a whole number.
+    answer: true
+    explanation: >-
+      The type of a result does not depend on its value. `sqrt(49)` is the `double` 7.0, although
+      `cout` shows it as 7.
+    tags: [maths-functions, data-types]
+
+  - id: t6
+    type: truefalse
+    stem: >-
+      An IPv6 address has the same number of bits as an IPv4 address.
+    answer: false
+    explanation: >-
+      IPv4 uses 32 bits and IPv6 uses 128. The longer addresses were invented because the short ones
+      were running out.
+    tags: [networks]
+
+  - id: t7
+    type: truefalse
+    stem: >-
+      ROM keeps its contents when the computer is switched off.
+    answer: true
+    explanation: >-
+      ROM holds the instructions that start the computer, so it has to last without power. It is RAM
+      that forgets.
+    tags: [storage]
+
+  - id: t8
+    type: truefalse
+    stem: >-
+      This code prints `36`.
+    code: |
+      int s = 0;
+      for (int i = 1; i <= 3; i++)
+        for (int j = 1; j <= 3; j++)
+          s += i * j;
+      cout << s;
+    answer: true
+    prints: '36'
+    explanation: >-
+      The three rows add 6, 12 and 18. Every pair is used, not just 1 × 1, 2 × 2 and 3 × 3.
+    tags: [nested-loops]
+
+  - id: t9
+    type: truefalse
+    stem: >-
+      This code prints `6`.
+    code: |
+      double price = 6.75;
+      int pounds = (int)price;
+      cout << price;
+    answer: false
+    prints: '6.75'
+    explanation: >-
+      A cast makes a new value and leaves the variable alone. `pounds` is 6, but `price` is still
+      6.75.
+    tags: [type-conversion]
+
+  - id: t10
+    type: truefalse
+    stem: >-
+      This code prints `same`.
+    code: |
+      int a = 3, b = 3, c = 3;
+      if (a == b == c) cout << "same";
+      else cout << "different";
+    answer: false
+    prints: 'different'
+    explanation: >-
+      `a == b` is worked out first and gives 1. Then `1 == c` is false. To compare all three, write
+      `a == b && b == c`.
+    tags: [logic, branches]
 
   - id: p1
     type: program

@@ -352,16 +352,6 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      A computer's cache is usually much larger than its RAM.
-    answer: false
-    explanation: >-
-      Cache is faster than RAM but costs far more, so there is much less of it: megabytes rather
-      than gigabytes.
-    tags: [storage]
-
-  - id: t2
-    type: truefalse
-    stem: >-
       In a flowchart, input and output are drawn in parallelograms.
     answer: true
     explanation: >-
@@ -369,15 +359,33 @@ items:
       rounded box is for the start or the end.
     tags: [flowcharts]
 
+  - id: t2
+    type: truefalse
+    stem: >-
+      A computer's cache is usually much larger than its RAM.
+    answer: false
+    explanation: >-
+      Cache is faster than RAM but costs far more, so there is much less of it: megabytes rather
+      than gigabytes.
+    tags: [storage]
+
   - id: t3
     type: truefalse
     stem: >-
-      The ASCII code of the space character is 0.
+      This code prints `0`, because 0 has no digits to count.
+    code: |
+      int n = 0, digits = 0;
+      do {
+        digits++;
+        n /= 10;
+      } while (n > 0);
+      cout << digits;
     answer: false
+    prints: '1'
     explanation: >-
-      A space is a real character with code 32. It looks like nothing, but code 0 is a different,
-      invisible character.
-    tags: [ascii]
+      The body of `do … while` runs once before the test, so it prints 1. That is the right number
+      of digits for 0.
+    tags: [loops]
 
   - id: t4
     type: truefalse
@@ -397,6 +405,16 @@ items:
   - id: t5
     type: truefalse
     stem: >-
+      The internet and the World Wide Web are two names for the same thing.
+    answer: false
+    explanation: >-
+      The internet is the network that joins computers together. The Web is just one service that
+      uses it, as email and online games do.
+    tags: [networks]
+
+  - id: t6
+    type: truefalse
+    stem: >-
       This code prints `yes`.
     code: |
       int n = 20;
@@ -408,7 +426,7 @@ items:
       The square root of 20 is about 4.47, but the `int` keeps only 4. 4 × 4 is 16, so it prints no.
     tags: [maths-functions]
 
-  - id: t6
+  - id: t7
     type: truefalse
     stem: >-
       A program in assembly language usually has to be rewritten for a different family of CPU.
@@ -418,7 +436,17 @@ items:
       usually just be compiled again.
     tags: [languages]
 
-  - id: t7
+  - id: t8
+    type: truefalse
+    stem: >-
+      The ASCII code of the space character is 0.
+    answer: false
+    explanation: >-
+      A space is a real character with code 32. It looks like nothing, but code 0 is a different,
+      invisible character.
+    tags: [ascii]
+
+  - id: t9
     type: truefalse
     stem: >-
       This code prints `6`.
@@ -437,25 +465,7 @@ items:
       `break` would, giving 3.
     tags: [nested-loops]
 
-  - id: t8
-    type: truefalse
-    stem: >-
-      This code prints `0`, because 0 has no digits to count.
-    code: |
-      int n = 0, digits = 0;
-      do {
-        digits++;
-        n /= 10;
-      } while (n > 0);
-      cout << digits;
-    answer: false
-    prints: '1'
-    explanation: >-
-      The body of `do … while` runs once before the test, so it prints 1. That is the right number
-      of digits for 0.
-    tags: [loops]
-
-  - id: t9
+  - id: t10
     type: truefalse
     stem: >-
       This line prints `1`.
@@ -467,16 +477,6 @@ items:
       The character `'0'` has code 48. That is not zero, so it converts to `true`. Only the number 0
       would give `false`.
     tags: [type-conversion, ascii]
-
-  - id: t10
-    type: truefalse
-    stem: >-
-      The internet and the World Wide Web are two names for the same thing.
-    answer: false
-    explanation: >-
-      The internet is the network that joins computers together. The Web is just one service that
-      uses it, as email and online games do.
-    tags: [networks]
 
   - id: p1
     type: program

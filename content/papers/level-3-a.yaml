@@ -281,8 +281,8 @@ items:
   - id: c15
     type: choice
     stem: >-
-      The code should count the words in a line that may have extra spaces. Here it should print
-      `3`. What goes in the gap?
+      The code should count the words in a line that starts with a space and may have extra spaces.
+      Here it should print `3`. What goes in the gap?
     code: |
       string s = " we  like   cake";
       int words = 0;
@@ -307,6 +307,19 @@ items:
   - id: t1
     type: truefalse
     stem: >-
+      This line prints `15`.
+    code: |
+      cout << (5 << 3);
+    answer: false
+    prints: '40'
+    explanation: >-
+      Each shift to the left doubles a number, so three shifts multiply by 8, not by 3. It prints
+      40.
+    tags: [bitwise]
+
+  - id: t2
+    type: truefalse
+    stem: >-
       A positive number has the same bits in sign-magnitude, ones' complement and two's complement.
     answer: true
     explanation: >-
@@ -314,26 +327,7 @@ items:
       1 is never done to a positive number.
     tags: [signed-binary]
 
-  - id: t2
-    type: truefalse
-    stem: >-
-      5082 is a valid number in base 8.
-    answer: false
-    explanation: >-
-      Base 8 uses only the digits 0 to 7. The value eight is written 10, so the digit 8 never
-      appears.
-    tags: [number-bases]
-
   - id: t3
-    type: truefalse
-    stem: >-
-      For any `int` values `x` and `k`, `(x ^ k) ^ k` equals `x`.
-    answer: true
-    explanation: >-
-      `^ k` flips the bits where `k` has ones. Doing it twice flips them back, so nothing is lost.
-    tags: [bitwise]
-
-  - id: t4
     type: truefalse
     stem: >-
       After `int a[10];` the last element of the array is `a[10]`.
@@ -343,7 +337,27 @@ items:
       and must not be used.
     tags: [arrays]
 
+  - id: t4
+    type: truefalse
+    stem: >-
+      The decimal number 0.625 is exactly 0.101 in binary.
+    answer: true
+    explanation: >-
+      The places after the point are worth ½, ¼ and ⅛, and ½ + ⅛ is 0.625. You do not convert 625 as
+      if it were a whole number.
+    tags: [number-bases]
+
   - id: t5
+    type: truefalse
+    stem: >-
+      Pseudocode must follow C++ grammar so that a compiler can check it.
+    answer: false
+    explanation: >-
+      Pseudocode is written for people. It needs clear steps, but no compiler reads it and it
+      follows no one language's rules.
+    tags: [pseudocode]
+
+  - id: t6
     type: truefalse
     stem: >-
       This code prints `1`.
@@ -357,30 +371,36 @@ items:
       `'2'`, so the numbers' sizes do not matter.
     tags: [strings]
 
-  - id: t6
-    type: truefalse
-    stem: >-
-      This line prints `15`.
-    code: |
-      cout << (5 << 3);
-    answer: false
-    prints: '40'
-    explanation: >-
-      Each shift to the left doubles a number, so three shifts multiply by 8, not by 3. It prints
-      40.
-    tags: [bitwise]
-
   - id: t7
     type: truefalse
     stem: >-
-      Pseudocode must follow C++ grammar so that a compiler can check it.
+      Enumeration can be used only when a problem has exactly one answer.
     answer: false
     explanation: >-
-      Pseudocode is written for people. It needs clear steps, but no compiler reads it and it
-      follows no one language's rules.
-    tags: [pseudocode]
+      Enumeration tests every candidate, so it can find all the answers, count them or show that
+      there are none.
+    tags: [enumeration]
 
   - id: t8
+    type: truefalse
+    stem: >-
+      5082 is a valid number in base 8.
+    answer: false
+    explanation: >-
+      Base 8 uses only the digits 0 to 7. The value eight is written 10, so the digit 8 never
+      appears.
+    tags: [number-bases]
+
+  - id: t9
+    type: truefalse
+    stem: >-
+      For any `int` values `x` and `k`, `(x ^ k) ^ k` equals `x`.
+    answer: true
+    explanation: >-
+      `^ k` flips the bits where `k` has ones. Doing it twice flips them back, so nothing is lost.
+    tags: [bitwise]
+
+  - id: t10
     type: truefalse
     stem: >-
       This code prints `0`.
@@ -393,31 +413,11 @@ items:
       When the list in braces is too short, the remaining elements become 0. The 7 is not repeated.
     tags: [arrays]
 
-  - id: t9
-    type: truefalse
-    stem: >-
-      The decimal number 0.625 is exactly 0.101 in binary.
-    answer: true
-    explanation: >-
-      The places after the point are worth ½, ¼ and ⅛, and ½ + ⅛ is 0.625. You do not convert 625 as
-      if it were a whole number.
-    tags: [number-bases]
-
-  - id: t10
-    type: truefalse
-    stem: >-
-      Enumeration can be used only when a problem has exactly one answer.
-    answer: false
-    explanation: >-
-      Enumeration tests every candidate, so it can find all the answers, count them or show that
-      there are none.
-    tags: [enumeration]
-
   - id: p1
     type: program
-    title: The rub-out key
+    title: The broken backspace
     stem: |-
-      Pip's keyboard has a broken rub-out key. Instead of rubbing out, it types `<`. Each `<` was meant to remove the last letter still on the screen. If the screen was empty, it was meant to do nothing.
+      Pip's keyboard has a broken backspace key. Instead of deleting, it types `<`. Each `<` was meant to remove the last letter still on the screen. If the screen was empty, it was meant to do nothing.
 
       Work out what Pip meant to type.
     inputFormat: >-

@@ -74,7 +74,7 @@ items:
   - id: c5
     type: choice
     stem: >-
-      The picture shows the array `s`. What does the code print?
+      The picture shows the array `s` after the first two lines. What does the code print?
     code: |
       char s[8] = "cat nap";
       s[3] = '\0';
@@ -309,23 +309,14 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      In 8-bit sign-magnitude, both 00000000 and 10000000 mean zero.
+      For any `int` `n` that is 0 or more, `n & 7` equals `n % 8`.
     answer: true
     explanation: >-
-      They are +0 and −0. It is only in two's complement that 10000000 means −128.
-    tags: [signed-binary]
+      7 is 111, so `&` keeps the last three bits. All the higher bits are worth multiples of 8, so
+      those three are the remainder.
+    tags: [bitwise]
 
   - id: t2
-    type: truefalse
-    stem: >-
-      Any value of one unsigned byte can be written with two hexadecimal digits.
-    answer: true
-    explanation: >-
-      One hexadecimal digit stands for 4 bits, so two cover all 8. The largest value, 255, needs
-      three digits in decimal but is just FF.
-    tags: [number-bases]
-
-  - id: t3
     type: truefalse
     stem: >-
       `a & b` and `a && b` always have the same value.
@@ -335,7 +326,27 @@ items:
       && 2` is true.
     tags: [bitwise, logic]
 
+  - id: t3
+    type: truefalse
+    stem: >-
+      One C++ array can hold an `int` in its first element and a `string` in its second.
+    answer: false
+    explanation: >-
+      All the elements of an array have the same type, which is given when it is declared. Only
+      their values can differ.
+    tags: [arrays]
+
   - id: t4
+    type: truefalse
+    stem: >-
+      Writing a 0 on the right-hand end of a binary whole number multiplies it by ten.
+    answer: false
+    explanation: >-
+      Every digit moves to a place worth twice as much, so the number doubles. 11 is three and 110
+      is six.
+    tags: [number-bases]
+
+  - id: t5
     type: truefalse
     stem: >-
       This code copies array `a` into array `b` and prints `2`.
@@ -350,20 +361,27 @@ items:
       one in a loop.
     tags: [arrays]
 
-  - id: t5
+  - id: t6
     type: truefalse
     stem: >-
-      This code prints `15`.
-    code: |
-      string a = "7", b = "8";
-      cout << a + b;
-    answer: false
-    prints: '78'
+      To find all whole numbers x and y from 0 to 100 with x + y = 100 and x × y = 2100, one loop
+      over x is enough.
+    answer: true
     explanation: >-
-      `+` joins strings end to end, even when they hold digits. It prints 78.
-    tags: [strings]
+      Once x is chosen, y must be 100 − x, so it can be worked out. A second loop would also work,
+      but it would do about a hundred times as many tests.
+    tags: [enumeration]
 
-  - id: t6
+  - id: t7
+    type: truefalse
+    stem: >-
+      In 8-bit sign-magnitude, both 00000000 and 10000000 mean zero.
+    answer: true
+    explanation: >-
+      They are +0 and −0. It is only in two's complement that 10000000 means −128.
+    tags: [signed-binary]
+
+  - id: t8
     type: truefalse
     stem: >-
       This code prints `Map`.
@@ -378,46 +396,28 @@ items:
       small letter's, and only index 0 is changed.
     tags: [strings, ascii]
 
-  - id: t7
-    type: truefalse
-    stem: >-
-      Writing a 0 on the right-hand end of a binary whole number multiplies it by ten.
-    answer: false
-    explanation: >-
-      Every digit moves to a place worth twice as much, so the number doubles. 11 is three and 110
-      is six.
-    tags: [number-bases]
-
-  - id: t8
-    type: truefalse
-    stem: >-
-      To find all whole numbers x and y from 0 to 100 with x + y = 100 and x × y = 2100, one loop
-      over x is enough.
-    answer: true
-    explanation: >-
-      Once x is chosen, y must be 100 − x, so it can be worked out. A second loop would also work,
-      but it would do about a hundred times as many tests.
-    tags: [enumeration]
-
   - id: t9
     type: truefalse
     stem: >-
-      For any `int` `n` that is 0 or more, `n & 7` equals `n % 8`.
+      Any value of one unsigned byte can be written with two hexadecimal digits.
     answer: true
     explanation: >-
-      7 is 111, so `&` keeps the last three bits. All the higher bits are worth multiples of 8, so
-      those three are the remainder.
-    tags: [bitwise]
+      One hexadecimal digit stands for 4 bits, so two cover all 8. The largest value, 255, needs
+      three digits in decimal but is just FF.
+    tags: [number-bases]
 
   - id: t10
     type: truefalse
     stem: >-
-      One C++ array can hold an `int` in its first element and a `string` in its second.
+      This code prints `15`.
+    code: |
+      string a = "7", b = "8";
+      cout << a + b;
     answer: false
+    prints: '78'
     explanation: >-
-      All the elements of an array have the same type, which is given when it is declared. Only
-      their values can differ.
-    tags: [arrays]
+      `+` joins strings end to end, even when they hold digits. It prints 78.
+    tags: [strings]
 
   - id: p1
     type: program

@@ -309,26 +309,6 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      In two's complement, every bit of −1 is 1.
-    answer: true
-    explanation: >-
-      Adding 1 to a row of ones carries all the way along and leaves zero, so that row is −1. The
-      pattern 10000001 is −1 only in sign-magnitude.
-    tags: [signed-binary]
-
-  - id: t2
-    type: truefalse
-    stem: >-
-      The decimal number 0.1 can be written exactly in binary with a few digits after the point.
-    answer: false
-    explanation: >-
-      In binary it is 0.000110011… and repeats for ever. Being short in decimal does not help,
-      because a tenth cannot be made from a fixed number of halves, quarters and so on.
-    tags: [number-bases]
-
-  - id: t3
-    type: truefalse
-    stem: >-
       This code prints `20`.
     code: |
       int n = 23;
@@ -340,7 +320,7 @@ items:
       10100. The shifts do not undo each other.
     tags: [bitwise]
 
-  - id: t4
+  - id: t2
     type: truefalse
     stem: >-
       When `s.find("x")` does not find anything, it gives 0.
@@ -350,30 +330,17 @@ items:
       special value `string::npos`.
     tags: [strings]
 
-  - id: t5
+  - id: t3
     type: truefalse
     stem: >-
-      If a program uses an index outside an array, C++ always stops it with an error message.
-    answer: false
+      An `int` array declared outside every function starts with all its elements equal to 0.
+    answer: true
     explanation: >-
-      C++ does not check array indexes. The program might crash, or it might carry on with wrong
-      values, so you must keep the index in range yourself.
+      Global arrays are filled with zeros before `main` starts. An ordinary array inside `main` is
+      not, unless you give it a list such as `= {}`.
     tags: [arrays]
 
-  - id: t6
-    type: truefalse
-    stem: >-
-      This line prints `1f 37`.
-    code: |
-      printf("%x %o", 31, 31);
-    answer: true
-    prints: '1f 37'
-    explanation: >-
-      `%x` prints in base 16, where 31 is 16 + 15. `%o` prints in base 8, where it is 3 × 8 + 7.
-      Neither adds `0x` or `0` in front.
-    tags: [number-bases, formatted-io]
-
-  - id: t7
+  - id: t4
     type: truefalse
     stem: >-
       For every positive `int` `n`, `n | 1` is equal to `n + 1`.
@@ -383,7 +350,7 @@ items:
       bit, so `5 | 1` is still 5.
     tags: [bitwise]
 
-  - id: t8
+  - id: t5
     type: truefalse
     stem: >-
       The same algorithm can be described in ordinary language, as a flowchart or in pseudocode.
@@ -393,7 +360,17 @@ items:
       none of them changes what the steps do.
     tags: [pseudocode, flowcharts]
 
-  - id: t9
+  - id: t6
+    type: truefalse
+    stem: >-
+      In two's complement, every bit of −1 is 1.
+    answer: true
+    explanation: >-
+      Adding 1 to a row of ones carries all the way along and leaves zero, so that row is −1. The
+      pattern 10000001 is −1 only in sign-magnitude.
+    tags: [signed-binary]
+
+  - id: t7
     type: truefalse
     stem: >-
       This code prints `3`.
@@ -407,14 +384,37 @@ items:
       it prints 4.
     tags: [strings]
 
+  - id: t8
+    type: truefalse
+    stem: >-
+      The decimal number 0.1 can be written exactly in binary with a few digits after the point.
+    answer: false
+    explanation: >-
+      In binary it is 0.000110011… and repeats for ever. Being short in decimal does not help,
+      because a tenth cannot be made from a fixed number of halves, quarters and so on.
+    tags: [number-bases]
+
+  - id: t9
+    type: truefalse
+    stem: >-
+      This line prints `1f 37`.
+    code: |
+      printf("%x %o", 31, 31);
+    answer: true
+    prints: '1f 37'
+    explanation: >-
+      `%x` prints in base 16, where 31 is 16 + 15. `%o` prints in base 8, where it is 3 × 8 + 7.
+      Neither adds `0x` or `0` in front.
+    tags: [number-bases, formatted-io]
+
   - id: t10
     type: truefalse
     stem: >-
-      An `int` array declared outside every function starts with all its elements equal to 0.
-    answer: true
+      If a program uses an index outside an array, C++ always stops it with an error message.
+    answer: false
     explanation: >-
-      Global arrays are filled with zeros before `main` starts. An ordinary array inside `main` is
-      not, unless you give it a list such as `= {}`.
+      C++ does not check array indexes. The program might crash, or it might carry on with wrong
+      values, so you must keep the index in range yourself.
     tags: [arrays]
 
   - id: p1

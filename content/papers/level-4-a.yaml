@@ -98,7 +98,7 @@ items:
       cout << sum;
     options:
       - '14'
-      - '19'
+      - '15'
       - '7'
       - '11'
     optionFormat: code
@@ -106,7 +106,7 @@ items:
     check: output
     explanation: >-
       Each inner list fills one row, and missing values are 0. The rows add 0 + 2, 0 + 0 and 4 + 5.
-      The values do not slide up to fill the gaps in earlier rows.
+      The values do not slide up to fill the gaps in earlier rows, which would give 15.
     tags: [two-dimensional-arrays]
 
   - id: c5
@@ -352,54 +352,6 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      This code prints `9`.
-    code: |
-      void mark(int a[]) { a[0] = 9; }
-      int main() {
-        int b[2] = {1, 2};
-        mark(b);
-        cout << b[0];
-      }
-    answer: true
-    prints: '9'
-    explanation: >-
-      An array is not copied when it is passed. The function gets a pointer to its first element, so
-      it changes the original.
-    tags: [references, arrays]
-
-  - id: t2
-    type: truefalse
-    stem: >-
-      A `void` function is not allowed to contain `return`.
-    answer: false
-    explanation: >-
-      It may use `return;` to finish early. It just does not give a value back.
-    tags: [functions]
-
-  - id: t3
-    type: truefalse
-    stem: >-
-      In memory, the elements of `int a[3][4]` are stored row by row, so `a[1][0]` comes straight
-      after `a[0][3]`.
-    answer: true
-    explanation: >-
-      C++ stores all of row 0, then all of row 1, with no gaps. It does not store the array column
-      by column.
-    tags: [two-dimensional-arrays]
-
-  - id: t4
-    type: truefalse
-    stem: >-
-      Selection sort makes only O(n) comparisons when the array is already sorted.
-    answer: false
-    explanation: >-
-      It still searches the whole unsorted part on every pass, so it makes O(n²) comparisons. It is
-      insertion sort that speeds up on sorted data.
-    tags: [complexity, sorting]
-
-  - id: t5
-    type: truefalse
-    stem: >-
       This code prints `123`.
     code: |
       void ticket() {
@@ -417,6 +369,50 @@ items:
       A `static` local variable is set up once and keeps its value between calls. Without `static`,
       the output would be 111.
     tags: [scope, functions]
+
+  - id: t2
+    type: truefalse
+    stem: >-
+      A `void` function is not allowed to contain `return`.
+    answer: false
+    explanation: >-
+      It may use `return;` to finish early. It just does not give a value back.
+    tags: [functions]
+
+  - id: t3
+    type: truefalse
+    stem: >-
+      This code prints `6`.
+    code: |
+      int g[2][3] = {1, 2, 3, 4, 5, 6};
+      cout << g[1][1] + g[0][1];
+    answer: false
+    prints: '7'
+    explanation: >-
+      The rows are 1 2 3 and 4 5 6, so `g[1][1]` is 5 and `g[0][1]` is 2. It prints 7. You get 6
+      only by filling rows of two instead of three.
+    tags: [two-dimensional-arrays]
+
+  - id: t4
+    type: truefalse
+    stem: >-
+      In memory, the elements of `int a[3][4]` are stored row by row, so `a[1][0]` comes straight
+      after `a[0][3]`.
+    answer: true
+    explanation: >-
+      C++ stores all of row 0, then all of row 1, with no gaps. It does not store the array column
+      by column.
+    tags: [two-dimensional-arrays]
+
+  - id: t5
+    type: truefalse
+    stem: >-
+      Opening an existing file with `ofstream out("log.txt");` wipes what was in it.
+    answer: true
+    explanation: >-
+      By default, an `ofstream` starts the file again from empty. To add to the end, open it with
+      `ios::app`.
+    tags: [files]
 
   - id: t6
     type: truefalse
@@ -437,12 +433,12 @@ items:
   - id: t7
     type: truefalse
     stem: >-
-      One `struct` can have an array, a `string` and another `struct` as its members.
-    answer: true
+      Selection sort makes only O(n) comparisons when the array is already sorted.
+    answer: false
     explanation: >-
-      The members of a struct may all have different types. It is an array whose elements must share
-      one type.
-    tags: [structs]
+      It still searches the whole unsorted part on every pass, so it makes O(n²) comparisons. It is
+      insertion sort that speeds up on sorted data.
+    tags: [complexity, sorting]
 
   - id: t8
     type: truefalse
@@ -457,26 +453,30 @@ items:
   - id: t9
     type: truefalse
     stem: >-
-      This code prints `6`.
+      This code prints `9`.
     code: |
-      int g[2][3] = {1, 2, 3, 4, 5, 6};
-      cout << g[1][1] + g[0][1];
-    answer: false
-    prints: '7'
+      void mark(int a[]) { a[0] = 9; }
+      int main() {
+        int b[2] = {1, 2};
+        mark(b);
+        cout << b[0];
+      }
+    answer: true
+    prints: '9'
     explanation: >-
-      The rows are 1 2 3 and 4 5 6, so `g[1][1]` is 5 and `g[0][1]` is 2. It prints 7. You get 6
-      only by filling rows of two instead of three.
-    tags: [two-dimensional-arrays]
+      An array is not copied when it is passed. The function gets a pointer to its first element, so
+      it changes the original.
+    tags: [references, arrays]
 
   - id: t10
     type: truefalse
     stem: >-
-      Opening an existing file with `ofstream out("log.txt");` wipes what was in it.
+      One `struct` can have an array, a `string` and another `struct` as its members.
     answer: true
     explanation: >-
-      By default, an `ofstream` starts the file again from empty. To add to the end, open it with
-      `ios::app`.
-    tags: [files]
+      The members of a struct may all have different types. It is an array whose elements must share
+      one type.
+    tags: [structs]
 
   - id: p1
     type: program

@@ -361,64 +361,6 @@ items:
   - id: t1
     type: truefalse
     stem: >-
-      Selection sort that swaps the smallest remaining item into place is always stable.
-    answer: false
-    explanation: >-
-      A long swap can jump an item over its equal. Sorting red 2, blue 2, 1 swaps the red 2 to the
-      end, behind the blue one.
-    tags: [sorting]
-
-  - id: t2
-    type: truefalse
-    stem: >-
-      This code prints `5 5`.
-    code: |
-      int a = 2, b = 5;
-      int &r = a;
-      r = b;
-      b = 9;
-      cout << a << " " << r;
-    answer: true
-    prints: '5 5'
-    explanation: >-
-      `r` is another name for `a` for its whole life. `r = b` copies 5 into `a`; it does not make
-      `r` follow `b`.
-    tags: [references]
-
-  - id: t3
-    type: truefalse
-    stem: >-
-      If `int *p = nullptr;` then `*p` is a safe way to get the value 0.
-    answer: false
-    explanation: >-
-      A null pointer points to no variable at all, so `*p` must never be used. It usually crashes
-      the program.
-    tags: [pointers]
-
-  - id: t4
-    type: truefalse
-    stem: >-
-      A function may be defined after `main` and still be called from `main`, if it is declared
-      before `main`.
-    answer: true
-    explanation: >-
-      A declaration such as `int cube(int n);` tells the compiler all it needs for the call. The
-      body does not have to come first.
-    tags: [functions]
-
-  - id: t5
-    type: truefalse
-    stem: >-
-      Two O(n) loops, one after the other, take O(n²) time in total.
-    answer: false
-    explanation: >-
-      Loops in a row add their work, and n + n is still O(n). The work is multiplied only when one
-      loop is inside the other.
-    tags: [complexity]
-
-  - id: t6
-    type: truefalse
-    stem: >-
       This code prints `any`.
     code: |
       try {
@@ -434,6 +376,66 @@ items:
       A thrown `char` does not match `catch (int e)`, even though a `char` normally converts to
       `int`. `catch (...)` takes every type.
     tags: [exceptions]
+
+  - id: t2
+    type: truefalse
+    stem: >-
+      A function may be defined after `main` and still be called from `main`, if it is declared
+      before `main`.
+    answer: true
+    explanation: >-
+      A declaration such as `int cube(int n);` tells the compiler all it needs for the call. The
+      body does not have to come first.
+    tags: [functions]
+
+  - id: t3
+    type: truefalse
+    stem: >-
+      If `int *p = nullptr;` then `*p` is a safe way to get the value 0.
+    answer: false
+    explanation: >-
+      A null pointer points to no variable at all, so `*p` must never be used. It usually crashes
+      the program.
+    tags: [pointers]
+
+  - id: t4
+    type: truefalse
+    stem: >-
+      Two O(n) loops, one after the other, take O(n²) time in total.
+    answer: false
+    explanation: >-
+      Loops in a row add their work, and n + n is still O(n). The work is multiplied only when one
+      loop is inside the other.
+    tags: [complexity]
+
+  - id: t5
+    type: truefalse
+    stem: >-
+      This code prints `ox`.
+    code: |
+      bool shorter(string a, string b) {
+        return a.size() < b.size();
+      }
+      int main() {
+        string s[3] = {"bear", "ox", "ant"};
+        sort(s, s + 3, shorter);
+        cout << s[0];
+      }
+    answer: true
+    prints: 'ox'
+    explanation: >-
+      The third argument tells `sort` which item goes first, so the shortest word leads. Without it,
+      dictionary order would put ant first.
+    tags: [sorting, functions]
+
+  - id: t6
+    type: truefalse
+    stem: >-
+      `int cube[2][3][4];` has 24 elements.
+    answer: true
+    explanation: >-
+      The sizes are multiplied, not added: 2 layers, each with 3 rows of 4.
+    tags: [two-dimensional-arrays]
 
   - id: t7
     type: truefalse
@@ -454,33 +456,21 @@ items:
   - id: t8
     type: truefalse
     stem: >-
-      `int cube[2][3][4];` has 24 elements.
+      This code prints `5 5`.
+    code: |
+      int a = 2, b = 5;
+      int &r = a;
+      r = b;
+      b = 9;
+      cout << a << " " << r;
     answer: true
+    prints: '5 5'
     explanation: >-
-      The sizes are multiplied, not added: 2 layers, each with 3 rows of 4.
-    tags: [two-dimensional-arrays]
+      `r` is another name for `a` for its whole life. `r = b` copies 5 into `a`; it does not make
+      `r` follow `b`.
+    tags: [references]
 
   - id: t9
-    type: truefalse
-    stem: >-
-      This code prints `ox`.
-    code: |
-      bool shorter(string a, string b) {
-        return a.size() < b.size();
-      }
-      int main() {
-        string s[3] = {"bear", "ox", "ant"};
-        sort(s, s + 3, shorter);
-        cout << s[0];
-      }
-    answer: true
-    prints: 'ox'
-    explanation: >-
-      The third argument tells `sort` which item goes first, so the shortest word leads. Without it,
-      dictionary order would put ant first.
-    tags: [sorting, functions]
-
-  - id: t10
     type: truefalse
     stem: >-
       After `freopen("out.txt", "w", stdout);`, text printed with `cout` goes both to the file and
@@ -489,6 +479,16 @@ items:
     explanation: >-
       The output is redirected, not copied. It goes to the file instead of the screen.
     tags: [files]
+
+  - id: t10
+    type: truefalse
+    stem: >-
+      Selection sort that swaps the smallest remaining item into place is always stable.
+    answer: false
+    explanation: >-
+      A long swap can jump an item over its equal. Sorting red 2, blue 2, 1 swaps the red 2 to the
+      end, behind the blue one.
+    tags: [sorting]
 
   - id: p1
     type: program
@@ -527,8 +527,8 @@ items:
         expected: "6125\n"
       - generate: "5000\no{word 4999 o}\n"
         expected: "1026\n"
-      - generate: "300\no{word 298 ooooooooox}o\n"
-        expected: "0\n"
+      - generate: "3000\no{word 2998 ooooooooooooooooooooooooooooooooooooooox}o\n"
+        expected: "9801\n"
       - generate: "60\no{word 58 oooox}o\n"
         expected: "7576\n"
     referenceCode: |

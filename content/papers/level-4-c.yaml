@@ -375,16 +375,6 @@ items:
   - id: t2
     type: truefalse
     stem: >-
-      On an array that is already sorted, insertion sort takes O(n) time.
-    answer: true
-    explanation: >-
-      Each element is compared once with its left neighbour and stays where it is. O(n²) is its
-      worst case, for example when the array is in reverse order.
-    tags: [sorting, complexity]
-
-  - id: t3
-    type: truefalse
-    stem: >-
       It is safe for a function to return the address of one of its ordinary local variables, for
       the caller to use later.
     answer: false
@@ -393,22 +383,7 @@ items:
       but there is no longer a variable there to use.
     tags: [pointers, scope]
 
-  - id: t4
-    type: truefalse
-    stem: >-
-      This code prints `berry`.
-    code: |
-      char word[] = "blueberry";
-      char *p = word + 4;
-      cout << p;
-    answer: true
-    prints: 'berry'
-    explanation: >-
-      `cout` treats a `char` pointer as text and prints from there to the `'\0'`. To print just the
-      one letter, you would write `*p`.
-    tags: [pointers, strings]
-
-  - id: t5
+  - id: t3
     type: truefalse
     stem: >-
       This code prints `1`, because the two structs hold equal values.
@@ -427,7 +402,17 @@ items:
       does not compile. Compare `a.rank` with `b.rank` instead.
     tags: [structs]
 
-  - id: t6
+  - id: t4
+    type: truefalse
+    stem: >-
+      On an array that is already sorted, insertion sort takes O(n) time.
+    answer: true
+    explanation: >-
+      Each element is compared once with its left neighbour and stays where it is. O(n²) is its
+      worst case, for example when the array is in reverse order.
+    tags: [sorting, complexity]
+
+  - id: t5
     type: truefalse
     stem: >-
       To work out a sequence from a rule such as f(n) = f(n − 1) + f(n − 2), you also need its
@@ -438,7 +423,7 @@ items:
       different sequences, so the rule alone is not enough.
     tags: [recurrence]
 
-  - id: t7
+  - id: t6
     type: truefalse
     stem: >-
       This code prints `2`.
@@ -456,6 +441,17 @@ items:
       The pointer itself is passed by value, so `aim` moves only its own copy. The `p` in `main`
       still points to `one`.
     tags: [references, pointers]
+
+  - id: t7
+    type: truefalse
+    stem: >-
+      If `ifstream in("map.txt");` cannot find the file, the program carries on and `in.is_open()`
+      is false.
+    answer: true
+    explanation: >-
+      A failed open does not stop the program or create the file. That is why you should test the
+      stream before reading.
+    tags: [files]
 
   - id: t8
     type: truefalse
@@ -480,13 +476,17 @@ items:
   - id: t10
     type: truefalse
     stem: >-
-      If `ifstream in("map.txt");` cannot find the file, the program carries on and `in.is_open()`
-      is false.
+      This code prints `berry`.
+    code: |
+      char word[] = "blueberry";
+      char *p = word + 4;
+      cout << p;
     answer: true
+    prints: 'berry'
     explanation: >-
-      A failed open does not stop the program or create the file. That is why you should test the
-      stream before reading.
-    tags: [files]
+      `cout` treats a `char` pointer as text and prints from there to the `'\0'`. To print just the
+      one letter, you would write `*p`.
+    tags: [pointers, strings]
 
   - id: p1
     type: program
