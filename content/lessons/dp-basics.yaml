@@ -30,7 +30,7 @@ pages:
       using namespace std;
 
       int main() {
-        int coin[3] = {1, 3, 4}, dp[7] = {0};
+        int coin[3] = {1, 3, 4}, dp[7] = {};
         for (int x = 1; x <= 6; x++) {
           dp[x] = 1000;
           for (int i = 0; i < 3; i++) {

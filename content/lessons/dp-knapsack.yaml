@@ -83,7 +83,7 @@ pages:
       int main() {
         int w[3] = {2, 3, 4};
         int v[3] = {3, 4, 6};
-        int dp[6] = {0};
+        int dp[6] = {};
         for (int i = 0; i < 3; i++)
           for (int c = 5; c >= w[i]; c--)
             dp[c] = max(dp[c],
@@ -99,7 +99,7 @@ pages:
       stem: |
         There is one item, with weight 2 and value 5. This loop counts **up**. What is printed?
       code: |
-        int dp[7] = {0};
+        int dp[7] = {};
         for (int c = 2; c <= 6; c++)
           dp[c] = max(dp[c], dp[c - 2] + 5);
         cout << dp[6];

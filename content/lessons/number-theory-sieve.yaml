@@ -29,7 +29,7 @@ pages:
       using namespace std;
 
       int main() {
-        bool crossed[31] = {false};
+        bool crossed[31] = {};
         for (int i = 2; i <= 30; i++) {
           if (crossed[i]) continue;
           cout << i << " ";

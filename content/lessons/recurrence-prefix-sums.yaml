@@ -31,7 +31,7 @@ pages:
       using namespace std;
 
       int main() {
-        int a[6], sum[6] = {0};
+        int a[6], sum[6] = {};
         for (int i = 1; i <= 5; i++) {
           cin >> a[i];
           sum[i] = sum[i - 1] + a[i];
@@ -222,7 +222,7 @@ pages:
         using namespace std;
 
         int main() {
-          int n, q, sum[1001] = {0};
+          int n, q, sum[1001] = {};
           cin >> n >> q;
           // sum[i] totals trees 1 to i.
           for (int i = 1; i <= n; i++) {
@@ -242,7 +242,7 @@ pages:
         using namespace std;
 
         int main() {
-          int n, q, sum[1001] = {0};
+          int n, q, sum[1001] = {};
           cin >> n >> q;
           for (int i = 1; i <= n; i++) {
             int apples;

@@ -29,7 +29,7 @@ pages:
       using namespace std;
 
       int main() {
-        int tally[4] = {0};
+        int tally[4] = {};
         for (int i = 0; i < 6; i++) {
           int goals;
           cin >> goals;
@@ -83,7 +83,7 @@ pages:
       using namespace std;
 
       int main() {
-        int tally[11] = {0};
+        int tally[11] = {};
         for (int i = 0; i < 5; i++) {
           int t;
           cin >> t;
@@ -166,7 +166,7 @@ pages:
         using namespace std;
 
         int main() {
-          int n, tally[10] = {0};
+          int n, tally[10] = {};
           cin >> n;
           for (int i = 0; i < n; i++) {
             int digit;
@@ -185,7 +185,7 @@ pages:
         using namespace std;
 
         int main() {
-          int n, tally[10] = {0};
+          int n, tally[10] = {};
           cin >> n;
           for (int i = 0; i < n; i++) {
             int digit;
@@ -227,7 +227,7 @@ quiz:
       What does this print?
     code: |
       int a[5] = {2, 1, 2, 2, 0};
-      int tally[3] = {0};
+      int tally[3] = {};
       for (int i = 0; i < 5; i++)
         tally[a[i]]++;
       cout << tally[2];

@@ -88,7 +88,7 @@ pages:
     kind: example
     title: A league table
     body: |
-      More points come first. Teams with equal points go in alphabetical order. Each struct moves as a whole, so a name stays with its points.
+      More points come first. Teams with equal points go in alphabetical order. Each struct moves as a whole, so a name stays with its points. Each inner pair of braces fills in one team.
     code: |
       #include <algorithm>
       #include <iostream>
