@@ -507,7 +507,7 @@
     #include <iostream>
     using namespace std;
     int main() {
-        int a，b;
+        int a = 1， b = 2;
     }
 
 - name: curly quotes

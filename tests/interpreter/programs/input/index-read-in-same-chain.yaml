@@ -1,4 +1,3 @@
-standard: c++17
 source: |-
   #include <iostream>
   using namespace std;
