@@ -34,7 +34,7 @@ function groupByTrack<Value extends { trackId: TrackId }>(values: Value[]) {
   };
 }
 
-/** Ids arrive from deep links, so inherited keys such as `constructor` must not match. */
+/** Ids arrive from deep links, so inherited keys such as `toString` must not match. */
 function getOwnValue<Value>(record: Record<string, Value>, key: string): Value | undefined {
   return Object.hasOwn(record, key) ? record[key] : undefined;
 }

@@ -1,9 +1,14 @@
 /** The required parts of a lesson, a paper and a revision note. */
 import type { Problem } from '../problems';
 import type { Content } from '../source/loadContent';
-import { OPTION_LETTERS } from '../source/schema';
-import type { ItemSource, LessonSource, NoteSource } from '../source/schema';
-import type { PaperSource, UnitsSource } from '../source/schema';
+import {
+  type ItemSource,
+  type LessonSource,
+  type NoteSource,
+  OPTION_LETTERS,
+  type PaperSource,
+  type UnitsSource,
+} from '../source/schema';
 
 const PAPER_ITEM_TYPES = [
   ...Array<string>(15).fill('choice'),
