@@ -68,7 +68,9 @@ pages:
       - The curly braces `{` and `}` hold your instructions.
       - `return 0;` means "finished, and all went well".
 
-      You do not need to learn this by heart yet. Each instruction inside is a [statement](term:statement). It ends with a semicolon `;`, just as a sentence ends with a full stop.
+      You do not need to learn this by heart yet. To save space, most questions leave the frame out.
+
+      Each instruction inside is a [statement](term:statement). It ends with a semicolon `;`, just as a sentence ends with a full stop.
 
   - id: in-order
     kind: example
