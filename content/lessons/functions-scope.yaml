@@ -303,6 +303,6 @@ quiz:
 
   - id: q5
     type: truefalse
-    stem: 'It is a compile error for two different functions to each declare a variable named `count`.'
-    answer: false
+    stem: 'Two different functions may each declare a variable named `count`.'
+    answer: true
     explanation: Each has its own scope, so they are separate variables. It is only an error to declare a name twice in the same scope.

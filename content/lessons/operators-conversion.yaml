@@ -219,8 +219,8 @@ quiz:
 
   - id: q3
     type: truefalse
-    stem: 'After `double x = 4.7;` and `int y = (int)x;`, the variable `x` holds 4.'
-    answer: false
+    stem: 'After `double x = 4.7;` and `int y = (int)x;`, the variable `x` still has its decimal part.'
+    answer: true
     explanation: 'A cast converts a copy. `y` holds 4, but `x` still holds 4.7.'
 
   - id: q4
