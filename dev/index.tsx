@@ -6,12 +6,14 @@ import { openExpoSqlConnection } from '@/services/expoSqlConnection';
 import { createFakeClock } from './fakeClock';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { applyPreviewSetup } from './previewSetup';
+import { createDevVideoServices } from './videoServices';
 
 const clock = createFakeClock();
 
 const services = {
   clock,
   connectivity: createFakeConnectivity(),
+  ...createDevVideoServices(),
   async openSqlConnection() {
     const connection = await openExpoSqlConnection();
     if (globalThis.previewSetup) {

@@ -1,5 +1,5 @@
 // Usage: npm run videos:render -- [filter] [--contact-sheet] [--output-directory path]
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -8,6 +8,8 @@ import { parseArgs } from 'node:util';
 import { buildSync } from 'esbuild';
 import { chromium, type Page } from 'playwright-core';
 import { stringify } from 'yaml';
+
+import { findChromium } from '../browser/findChromium';
 
 const FRAME_RATE = 24;
 const MAX_VIDEO_BYTES = 2_000_000;
@@ -110,8 +112,7 @@ async function renderVideos(page: Page) {
 }
 
 async function main() {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     await loadRenderer(page);

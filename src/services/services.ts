@@ -3,11 +3,15 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { SqlConnection } from './sqlConnection';
+import type { VideoHost } from './videoHost';
+import type { VideoStorage } from './videoStorage';
 
 /** Everything the app needs from the device. An entry point or a test hands these in. */
 export type Services = {
   clock: Clock;
   connectivity: Connectivity;
+  videoHost: VideoHost;
+  videoStorage: VideoStorage;
   openSqlConnection(): Promise<SqlConnection>;
 };
 

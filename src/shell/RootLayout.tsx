@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { iconFontAssets, ToastProvider } from '@/components/ui';
 import { useSettings } from '@/database/settings';
+import { VideoDownloadsProvider } from '@/features/videos/VideoDownloadsProvider';
 import { ThemeProvider, useTheme } from '@/theme';
 import { fontAssets } from '@/theme/fontAssets';
 
@@ -48,7 +49,9 @@ export function RootLayout() {
           <ToastProvider>
             <QueryProvider>
               <DatabaseProvider>
-                <RootStack />
+                <VideoDownloadsProvider>
+                  <RootStack />
+                </VideoDownloadsProvider>
               </DatabaseProvider>
             </QueryProvider>
           </ToastProvider>

@@ -5,6 +5,7 @@ import { ServicesContext } from '@/services/services';
 
 import { createFakeClock } from '../../dev/fakeClock';
 import { createFakeConnectivity } from '../../dev/fakeConnectivity';
+import { createFakeVideoHost, createFakeVideoStorage } from '../../dev/fakeVideoServices';
 import { applyPreviewSetup, type PreviewSetup } from '../../dev/previewSetup';
 import { openNodeSqlConnection } from './nodeSqlConnection';
 
@@ -22,6 +23,8 @@ export async function installApp(setup: PreviewSetup = {}) {
   const services = {
     clock: createFakeClock(),
     connectivity: createFakeConnectivity(),
+    videoHost: createFakeVideoHost(),
+    videoStorage: createFakeVideoStorage(),
     openSqlConnection: async () => sql,
   };
   await applyPreviewSetup(sql, setup, services.clock.getTime());

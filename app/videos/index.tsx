@@ -1,0 +1,1 @@
+export { VideoListScreen as default } from '@/features/videos/VideoListScreen';

@@ -1,0 +1,1 @@
+export const VIDEO_SERVER_PORT = 8090;

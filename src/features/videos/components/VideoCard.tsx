@@ -1,0 +1,75 @@
+import { Image } from 'expo-image';
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { getVideoPoster, type Video } from '@/catalog';
+import { Card, Icon, PremiumBadge, Row, Text, Touchable } from '@/components/ui';
+import type { VideoDownload } from '@/database/videoDownloads';
+import { formatClockTime } from '@/domain/formatting';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { useDownloadStatus } from '../hooks/useDownloadStatus';
+import { DownloadButton } from './DownloadButton';
+import { DownloadStatusText } from './DownloadStatusText';
+
+type Props = { video: Video; download?: VideoDownload; isLocked: boolean };
+
+export function VideoCard({ video, download, isLocked }: Props) {
+  const styles = useStyles();
+  const router = useRouter();
+  const status = useDownloadStatus(video, download);
+  const duration = formatClockTime(video.durationSec);
+  const label = [video.title, duration, isLocked && 'Premium', status.text]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={label}
+        onPress={() => router.navigate(`/videos/${video.id}`)}
+        style={styles.link}
+      >
+        <View style={styles.poster}>
+          <Image source={getVideoPoster(video.id)} style={StyleSheet.absoluteFill} />
+          <Row gap={2} style={styles.duration}>
+            <Icon name={isLocked ? 'lock' : 'play'} size={11} color="onFill" />
+            <Text variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.2}>
+              {duration}
+            </Text>
+          </Row>
+        </View>
+        <View style={styles.text}>
+          <Text variant="label">{video.title}</Text>
+          <Row isWrapping gap={6}>
+            {isLocked && <PremiumBadge />}
+            <DownloadStatusText status={status} />
+          </Row>
+        </View>
+      </Touchable>
+      <DownloadButton video={video} status={status} isLocked={isLocked} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  poster: {
+    width: '42%',
+    maxWidth: 200,
+    aspectRatio: 16 / 9,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+    backgroundColor: colors.control,
+  },
+  duration: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 6,
+    borderTopLeftRadius: radius.small,
+    backgroundColor: colors.selectedTab,
+  },
+  text: { flex: 1, gap: spacing.xs },
+}));
