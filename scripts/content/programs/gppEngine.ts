@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
@@ -15,6 +15,9 @@ const CPU_LIMIT_SOURCE = `
 static const rlimit contentCheckCpuLimit = {1, 1};
 static const int contentCheckCpuLimitStatus = setrlimit(RLIMIT_CPU, &contentCheckCpuLimit);
 `;
+
+/** gold links in a quarter of the default linker's time. It is absent from some toolchains. */
+const LINKER_FLAGS = spawnSync('ld.gold', ['--version']).status === 0 ? ['-fuse-ld=gold'] : [];
 
 let iostreamHeaderDirectory: string | undefined;
 
@@ -37,9 +40,10 @@ function precompileIostream(): string {
 }
 
 export function runWithGpp(source: string, inputs: string[]): Promise<Run[]> {
-  if (source.includes('bits/stdc++.h')) return compileAndRunAll(source, inputs);
-  iostreamHeaderDirectory ??= precompileIostream();
-  return compileAndRunAll(source, inputs, { extraFlags: ['-I', iostreamHeaderDirectory] });
+  const includeFlags = source.includes('bits/stdc++.h')
+    ? []
+    : ['-I', (iostreamHeaderDirectory ??= precompileIostream())];
+  return compileAndRunAll(source, inputs, { extraFlags: [...LINKER_FLAGS, ...includeFlags] });
 }
 
 export async function runChecks(checks: ProgramCheck[]): Promise<Problem[]> {
