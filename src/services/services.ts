@@ -1,6 +1,7 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 
 import type { Clock } from './clock';
+import type { CodeRunner } from './codeRunner';
 import type { Connectivity } from './connectivity';
 import type { SqlConnection } from './sqlConnection';
 import type { VideoHost } from './videoHost';
@@ -9,6 +10,7 @@ import type { VideoStorage } from './videoStorage';
 /** Everything the app needs from the device. An entry point or a test hands these in. */
 export type Services = {
   clock: Clock;
+  codeRunner: CodeRunner;
   connectivity: Connectivity;
   videoHost: VideoHost;
   videoStorage: VideoStorage;
