@@ -68,6 +68,8 @@ const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX mistakes_by_state ON mistakes (state, added_at);
 
+  -- submitted_at is set before grading, while state is still inProgress.
+  -- last_seen_at is the latest clock reading taken while a mock was open.
   CREATE TABLE attempts (
     id TEXT PRIMARY KEY,
     paper_id TEXT NOT NULL,
@@ -75,6 +77,7 @@ const MIGRATIONS = [
     state TEXT NOT NULL CHECK (state IN ('inProgress', 'submitted', 'abandoned')),
     item_index INTEGER NOT NULL DEFAULT 0 CHECK (item_index >= 0),
     started_at INTEGER NOT NULL,
+    last_seen_at INTEGER,
     submitted_at INTEGER,
     score INTEGER CHECK (score BETWEEN 0 AND 100)
   ) STRICT;
