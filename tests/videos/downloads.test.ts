@@ -19,7 +19,7 @@ import {
   setCapacityBytes,
 } from './nodeFileSystem';
 
-jest.mock('expo-file-system/legacy', () => require('./nodeFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./nodeFileSystem'));
 
 const [video, otherVideo] = getVideos();
 const videoBytes = readFileSync(`content/videos/${video.url}`);

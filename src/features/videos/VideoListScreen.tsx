@@ -64,9 +64,7 @@ export function VideoListScreen() {
       <Header title="Videos" />
       <ScrollBody>
         {isReachable ? (
-          <Text color="secondaryText">
-            Big ideas in about a minute, with captions and no sound.
-          </Text>
+          <Text color="secondaryText">Big ideas in about a minute. No sound needed.</Text>
         ) : (
           <Notice tone="warning" icon="wifi-off" title="No connection">
             <Text>Only downloaded videos are shown.</Text>

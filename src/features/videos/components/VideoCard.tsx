@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getVideoPoster, type Video } from '@/catalog';
 import { Card, Icon, PremiumBadge, Row, Text, Touchable } from '@/components/ui';
@@ -12,12 +12,17 @@ import { useDownloadStatus } from '../hooks/useDownloadStatus';
 import { DownloadButton } from './DownloadButton';
 import { DownloadStatusText } from './DownloadStatusText';
 
+const POSTER_WIDTH_RATIO = 0.31;
+
 type Props = { video: Video; download?: VideoDownload; isLocked: boolean };
 
 export function VideoCard({ video, download, isLocked }: Props) {
   const styles = useStyles();
   const router = useRouter();
   const status = useDownloadStatus(video, download);
+  const posterWidth = useWindowDimensions().width * POSTER_WIDTH_RATIO;
+  const hasFailed = status.state === 'failed';
+  const downloadButton = <DownloadButton video={video} status={status} isLocked={isLocked} />;
   const duration = formatClockTime(video.durationSec);
   const label = [video.title, duration, isLocked && 'Premium', status.text]
     .filter(Boolean)
@@ -25,38 +30,45 @@ export function VideoCard({ video, download, isLocked }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        label={label}
-        onPress={() => router.navigate(`/videos/${video.id}`)}
-        style={styles.link}
-      >
-        <View style={styles.poster}>
-          <Image source={getVideoPoster(video.id)} style={StyleSheet.absoluteFill} />
-          <Row gap={2} style={styles.duration}>
-            <Icon name={isLocked ? 'lock' : 'play'} size={11} color="onFill" />
-            <Text variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.2}>
-              {duration}
-            </Text>
-          </Row>
-        </View>
-        <View style={styles.text}>
-          <Text variant="label">{video.title}</Text>
-          <Row isWrapping gap={6}>
-            {isLocked && <PremiumBadge />}
-            <DownloadStatusText status={status} />
-          </Row>
-        </View>
-      </Touchable>
-      <DownloadButton video={video} status={status} isLocked={isLocked} />
+      <Row>
+        <Touchable
+          label={label}
+          onPress={() => router.navigate(`/videos/${video.id}`)}
+          style={styles.link}
+        >
+          <View style={[styles.poster, { width: posterWidth }]}>
+            <Image source={getVideoPoster(video.id)} style={StyleSheet.absoluteFill} />
+            <Row gap={2} style={styles.duration}>
+              <Icon name={isLocked ? 'lock' : 'play'} size={11} color="onFill" />
+              <Text variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.2}>
+                {duration}
+              </Text>
+            </Row>
+          </View>
+          <View style={styles.text}>
+            <Text variant="label">{video.title}</Text>
+            <Row isWrapping gap={6}>
+              {isLocked && <PremiumBadge />}
+              {!hasFailed && <DownloadStatusText status={status} />}
+            </Row>
+          </View>
+        </Touchable>
+        {!hasFailed && downloadButton}
+      </Row>
+      {hasFailed && (
+        <Row isSpread style={styles.failure}>
+          <DownloadStatusText status={status} />
+          {downloadButton}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  card: { gap: spacing.sm, padding: spacing.sm },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   poster: {
-    width: '42%',
     maxWidth: 200,
     aspectRatio: 16 / 9,
     borderRadius: radius.small,
@@ -71,5 +83,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.small,
     backgroundColor: colors.selectedTab,
   },
+  failure: { paddingLeft: spacing.xs },
   text: { flex: 1, gap: spacing.xs },
 }));
