@@ -38,6 +38,7 @@ module.exports = {
       },
     },
     createPhoneProject('ios'),
-    createPhoneProject('android'),
+    // Bulk content is the same on both platforms, so it is rendered once.
+    { ...createPhoneProject('android'), testPathIgnorePatterns: ['/node_modules/', 'allContent'] },
   ],
 };

@@ -1,5 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from './services';
 
@@ -11,10 +11,10 @@ export function useCurrentTime(intervalMs = 60_000): number {
   useEffect(() => {
     const updateTime = () => setTime(clock.getTime());
     const timer = setInterval(updateTime, intervalMs);
-    const subscription = AppState.addEventListener('change', updateTime);
+    const unsubscribe = focusManager.subscribe(updateTime);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribe();
     };
   }, [clock, intervalMs]);
 

@@ -1,5 +1,11 @@
-import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import {
+  focusManager,
+  MutationCache,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 import { useShowToast } from '@/components/ui';
 
@@ -28,5 +34,13 @@ export function QueryProvider({ children }: { children: ReactNode }) {
       })
     )
   );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state === 'active')
+    );
+    return () => subscription.remove();
+  }, []);
+
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

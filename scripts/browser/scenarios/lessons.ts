@@ -25,6 +25,9 @@ export const scenarios: Scenario[] = [
       await app.page.getByRole('link').first().click();
       await app.capture('lesson', 'key-term');
       await app.tap(/^Close /);
+      await app.page.locator('[role=button]:has(img)').first().click();
+      await app.capture('image-viewer', 'default');
+      await app.tap('Close');
       while (!(await app.page.getByLabel('Try it').isVisible())) await app.tap('Next');
       await app.capture('lesson', 'example');
 
@@ -40,9 +43,11 @@ export const scenarios: Scenario[] = [
     path: `/lessons/${FIRST_LESSON_ID}?start=quiz`,
     async run(app) {
       await takeQuiz(app, FIRST_LESSON_ID, 1);
+      await app.waitForText('Lesson complete!');
       await app.capture('lesson', 'score-passed');
       await app.tap('Next quiz');
       await takeQuiz(app, 'output-new-lines', 4);
+      await app.waitForText('Keep going');
       await app.capture('lesson', 'score-failed');
       await app.launch('/lessons/input-words');
       await app.capture('lesson', 'locked');
@@ -52,9 +57,7 @@ export const scenarios: Scenario[] = [
     name: 'lesson-algorithm',
     path: `/lessons/${ALGORITHM_LESSON_ID}`,
     async run(app) {
-      await app.capture('lesson', 'diagram');
-      await app.page.locator('[role=button]:has(img)').first().click();
-      await app.capture('image-viewer', 'default');
+      await app.capture('lesson', 'algorithm');
     },
   },
   {

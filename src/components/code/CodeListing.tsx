@@ -31,7 +31,7 @@ const ListingLine = memo(function ListingLine({ tokens, numberText, isHighlighte
       <Text variant="code" color="codeLineNumber" aria-hidden>
         {numberText}
       </Text>
-      <Text variant="code" numberOfLines={1}>
+      <Text variant="code">
         <CodeTokens tokens={tokens} />
       </Text>
     </View>

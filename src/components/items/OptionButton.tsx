@@ -39,6 +39,9 @@ const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 const SHAKE_STEP_MS = 55;
 const ICON_SIZE = 20;
 
+/** Code up to this length fits an option at the size of prose. */
+const SHORT_CODE_LENGTH = 24;
+
 type Props = {
   letter: string;
   option: Option;
@@ -49,7 +52,7 @@ type Props = {
 };
 
 export function OptionButton({ letter, option, state, isChosen, isDisabled, onPress }: Props) {
-  const { colors } = useTheme();
+  const { colors, fontSize } = useTheme();
   const { fill, content, icon, labelSuffix = '' } = APPEARANCES[state];
 
   const offset = useSharedValue(0);
@@ -61,6 +64,7 @@ export function OptionButton({ letter, option, state, isChosen, isDisabled, onPr
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const spokenText = option.isCode ? option.text.trimEnd() : option.text.replace(/`|\*\*/g, '');
+  const isShortCode = !spokenText.includes('\n') && spokenText.length <= SHORT_CODE_LENGTH;
   return (
     <Animated.View style={shakeStyle}>
       <Touchable
@@ -77,7 +81,11 @@ export function OptionButton({ letter, option, state, isChosen, isDisabled, onPr
         <View style={styles.text}>
           {option.isCode ? (
             <HorizontalScroll>
-              <Text variant="code" color={content}>
+              <Text
+                variant="code"
+                color={content}
+                style={isShortCode && { fontSize: fontSize - 1 }}
+              >
                 {spokenText}
               </Text>
             </HorizontalScroll>

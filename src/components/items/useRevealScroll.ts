@@ -4,26 +4,28 @@ import { Keyboard } from 'react-native';
 import type { ScrollBody } from '@/components/ui';
 
 type ScrollProps = ComponentProps<typeof ScrollBody>;
+type ScrollView = ComponentRef<typeof ScrollBody>;
 
 /**
  * Brings feedback that appears below a question into view. Spread `scrollProps` on the
  * `ScrollBody`, and call `scrollOnNextGrowth` just before the feedback is rendered.
  */
 export function useRevealScroll() {
-  const ref = useRef<ComponentRef<typeof ScrollBody>>(null);
-  const isPending = useRef(false);
+  const ref = useRef<ScrollView>(null);
+  // The view itself rather than a flag, so that the request does not carry over to the next page.
+  const pendingView = useRef<ScrollView>(null);
 
   const scrollProps: Partial<ScrollProps> = {
     ref,
     onContentSizeChange() {
-      if (isPending.current) ref.current?.scrollToEnd();
-      isPending.current = false;
+      if (pendingView.current === ref.current) ref.current?.scrollToEnd();
+      pendingView.current = null;
     },
   };
 
   function scrollOnNextGrowth() {
     Keyboard.dismiss();
-    isPending.current = true;
+    pendingView.current = ref.current;
   }
 
   return { scrollProps, scrollOnNextGrowth };

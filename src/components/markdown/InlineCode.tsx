@@ -2,10 +2,19 @@ import { Text } from 'react-native';
 
 import { createStyles, fonts } from '@/theme';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Code within a sentence. It inherits its size and colour from the enclosing `Text`. */
 export function InlineCode({ code }: { code: string }) {
-  // Nested text has no padding on a phone, so narrow spaces provide it.
-  return <Text style={useStyles().code}>{`\u202F${code}\u202F`}</Text>;
+  const styles = useStyles();
+  // Nested text has no padding on a phone, so spaces of the proportional font provide it.
+  return (
+    <Text style={styles.background}>
+      {NO_BREAK_SPACE}
+      <Text style={styles.code}>{code}</Text>
+      {NO_BREAK_SPACE}
+    </Text>
+  );
 }
 
 /** Plain text in which only `backticks` are markup, so that a learner's code in it stays text. */
@@ -16,5 +25,6 @@ export function BacktickText({ text }: { text: string }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  code: { fontFamily: fonts.code, backgroundColor: colors.inlineCode },
+  background: { backgroundColor: colors.inlineCode },
+  code: { fontFamily: fonts.code },
 }));
