@@ -11,6 +11,8 @@ export const lightColors = {
   /** The selected segment on a `control` track. */
   controlSelected: '#FFFFFF',
   border: '#E2E2E8',
+  /** The outline of an empty star or slot. */
+  mutedStroke: '#A9AEB5',
   text: '#1E1E1E',
   secondaryText: '#636F73',
   primary: '#1E1E1E',
@@ -61,6 +63,7 @@ export const darkColors: Colors = {
   control: '#2A2D35',
   controlSelected: '#121212',
   border: '#3A3A3F',
+  mutedStroke: '#6B6F78',
   text: '#FFFFFF',
   secondaryText: '#C2C2C2',
   primary: '#FFFFFF',
