@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { iconFontAssets, ToastProvider } from '@/components/ui';
 import { useSettings } from '@/database/settings';
+import { MockSupervisor } from '@/features/exams/MockSupervisor';
 import { VideoDownloadsProvider } from '@/features/videos/VideoDownloadsProvider';
 import { ThemeProvider, useTheme } from '@/theme';
 import { fontAssets } from '@/theme/fontAssets';
@@ -35,6 +36,7 @@ function RootStack() {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
+      <MockSupervisor />
     </ThemeProvider>
   );
 }
