@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
   getItem,
@@ -12,11 +12,6 @@ import {
 import { GradedQuestion } from '@/components/items/GradedQuestion';
 import { ProgramStatement } from '@/components/items/ProgramStatement';
 import { Markdown } from '@/components/markdown/Markdown';
-
-const INITIAL_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
 
 function ItemView({ item }) {
   if (item.type !== 'program') {
@@ -53,12 +48,12 @@ test.each([...lessons, ...notes, ...papers])(
     }
 
     const view = await render(
-      <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
+      <GestureHandlerRootView>
         <Markdown>{bodies.join('\n\n')}</Markdown>
         {itemIds.map(itemId => (
           <ItemView key={itemId} item={getItem(itemId)} />
         ))}
-      </SafeAreaProvider>
+      </GestureHandlerRootView>
     );
 
     expect(problems).toEqual([]);
