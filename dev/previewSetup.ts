@@ -6,6 +6,7 @@ import { addSampleProfile } from './sampleProfile';
 /** The stored data that a browser test starts from. */
 export type PreviewSetup = {
   hasSampleProfile?: boolean;
+  /** Stores an active entitlement. Pass it to `createFakeBilling` too, so that the store agrees. */
   isSubscriber?: boolean;
   /** SQL statements that run last. */
   statements?: string;

@@ -1,5 +1,5 @@
 import { Redirect, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useHasPremiumAccess } from '@/database/entitlement';
 
@@ -12,10 +12,16 @@ type Props = {
   children: ReactNode;
 };
 
-/** Wraps a route's content, and replaces the route with the Paywall when access is missing. */
+/**
+ * Wraps a route's content, and replaces the route with the Paywall when access is missing. Content
+ * that is already open stays open when access ends, so that a lesson or an exam is not cut short.
+ */
 export function PremiumGate({ isPremium, href, children }: Props) {
   const hasAccess = useHasPremiumAccess();
-  if (!isPremium || hasAccess) return children;
+  const [admittedHref, setAdmittedHref] = useState<string>();
+  if (hasAccess && admittedHref !== href) setAdmittedHref(href);
+
+  if (!isPremium || hasAccess || admittedHref === href) return children;
   if (hasAccess === undefined) {
     return (
       <Screen>

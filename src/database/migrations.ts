@@ -108,11 +108,13 @@ const MIGRATIONS = [
     updated_at INTEGER NOT NULL
   ) STRICT;
 
+  -- is_open marks the program that the Editor tab shows; without one it shows the scratch draft.
   CREATE TABLE saved_programs (
     id TEXT PRIMARY KEY,
     title TEXT NOT NULL,
     code TEXT NOT NULL,
     stdin TEXT NOT NULL,
+    is_open INTEGER NOT NULL DEFAULT 0,
     updated_at INTEGER NOT NULL
   ) STRICT;
 
@@ -138,6 +140,7 @@ const MIGRATIONS = [
     expires_at INTEGER,
     in_trial INTEGER NOT NULL,
     will_renew INTEGER NOT NULL,
+    has_billing_issue INTEGER NOT NULL DEFAULT 0,
     checked_at INTEGER NOT NULL,
     latest_seen_at INTEGER NOT NULL
   ) STRICT;

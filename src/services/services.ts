@@ -1,5 +1,6 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 
+import type { Billing, StoreUpdates } from './billing';
 import type { Clock } from './clock';
 import type { CodeRunner } from './codeRunner';
 import type { Connectivity } from './connectivity';
@@ -9,6 +10,7 @@ import type { VideoStorage } from './videoStorage';
 
 /** Everything the app needs from the device. An entry point or a test hands these in. */
 export type Services = {
+  billing: Billing & StoreUpdates;
   clock: Clock;
   codeRunner: CodeRunner;
   connectivity: Connectivity;

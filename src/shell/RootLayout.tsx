@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { iconFontAssets, ToastProvider } from '@/components/ui';
 import { useSettings } from '@/database/settings';
 import { MockSupervisor } from '@/features/exams/MockSupervisor';
+import { EntitlementRefresher } from '@/features/subscription/EntitlementRefresher';
 import { VideoDownloadsProvider } from '@/features/videos/VideoDownloadsProvider';
 import { ThemeProvider, useTheme } from '@/theme';
 import { fontAssets } from '@/theme/fontAssets';
@@ -51,6 +52,7 @@ export function RootLayout() {
           <ToastProvider>
             <QueryProvider>
               <DatabaseProvider>
+                <EntitlementRefresher />
                 <VideoDownloadsProvider>
                   <RootStack />
                 </VideoDownloadsProvider>

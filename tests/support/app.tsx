@@ -3,6 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { openDatabase } from '@/database/database';
 import { ServicesContext } from '@/services/services';
 
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeClock } from '../../dev/fakeClock';
 import { createFakeConnectivity } from '../../dev/fakeConnectivity';
 import { createFakeVideoHost, createFakeVideoStorage } from '../../dev/fakeVideoServices';
@@ -20,9 +21,12 @@ export async function advanceTimers(durationMs = SETTLE_MS) {
 /** A fresh install: the real routes and SQL, with stand-ins for the device. */
 export async function installApp(setup: PreviewSetup = {}) {
   const sql = openNodeSqlConnection();
+  const clock = createFakeClock();
+  const connectivity = createFakeConnectivity();
   const services = {
-    clock: createFakeClock(),
-    connectivity: createFakeConnectivity(),
+    billing: createFakeBilling({ clock, connectivity, isSubscriber: setup.isSubscriber }),
+    clock,
+    connectivity,
     videoHost: createFakeVideoHost(),
     videoStorage: createFakeVideoStorage(),
     openSqlConnection: async () => sql,

@@ -1,4 +1,5 @@
 import { getUnit } from '@/catalog';
+import { SubscriptionWarning } from '@/components/subscription/SubscriptionWarning';
 import { TabHeader } from '@/components/TabHeader';
 import { QueryView, Screen, ScreenTitle, ScrollBody } from '@/components/ui';
 import { useTrackStatuses, type TrackStatuses } from '@/database/lessonProgress';
@@ -20,6 +21,7 @@ function HomeContent({ tracks }: { tracks: TrackStatuses }) {
   return (
     <ScrollBody>
       <ScreenTitle>{getGreeting(tracks, current)}</ScreenTitle>
+      <SubscriptionWarning />
       <ContinueCard status={current} />
       <WeekCard />
       <TileGrid tracks={tracks} />
