@@ -1,8 +1,10 @@
 import type { ItemAnswer } from '@/domain/mastery';
 import type { SqlConnection } from '@/services/sqlConnection';
 
+import { deleteDraft, getRetryDraftKey } from './drafts';
 import { useStoredMutation, useStoredQuery } from './hooks';
-import { ANSWER_TABLES, recordAnswer } from './mistakes';
+import { ANSWER_TABLES, getMistake, recordAnswer, recordRetry } from './mistakes';
+import { recordStudy } from './studyDays';
 
 export type ProgramState = 'failed' | 'skipped' | 'solved';
 
@@ -15,6 +17,14 @@ export async function saveProgramState(sql: SqlConnection, itemId: string, state
   );
 }
 
+type Submission = Pick<ItemAnswer, 'itemId' | 'answer' | 'isCorrect'>;
+
+/** True for a wrong program that an active mistake already counts. */
+async function isRepeatedMistake(sql: SqlConnection, { itemId, answer, isCorrect }: Submission) {
+  const mistake = await getMistake(sql, itemId);
+  return !isCorrect && mistake?.state === 'active' && mistake.lastAnswer === answer;
+}
+
 /** Records a judged program; `submission.answer` is its source. */
 export async function recordProgramSubmission(
   sql: SqlConnection,
@@ -22,7 +32,16 @@ export async function recordProgramSubmission(
   now: number
 ): Promise<void> {
   await saveProgramState(sql, submission.itemId, submission.isCorrect ? 'solved' : 'failed');
-  await recordAnswer(sql, submission, now);
+  if (await isRepeatedMistake(sql, submission)) await recordStudy(sql, now);
+  else await recordAnswer(sql, submission, now);
+}
+
+/** A correct retry deletes its draft, so that the next retry is solved afresh. */
+export async function recordProgramRetry(sql: SqlConnection, retry: Submission, now: number) {
+  await saveProgramState(sql, retry.itemId, retry.isCorrect ? 'solved' : 'failed');
+  if (await isRepeatedMistake(sql, retry)) await recordStudy(sql, now);
+  else await recordRetry(sql, retry, now);
+  if (retry.isCorrect) await deleteDraft(sql, getRetryDraftKey(retry.itemId));
 }
 
 /** The state of each programming item that was tried or skipped, by item id. */
@@ -47,4 +66,8 @@ export function useSkipProgram() {
 
 export function useRecordProgramSubmission() {
   return useStoredMutation(['program_progress', ...ANSWER_TABLES], recordProgramSubmission);
+}
+
+export function useRecordProgramRetry() {
+  return useStoredMutation(['program_progress', 'drafts', ...ANSWER_TABLES], recordProgramRetry);
 }
