@@ -6,6 +6,8 @@ import { recordAnswer } from '@/database/mistakes';
 import { saveProgramState } from '@/database/programProgress';
 import type { SqlConnection } from '@/services/sqlConnection';
 
+import { addSampleAttempts } from './sampleAttempts';
+
 /** One completed course lesson per entry, that many days ago. The last five make a streak. */
 const STUDY_DAYS_AGO = [16, 13, 12, 8, 4, 3, 2, 1, 0];
 
@@ -34,4 +36,5 @@ async function addSampleLessons(sql: SqlConnection, now: number): Promise<void> 
 /** Adds a few weeks of a learner's progress. */
 export async function addSampleProfile(sql: SqlConnection, now: number): Promise<void> {
   await addSampleLessons(sql, now);
+  await addSampleAttempts(sql, now);
 }

@@ -13,7 +13,7 @@ export function GradingView({ attempt }: { attempt: Attempt }) {
   const { mutate: submit, isError, isIdle } = useSubmitAttempt(setFraction);
   const isFocused = useIsFocused();
 
-  // An Editor above this screen stores its last keystrokes as it closes, so that comes first.
+  // The route can be in the stack twice, or below an Editor that still has a draft to store.
   useEffect(() => {
     if (isFocused && isIdle) submit(attempt.id);
   }, [isFocused, isIdle, submit, attempt.id]);
