@@ -1,14 +1,21 @@
 import '@expo/metro-runtime';
+import { Platform } from 'react-native';
 import 'expo-sqlite/localStorage/install';
 
 import { registerApp } from '@/registerApp';
 import { openExpoSqlConnection } from '@/services/expoSqlConnection';
 
+import { createDevPanelWrapper } from './DevPanel';
 import { createFakeBilling } from './fakeBilling';
+import { addBrowserStyles } from './browserStyles';
 import { createFakeClock } from './fakeClock';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { applyPreviewSetup } from './previewSetup';
+import { loadRequestedSample } from './sampleProgressRequest';
 import { createDevVideoServices } from './videoServices';
+
+const isBrowser = Platform.OS === 'web';
+if (isBrowser) addBrowserStyles();
 
 const clock = createFakeClock();
 const connectivity = createFakeConnectivity();
@@ -24,6 +31,7 @@ const services = {
     if (globalThis.previewSetup) {
       await applyPreviewSetup(connection, globalThis.previewSetup, clock.getTime());
     }
+    await loadRequestedSample(connection, clock.getTime());
     return connection;
   },
 };
@@ -34,4 +42,4 @@ declare global {
 }
 globalThis.previewServices = services;
 
-registerApp(services);
+registerApp(services, createDevPanelWrapper(services));

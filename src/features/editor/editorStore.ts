@@ -46,8 +46,10 @@ export type EditorStore = StoreApi<EditorState> & EditorActions;
 
 export type LengthRefusal = { field: 'code' | 'stdin'; length: number; maxLength: number };
 
+export type InitialState = Program & { consoleTab?: ConsoleTab };
+
 export function createEditorStore(
-  { code, stdin }: Program,
+  { code, stdin, consoleTab = stdin === '' ? 'output' : 'input' }: InitialState,
   onRefuse: (refusal: LengthRefusal) => void
 ): EditorStore {
   const store = createStore<EditorState>(() => ({
@@ -58,7 +60,7 @@ export function createEditorStore(
     undoStack: [],
     redoStack: [],
     isEditing: false,
-    consoleTab: stdin === '' ? 'output' : 'input',
+    consoleTab,
   }));
   const { getState, setState } = store;
 

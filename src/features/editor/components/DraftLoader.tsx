@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PendingScreen } from '@/components/ui';
 import { useInitialDraft, type Program } from '@/database/drafts';
 
-import type { EditorStore } from '../editorStore';
+import type { ConsoleTab, EditorStore } from '../editorStore';
 import { useEditorStore } from '../hooks/useEditorStore';
 
 type Props = {
@@ -11,11 +11,12 @@ type Props = {
   title: string;
   /** The program to start from when there is no draft yet. */
   original: Program;
+  consoleTab?: ConsoleTab;
   children: (store: EditorStore) => ReactNode;
 };
 
-function LoadedDraft({ draftKey, draft, children }: Props & { draft: Program }) {
-  return children(useEditorStore(draftKey, draft));
+function LoadedDraft({ draftKey, draft, consoleTab, children }: Props & { draft: Program }) {
+  return children(useEditorStore(draftKey, { ...draft, consoleTab }));
 }
 
 /** Creates the editor only once its draft has loaded, so that nothing can overwrite the draft. */

@@ -2,9 +2,14 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useShowToast } from '@/components/ui';
-import { useDraftWriter, type Program } from '@/database/drafts';
+import { useDraftWriter } from '@/database/drafts';
 
-import { createEditorStore, type EditorStore, type LengthRefusal } from '../editorStore';
+import {
+  createEditorStore,
+  type EditorStore,
+  type InitialState,
+  type LengthRefusal,
+} from '../editorStore';
 
 const FIELD_NAMES = { code: 'A program', stdin: 'The input' };
 
@@ -16,12 +21,12 @@ function describeRefusal({ field, length, maxLength }: LengthRefusal): string {
   );
 }
 
-/** An editor's state, starting from `initialProgram`. Every change is saved under `draftKey`. */
-export function useEditorStore(draftKey: string, initialProgram: Program): EditorStore {
+/** An editor's state, starting from `initialState`. Every change is saved under `draftKey`. */
+export function useEditorStore(draftKey: string, initialState: InitialState): EditorStore {
   const showToast = useShowToast();
   const writeDraft = useDraftWriter(draftKey);
   const [store] = useState(() =>
-    createEditorStore(initialProgram, refusal => showToast({ message: describeRefusal(refusal) }))
+    createEditorStore(initialState, refusal => showToast({ message: describeRefusal(refusal) }))
   );
 
   useEffect(() => {
