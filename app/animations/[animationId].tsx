@@ -1,0 +1,1 @@
+export { AnimationScreen as default } from '@/features/animations/AnimationScreen';

@@ -1,0 +1,1 @@
+export { AnimationRoomScreen as default } from '@/features/animations/AnimationRoomScreen';

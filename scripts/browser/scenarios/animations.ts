@@ -1,0 +1,80 @@
+import { ANIMATION_TITLES } from '../../../src/catalog/animationTitles';
+import type { AppDriver, Scenario } from '../scenario';
+
+/** The room renders only the cards near the viewport, so this scrolls down until one appears. */
+async function openAnimation(app: AppDriver, title: string) {
+  const card = app.page.getByLabel(new RegExp(`^${title}, `)).filter({ visible: true });
+  await app.page.mouse.move(160, 300);
+  while ((await card.count()) === 0) {
+    await app.page.mouse.wheel(0, 200);
+    await app.page.waitForTimeout(100);
+  }
+  await card.click();
+  await app.waitForLabel('Step forward');
+}
+
+/** Taps the scrubber at `fraction` of its length. */
+export async function scrubTo(app: AppDriver, fraction: number) {
+  const slider = app.page.getByRole('slider', { name: 'Step' });
+  const { width } = await slider.evaluate(element => element.getBoundingClientRect());
+  await slider.click({ position: { x: Math.min(width - 1, width * fraction), y: 22 } });
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'animations-player',
+    path: '/animations',
+    isMain: true,
+    async run(app) {
+      await app.capture('animations', 'room');
+      await openAnimation(app, 'Bubble sort');
+      await app.tap('Edit input');
+      await app.fill('Numbers', '5, 3, 120, 1');
+      await app.tap('Use this input');
+      await app.waitForText('“120” is too big');
+      await app.capture('animations', 'input-error');
+      await app.fill('Numbers', '40，-12，99，7，-99，63，0，25，-45，7，81，18');
+      await app.tap('Use this input');
+      await app.tap('Play');
+      await app.waitForText('2/67');
+      await scrubTo(app, 0.5);
+      await app.capture('animations', 'twelve-values');
+      await scrubTo(app, 1);
+      await app.waitForText('Output: -99 -45');
+      await app.capture('animations', 'finished');
+    },
+  },
+  {
+    name: 'animations-editors',
+    path: '/animations',
+    async run(app) {
+      await openAnimation(app, 'BFS in a maze');
+      await app.tap('Edit input');
+      await app.tap('Wall at row 0, column 1');
+      await app.capture('animations', 'input-maze');
+      await app.tap('Use this input');
+      await app.tap('Back');
+      await app.capture('animations', 'room-middle');
+      await openAnimation(app, 'Dijkstra');
+      await app.tap('Edit input');
+      await app.fill('Road B–D', 'far');
+      await app.tap('Use this input');
+      await app.capture('animations', 'input-roads');
+      await app.tap('Close Your input');
+      await app.tap('Back');
+      await app.capture('animations', 'room-end');
+    },
+  },
+  {
+    name: 'animations-frames',
+    path: '/animations',
+    async run(app) {
+      for (const [id, title] of Object.entries(ANIMATION_TITLES)) {
+        await openAnimation(app, title);
+        await scrubTo(app, 0.6);
+        await app.capture('animation', id);
+        await app.page.goBack();
+      }
+    },
+  },
+];
