@@ -14,10 +14,15 @@ const PROGRESS_TABLES: TableName[] = [
   'study_days',
 ];
 
+/** The drafts that hold answers to programming items. */
+const ANSWER_DRAFT_PATTERNS = ['exercise:*', 'attempt:*', 'retry:*'];
+
 /** Keeps saved programs, other drafts, downloads, settings and the entitlement. */
 export async function resetProgress(sql: SqlConnection): Promise<void> {
   for (const table of PROGRESS_TABLES) await sql.run(`DELETE FROM ${table}`);
-  await sql.run(`DELETE FROM drafts WHERE key GLOB 'attempt:*' OR key GLOB 'retry:*'`);
+  for (const pattern of ANSWER_DRAFT_PATTERNS) {
+    await sql.run('DELETE FROM drafts WHERE key GLOB ?', [pattern]);
+  }
   await sql.run('UPDATE settings SET streak_days = 0, last_study_date = NULL');
 }
 

@@ -20,8 +20,8 @@ export const PLAY_CODES = {
   networkError: 12,
 } as const;
 
-const CANCELLED_CODES = ['userCancelled', PLAY_CODES.userCanceled];
-const OFFLINE_CODES = [
+const CANCELLED_CODES: StoreFailure['code'][] = ['userCancelled', PLAY_CODES.userCanceled];
+const OFFLINE_CODES: StoreFailure['code'][] = [
   'networkError',
   PLAY_CODES.networkError,
   PLAY_CODES.serviceUnavailable,

@@ -1,0 +1,1 @@
+export type LicenceEntry = { name: string; licence: string; text: string };
