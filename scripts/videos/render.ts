@@ -20,7 +20,7 @@ const VIDEO_OPTIONS = [
   '-colorspace bt709 -color_primaries bt709 -color_trc bt709',
   '-c:v libx264 -preset veryfast -tune animation -crf 25 -g 168 -movflags +faststart',
 ].join(' ');
-const POSTER_OPTIONS = '-vf scale=640:360 -q:v 5 -frames:v 1';
+const POSTER_OPTIONS = '-vf scale=640:360 -q:v 7 -frames:v 1';
 const CONTACT_SHEET_OPTIONS = '-vf scale=400:225,tile=4x6:padding=4:color=white -frames:v 1';
 
 async function encodeFrames(
