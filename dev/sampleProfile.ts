@@ -7,6 +7,7 @@ import { saveProgramState } from '@/database/programProgress';
 import type { SqlConnection } from '@/services/sqlConnection';
 
 import { addSampleAttempts } from './sampleAttempts';
+import { addSampleGameProgress } from './sampleGameProgress';
 
 /** One completed course lesson per entry, that many days ago. The last five make a streak. */
 const STUDY_DAYS_AGO = [16, 13, 12, 8, 4, 3, 2, 1, 0];
@@ -36,5 +37,6 @@ async function addSampleLessons(sql: SqlConnection, now: number): Promise<void> 
 /** Adds a few weeks of a learner's progress. */
 export async function addSampleProfile(sql: SqlConnection, now: number): Promise<void> {
   await addSampleLessons(sql, now);
+  await addSampleGameProgress(sql);
   await addSampleAttempts(sql, now);
 }

@@ -1,0 +1,1 @@
+export { LevelGridScreen as default } from '@/features/games/LevelGridScreen';

@@ -1,0 +1,1 @@
+export { GameListScreen as default } from '@/features/games/GameListScreen';

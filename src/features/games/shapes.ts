@@ -1,0 +1,3 @@
+export const SHAPES = ['circle', 'triangle', 'square', 'star', 'heart', 'diamond'] as const;
+
+export type Shape = (typeof SHAPES)[number];
