@@ -15,9 +15,10 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A code window that shrinks to its parent's height and keeps `line` in the middle. */
+/** A code window that shrinks to its parent's height and keeps `line` in view. */
 export function CurrentLineWindow({ code, line, action, children }: Props) {
   const scrollView = useRef<ScrollViewInstance>(null);
+  const scrollOffset = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
@@ -26,6 +27,9 @@ export function CurrentLineWindow({ code, line, action, children }: Props) {
   useEffect(() => {
     const lineHeight = (contentHeight - 2 * LISTING_PADDING) / lineCount;
     const centredOffset = LISTING_PADDING + (line - 0.5) * lineHeight - viewportHeight / 2;
+    // The listing stays still while `line` and its neighbours are visible, as in a short loop.
+    if (Math.abs(centredOffset - scrollOffset.current) < viewportHeight / 2 - 1.5 * lineHeight)
+      return;
     const y = Math.max(0, Math.min(centredOffset, contentHeight - viewportHeight));
     scrollView.current?.scrollTo({ y, animated: !isMotionReduced });
   }, [line, lineCount, contentHeight, viewportHeight, isMotionReduced]);
@@ -34,7 +38,8 @@ export function CurrentLineWindow({ code, line, action, children }: Props) {
     <CodeFrame action={action}>
       <ScrollView
         ref={scrollView}
-        nestedScrollEnabled
+        scrollEventThrottle={16}
+        onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >

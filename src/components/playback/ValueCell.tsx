@@ -3,17 +3,20 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui';
 import { createStyles, fonts, radius, spacing } from '@/theme';
 
+const MAX_LINE_COUNT = 4;
+
 type Props = {
-  /** Names the value for screen readers, and above the text when `isNameShown`. */
+  /** Names the value for screen readers. */
   name: string;
   text: string;
   isChanged: boolean;
-  isNameShown?: boolean;
+  /** Shown above the text. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
 };
 
 /** A variable or an element. A change is marked by an outline as well as by colour. */
-export function ValueCell({ name, text, isChanged, isNameShown, style }: Props) {
+export function ValueCell({ name, text, isChanged, label, style }: Props) {
   const styles = useStyles();
   return (
     <View
@@ -22,12 +25,12 @@ export function ValueCell({ name, text, isChanged, isNameShown, style }: Props) 
       aria-label={`${name} is ${text}${isChanged ? ', changed' : ''}`}
       style={[styles.cell, isChanged && styles.changed, style]}
     >
-      {isNameShown && (
-        <Text color="secondaryText" numberOfLines={1} style={styles.name}>
-          {name}
+      {label !== undefined && (
+        <Text color="secondaryText" numberOfLines={1} style={styles.label}>
+          {label}
         </Text>
       )}
-      <Text numberOfLines={1} style={styles.text}>
+      <Text numberOfLines={MAX_LINE_COUNT} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -37,6 +40,7 @@ export function ValueCell({ name, text, isChanged, isNameShown, style }: Props) 
 const useStyles = createStyles(({ colors }) => ({
   cell: {
     minWidth: 38,
+    maxWidth: '100%',
     minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
@@ -48,6 +52,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.control,
   },
   changed: { borderColor: colors.incorrect, backgroundColor: colors.warningTint },
-  name: { fontFamily: fonts.code, fontSize: 12, lineHeight: 15 },
+  label: { fontFamily: fonts.code, fontSize: 12, lineHeight: 15 },
   text: { fontFamily: fonts.codeBold, fontSize: 15, lineHeight: 19 },
 }));

@@ -73,9 +73,11 @@ export const MovingBox = memo(function MovingBox(box: BoxShape & MotionProps) {
   return (
     <>
       <AnimatedRect animatedProps={rectGeometry} {...rectProps} />
-      <AnimatedText animatedProps={textPosition} {...textProps}>
-        {box.text}
-      </AnimatedText>
+      {box.text !== '' && (
+        <AnimatedText animatedProps={textPosition} {...textProps}>
+          {box.text}
+        </AnimatedText>
+      )}
     </>
   );
 });

@@ -12,7 +12,7 @@ export const BOLD_TEXT_PROPS = { fontFamily: fonts.codeBold, textAnchor: 'middle
 export function getBoxProps(box: BoxShape, palette: Palette) {
   const { fill, content, outline } = palette[box.tone];
   const shortSide = Math.min(box.width, box.height);
-  const maxFontSize = box.isTextAbove ? 13 : Math.min(22, 5 + box.height * 0.33, box.height * 0.85);
+  const maxFontSize = box.isTextAbove ? 13 : Math.min(22, 5 + shortSide * 0.36, box.height * 0.85);
   const fontSize = Math.min(maxFontSize, getFittingFontSize(box.text, box.width));
   const textCentre = box.isTextAbove ? -8 : box.height / 2;
   return {

@@ -88,10 +88,14 @@ function* generateSteps(input: { n: number }): Generator<Step> {
     return n * rest;
   }
 
-  yield createStep('read', `main wants ${input.n} factorial, and each call will get its own n.`, {
-    ...input,
-    rest: undefined,
-  });
+  yield createStep(
+    'read',
+    `main asks for ${input.n} factorial, and each call will get its own n.`,
+    {
+      ...input,
+      rest: undefined,
+    }
+  );
   const result = yield* callFactorial(input.n);
   yield {
     ...createStep(

@@ -18,10 +18,12 @@ int main() {
   int n, a[100], x, p, q;
 ${READ_ARRAY}
   cin >> x >> p >> q; @request
+  // Insert x at index p.
   for (int i = n; i > p; i--)
     a[i] = a[i - 1]; @right
   a[p] = x; @insert
   n++;
+  // Delete the value at index q.
   n--; @delete
   for (int i = q; i < n; i++)
     a[i] = a[i + 1]; @left

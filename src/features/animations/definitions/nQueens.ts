@@ -1,9 +1,16 @@
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField } from '../input/fields';
 import { createHeader } from '../listings';
-import { drawHeadings } from '../scene/grids';
-import { createRange, getCentre, layOutGrid, type Cell } from '../scene/layout';
-import { drawBox, drawLine, type MarkerShape, type ShapeTone } from '../scene/shapes';
+import { drawHeadings, formatCell } from '../scene/grids';
+import { createRange, getCentre, isSameCell, layOutGrid, type Cell } from '../scene/layout';
+import {
+  drawBox,
+  drawLabel,
+  drawLine,
+  type MarkerShape,
+  type Shape,
+  type ShapeTone,
+} from '../scene/shapes';
 
 const listing = `${createHeader('cstdlib')}
 int n, col[20];
@@ -49,9 +56,17 @@ function* generateSteps({ n }: { n: number }): Generator<Step> {
       .findIndex((other, q) => other === column || Math.abs(other - column) === row - q);
   }
 
-  function getTone(cell: Cell, isSolved: boolean): ShapeTone {
-    if (columns[cell.row] === cell.column) return isSolved ? 'visited' : 'pending';
-    return cell.row >= columns.length && findAttacker(cell) >= 0 ? 'rejected' : 'plain';
+  function drawSquare(cell: Cell, isSolved: boolean, triedCell?: Cell): Shape[] {
+    const id = `cell-${cell.row}-${cell.column}`;
+    const drawBackground = (tone: ShapeTone) => drawBox(id, grid(cell), '', tone);
+    if (columns[cell.row] === cell.column)
+      return [drawBackground(isSolved ? 'visited' : 'pending')];
+    if (cell.row < columns.length || findAttacker(cell) < 0) return [drawBackground('plain')];
+    const mark = isSameCell(cell, triedCell) ? '' : '×';
+    return [
+      drawBackground('rejected'),
+      drawLabel(`${id}-mark`, getCentre(grid(cell)), mark, { tone: 'rejected' }),
+    ];
   }
 
   function drawQueen(cell: Cell, tone: ShapeTone): MarkerShape {
@@ -64,14 +79,7 @@ function* generateSteps({ n }: { n: number }): Generator<Step> {
     const isSolved = label === 'print';
     const shapes = [
       ...indices.flatMap(row =>
-        indices.map(column =>
-          drawBox(
-            `cell-${row}-${column}`,
-            grid({ row, column }),
-            '',
-            getTone({ row, column }, isSolved)
-          )
-        )
+        indices.flatMap(column => drawSquare({ row, column }, isSolved, cell))
       ),
       ...drawHeadings(grid, { rows: indices, columns: indices }, cell),
       ...columns.map((column, row) => drawQueen({ row, column }, isSolved ? 'done' : 'primary')),
@@ -97,13 +105,13 @@ function* generateSteps({ n }: { n: number }): Generator<Step> {
         const line = columns[attacker] === column ? 'down its column' : 'along a diagonal';
         yield createStep(
           'attacked',
-          `The queen in row ${attacker} attacks (${row}, ${column}) ${line}.`,
+          `The queen in row ${attacker} attacks ${formatCell(cell)} ${line}.`,
           cell
         );
         continue;
       }
       columns.push(column);
-      yield createStep('safe', `Nothing attacks (${row}, ${column}), so a queen goes there.`, cell);
+      yield createStep('safe', `Nothing attacks ${formatCell(cell)}, so a queen goes there.`, cell);
       if (yield* solveRow(row + 1)) return true;
       columns.pop();
     }

@@ -69,7 +69,7 @@ function* generateSteps(input: { n: number }): Generator<Step> {
       ...(failedDivisor ? [drawNode(depth + 1, true, failedDivisor, 'rejected')] : []),
       drawFormula(190, depth > 0 ? `${input.n} = ${[...factors, n].join(' × ')}` : ''),
     ];
-    return { label, caption, variables: { n, p, 'n % p': n % p }, shapes };
+    return { label, caption, variables: { n, p }, shapes };
   }
 
   yield createStep('read', `Split ${n} into primes, trying the smallest divisor first.`);

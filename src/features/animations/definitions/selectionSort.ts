@@ -21,8 +21,8 @@ ${PRINT_ARRAY}
 function* generateSteps({ values }: { values: number[] }): Generator<Step> {
   const items = createItems(values);
 
-  function createStep(label: string, caption: string, i: number, low?: number, j?: number): Step {
-    const sortedCount = low === undefined ? i + 1 : i;
+  function createStep(label: string, caption: string, i: number, low: number, j?: number): Step {
+    const sortedCount = label === 'swap' ? i + 1 : i;
     const shapes = drawBars(
       items,
       index => {
@@ -31,7 +31,7 @@ function* generateSteps({ values }: { values: number[] }): Generator<Step> {
       },
       { low, j }
     );
-    return { label, caption, variables: { i, j, low, 'a[low]': items[low ?? i].value }, shapes };
+    return { label, caption, variables: { i, j, low, 'a[low]': items[low].value }, shapes };
   }
 
   yield {
@@ -63,7 +63,8 @@ function* generateSteps({ values }: { values: number[] }): Generator<Step> {
     yield createStep(
       'swap',
       `${items[i].value} is the smallest left, so it ${action} index ${i}.`,
-      i
+      i,
+      low
     );
   }
 
@@ -71,7 +72,6 @@ function* generateSteps({ values }: { values: number[] }): Generator<Step> {
     label: 'print',
     caption: `Only the biggest value, ${Math.max(...values)}, is left, so the array is sorted.`,
     shapes: drawBars(items, () => 'done'),
-    variables: { i: undefined },
     output: formatItems(items),
   };
 }

@@ -20,7 +20,7 @@ function getEdgePoint(rect: Rect, towards: Rect): Point {
   const centre = getCentre(rect);
   const dx = getCentre(towards).x - centre.x;
   const dy = getCentre(towards).y - centre.y;
-  const fraction = 0.3 / Math.max(Math.abs(dx) / rect.width, Math.abs(dy) / rect.height);
+  const fraction = 0.33 / Math.max(Math.abs(dx) / rect.width, Math.abs(dy) / rect.height);
   return { x: centre.x + dx * fraction, y: centre.y + dy * fraction };
 }
 
@@ -117,8 +117,9 @@ export function getNeighbours({ row, column }: Cell): Cell[] {
   ].filter(cell => MAZE_INDICES.includes(cell.row) && MAZE_INDICES.includes(cell.column));
 }
 
+/** The non-breaking space keeps the coordinates on one line of a caption. */
 export function formatCell({ row, column }: Cell): string {
-  return `(${row}, ${column})`;
+  return `(${row},\u00A0${column})`;
 }
 
 const MAX_LISTED_CELL_COUNT = 7;
@@ -135,7 +136,7 @@ export function drawCellList(title: string, cells: Cell[]): Shape[] {
   });
   const remainder = hiddenCount > 0 ? `+${hiddenCount} more` : '';
   return [
-    drawLabel('list-title', { x: x + width / 2, y: 8 }, title),
+    drawLabel('list-title', { x: x + width / 2, y: 6 }, title),
     drawLabel('list-remainder', { x: x + width / 2, y: 191 }, remainder),
     ...boxes,
   ];

@@ -1,0 +1,1 @@
+export { StepThroughScreen as default } from '@/features/debugger/StepThroughScreen';
