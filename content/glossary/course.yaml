@@ -133,7 +133,7 @@ precedence:
 integer-division:
   term: integer division
   definition: Dividing one integer by another and dropping the fraction.
-  chinese: 整除运算
+  chinese: 整数除法
 remainder:
   term: remainder
   definition: What is left over after integer division, found with %.
@@ -316,7 +316,7 @@ member:
   chinese: 成员
 two-dimensional-array:
   term: two-dimensional array
-  definition: An array arranged in rows and columns, where each element has two indices.
+  definition: An array arranged in rows and columns, where each element has two indexes.
   chinese: 二维数组
 main-diagonal:
   term: main diagonal

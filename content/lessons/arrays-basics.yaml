@@ -20,7 +20,7 @@ pages:
       int a[5] = {7, 4, 9, 2, 6};
       ```
 
-      ![An array of five elements with indices 0 to 4. a[2] is 9](course-array)
+      ![An array of five elements with indexes 0 to 4. a[2] is 9](course-array)
 
       Each box is an [element](term:element). Its number is its [index](term:index), and counting starts at **0**. So `a[0]` is the first element and `a[4]` is the last.
 
@@ -54,7 +54,7 @@ pages:
         cout << ages[2];
       answer: '9'
       check: output
-      explanation: 'The indices go 0, 1, 2, so `ages[2]` is the third element. The second one, 11, is `ages[1]`.'
+      explanation: 'The indexes go 0, 1, 2, so `ages[2]` is the third element. The second one, 11, is `ages[1]`.'
 
   - id: loops
     kind: explain
@@ -112,7 +112,7 @@ pages:
       answer: B
       check: fill
       prints: '567'
-      explanation: 'The indices are 0, 1 and 2, which are all less than 3. `i < 2` would stop before the last element.'
+      explanation: 'The indexes are 0, 1 and 2, which are all less than 3. `i < 2` would stop before the last element.'
 
   - id: write-it
     kind: exercise
@@ -229,7 +229,7 @@ quiz:
       - 'b[9]'
     optionFormat: code
     answer: D
-    explanation: 'Ten elements have the indices 0 to 9. `b[10]` is out of bounds.'
+    explanation: 'Ten elements have the indexes 0 to 9. `b[10]` is out of bounds.'
 
   - id: q2
     type: choice
@@ -251,7 +251,7 @@ quiz:
     type: truefalse
     stem: 'C++ always shows an error message when you use an index that is out of bounds.'
     answer: false
-    explanation: 'C++ does not check array indices. The program may crash, or it may quietly give a wrong answer.'
+    explanation: 'C++ does not check array indexes. The program may crash, or it may quietly give a wrong answer.'
 
   - id: q4
     type: blank

@@ -124,7 +124,7 @@ pages:
         - 'int tally[13] = {};'
       optionFormat: code
       answer: D
-      explanation: You need the indices 0 to 12, which is 13 elements. An array of size 12 stops at index 11.
+      explanation: You need the indexes 0 to 12, which is 13 elements. An array of size 12 stops at index 11.
 
   - id: write-it
     kind: exercise
@@ -281,7 +281,8 @@ quiz:
 
   - id: q5
     type: choice
-    stem: '`tally` has 26 counters, one for each small letter. Which statement counts the letter `c`?'
+    stem: |-
+      `tally` has 26 counters, one for each small letter. The `char` variable `c` holds a small letter. Which statement counts it?
     options:
       - 'tally[c]++;'
       - 'tally[''a'' - c]++;'

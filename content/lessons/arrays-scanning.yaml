@@ -233,7 +233,7 @@ quiz:
       - Arrays cannot hold negative values
       - It makes a loop stop
     answer: A
-    explanation: Indices start at 0, so -1 cannot be mistaken for a position. 0 would not do, because it means the first element.
+    explanation: Indexes start at 0, so -1 cannot be mistaken for a position. 0 would not do, because it means the first element.
 
   - id: q2
     type: blank

@@ -2,7 +2,7 @@ unit: arrays
 order: 5
 title: String tools
 summary: Join, compare, cut and search text.
-durationMin: 9
+durationMin: 10
 level: 3
 tags: [strings]
 requiredUnits: []
@@ -50,19 +50,23 @@ pages:
     kind: exercise
     item:
       type: choice
-      stem: What does this print?
+      stem: |-
+        What does this print?
       code: |
-        string a = "12", b = "3";
-        cout << a + b;
+        string a = "up", b = "set";
+        a += b;
+        b = "re" + b;
+        cout << a << " " << b;
       options:
-        - '15'
-        - '12 3'
-        - '123'
-        - '312'
+        - "upset reset"
+        - "upreset reset"
+        - "setup setre"
+        - "up reset"
       optionFormat: code
-      answer: C
+      answer: A
       check: output
-      explanation: 'These are strings, so `+` joins them. It would add up to 15 only if they were numbers.'
+      explanation: |-
+        `+=` adds `set` to the end of `a`. Changing `b` afterwards does not change `a` again.
 
   - id: cut
     kind: explain
@@ -117,6 +121,37 @@ pages:
       check: output
       explanation: Start at index 1 and take four characters. The 4 is how many to take, not the index to stop before.
 
+  - id: char-arrays
+    kind: example
+    title: Two more for the exam
+    body: |
+      A `string` can be edited. `s.erase(start, count)` cuts characters out, and `s.insert(start, text)` puts some in. `s.replace(start, count, text)` does both.
+
+      Older programs keep text in a `char` array. The invisible character `'\0'` marks its end, so `"cat"` needs **four** elements.
+
+      Its tools are in `<cstring>`. `strlen` counts the characters before the marker. `strcmp` gives 0 when two texts match.
+    code: |
+      #include <cstring>
+      #include <iostream>
+      #include <string>
+      using namespace std;
+
+      int main() {
+        string s = "boat";
+        s.erase(1, 1);
+        s.insert(2, "s");
+        s.replace(0, 1, "f");
+        cout << s << endl;
+
+        char pet[4] = "cat";
+        cout << strlen(pet) << endl;
+        cout << strcmp(pet, "cat") << endl;
+        return 0;
+      }
+    output: |
+      fast
+      3
+      0
   - id: write-it
     kind: exercise
     item:
@@ -209,6 +244,7 @@ pages:
       - `substr(start, count)` copies a piece.
       - `find` gives an index, or `string::npos`.
       - `getline(cin, s)` reads a whole line.
+      - Text in a `char` array ends with `'\0'`.
 
 quiz:
   - id: q1
@@ -222,14 +258,23 @@ quiz:
     explanation: '`find` reports the first match, which starts at index 0. It does not count the matches or go on to the one at index 2.'
 
   - id: q2
-    type: truefalse
-    stem: 'As strings, `"100"` comes before `"9"`.'
+    type: choice
+    stem: |-
+      Remember that true prints as 1. What does this print?
     code: |
-      string a = "100", b = "9";
-      cout << (a < b);
-    answer: true
-    prints: '1'
-    explanation: 'The first characters decide, and `''1''` comes before `''9''`. Strings are not compared by length or as numbers.'
+      string a = "zoo", b = "apple";
+      string c = "Zoo";
+      cout << (a < b) << (c < b);
+    options:
+      - "00"
+      - "11"
+      - "01"
+      - "10"
+    optionFormat: code
+    answer: C
+    check: output
+    explanation: |-
+      `zoo` comes after `apple`, even though it is shorter. But capitals come before all small letters, so `Zoo` comes first.
 
   - id: q3
     type: choice

@@ -14,7 +14,7 @@ pages:
     body: |
       In a crossword, each letter has its own square. A string is the same: it works like an array of `char`.
 
-      ![The string PLANET has indices 0 to 5 and size 6](course-string)
+      ![The string PLANET has indexes 0 to 5 and size 6](course-string)
 
       - `s[0]` is the first character.
       - `s.size()` is the number of characters. `s.length()` means the same.
@@ -225,7 +225,7 @@ quiz:
       - 's[n + 1]'
     optionFormat: code
     answer: C
-    explanation: 'The indices run from 0 to `n - 1`. `s[n]` is one step past the last character.'
+    explanation: 'The indexes run from 0 to `n - 1`. `s[n]` is one step past the last character.'
 
   - id: q3
     type: choice
@@ -243,7 +243,7 @@ quiz:
     optionFormat: code
     answer: B
     check: output
-    explanation: 'The indices are 0, 2 and 4. You would get `adn` by starting from index 1.'
+    explanation: 'The indexes are 0, 2 and 4. You would get `adn` by starting from index 1.'
 
   - id: q4
     type: truefalse

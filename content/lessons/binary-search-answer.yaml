@@ -111,8 +111,8 @@ pages:
     item:
       type: program
       title: The holiday reading plan
-      stem: |
-        You have n books to finish in d days. You pick a daily limit of k pages. Each day you read up to k pages of just one book. If you finish it early, you rest until tomorrow. What is the smallest k that gets every book read in time?
+      stem: |-
+        You have n books to finish in d days, and you read just one book each day. You pick a number k. On your first day with a book, you read up to k pages. By then the story is exciting, so on each later day with it you read up to 2 × k pages. What is the smallest k that gets every book read in time?
       inputFormat: The first line has n and d. The second has the number of pages in each book.
       outputFormat: The smallest k.
       constraints: 1 ≤ n ≤ 200, n ≤ d ≤ 1,000,000, and each book has 1 to 1,000,000 pages.
@@ -120,7 +120,7 @@ pages:
         - input: |
             3 6
             10 25 12
-          expected: "10\n"
+          expected: "9\n"
         - input: |
             2 2
             7 30
@@ -133,7 +133,7 @@ pages:
         - input: |
             1 3
             10
-          expected: "4\n"
+          expected: "2\n"
         - input: |
             1 1000000
             1000000
@@ -149,7 +149,7 @@ pages:
         - input: |
             4 8
             20 20 20 20
-          expected: "10\n"
+          expected: "7\n"
         - generate: |
             200 200
             {ints 200 900000 1000000}
@@ -157,11 +157,12 @@ pages:
         - generate: |
             200 350
             {ints 200 1 1000000}
-          expected: "437551\n"
+          expected: "320688\n"
       hints:
-        - A book of p pages takes `(p + k - 1) / k` days. That is p ÷ k, rounded up.
-        - Binary search for k from 1 to 1,000,000. When a k works, note it and try smaller.
+        - "A book takes one day, plus its remaining pages divided by 2 × k, rounded up. To round x ÷ y up, use `(x + y - 1) / y`."
+        - "Binary search for k from 1 to 1,000,000. When a k works, note it and try smaller."
       referenceCode: |
+        #include <algorithm>
         #include <iostream>
         using namespace std;
 
@@ -169,9 +170,12 @@ pages:
 
         bool canFinish(int k) {
           int days = 0;
-          // Round each book's days up.
-          for (int i = 0; i < n; i++)
-            days += (pages[i] + k - 1) / k;
+          // One slow day, then the fast days,
+          // rounded up.
+          for (int i = 0; i < n; i++) {
+            int rest = max(0, pages[i] - k);
+            days += 1 + (rest + 2*k - 1) / (2*k);
+          }
           return days <= d;
         }
 
@@ -193,6 +197,7 @@ pages:
           return 0;
         }
       wrongCode: |
+        #include <algorithm>
         #include <iostream>
         using namespace std;
 
@@ -200,8 +205,10 @@ pages:
 
         bool canFinish(int k) {
           int days = 0;
-          for (int i = 0; i < n; i++)
-            days += pages[i] / k;
+          for (int i = 0; i < n; i++) {
+            int rest = max(0, pages[i] - k);
+            days += 1 + rest / (2*k);
+          }
           return days <= d;
         }
 
@@ -223,6 +230,7 @@ pages:
           return 0;
         }
       slowCode: |
+        #include <algorithm>
         #include <iostream>
         using namespace std;
 
@@ -230,8 +238,10 @@ pages:
 
         bool canFinish(int k) {
           int days = 0;
-          for (int i = 0; i < n; i++)
-            days += (pages[i] + k - 1) / k;
+          for (int i = 0; i < n; i++) {
+            int rest = max(0, pages[i] - k);
+            days += 1 + (rest + 2*k - 1) / (2*k);
+          }
           return days <= d;
         }
 

@@ -93,21 +93,22 @@ pages:
     kind: exercise
     item:
       type: choice
-      stem: |
-        What does this print?
+      stem: |-
+        There is no 5 in this array. What does this print?
       code: |
-        int a[5] = {2, 6, 6, 6, 9};
-        cout << upper_bound(a, a + 5, 6) - a;
+        int a[5] = {1, 4, 4, 7, 9};
+        int k = upper_bound(a, a + 5, 5) - a;
+        cout << k << " " << a[k];
       options:
-        - '4'
-        - '3'
-        - '1'
-        - '9'
+        - "2 4"
+        - "3 7"
+        - "1 4"
+        - "4 9"
       optionFormat: code
-      answer: A
+      answer: B
       check: output
-      explanation: |
-        The first value greater than 6 is at index 4. The upper bound is just **after** the last 6, which is at index 3.
+      explanation: |-
+        The first value greater than 5 is the 7, at index 3. The search does not pick the nearest value, which would be a 4.
   - id: write-it
     kind: exercise
     item:

@@ -228,19 +228,27 @@ quiz:
     explanation: |
       Each cell uses the one above and the one on its left. Arrays can be filled in any order, but those two must come first.
   - id: q2
-    type: blank
-    stem: |
-      What does this print?
+    type: choice
+    stem: |-
+      Here you may also step diagonally, down and to the right. What does this print?
     code: |
-      int dp[4] = {1, 1, 1, 1};
-      for (int r = 2; r <= 3; r++)
-        for (int c = 1; c < 4; c++)
-          dp[c] += dp[c - 1];
-      cout << dp[3];
-    answer: '10'
+      int dp[4][4] = {};
+      dp[0][0] = 1;
+      for (int r = 1; r <= 2; r++)
+        for (int c = 1; c <= 3; c++)
+          dp[r][c] = dp[r-1][c] + dp[r][c-1]
+                   + dp[r-1][c-1];
+      cout << dp[2][3];
     check: output
-    explanation: |
-      One array is reused for each row. It becomes 1 2 3 4, then 1 3 6 10. Stopping after one turn would give 4.
+    options:
+      - "3"
+      - "4"
+      - "6"
+      - "5"
+    optionFormat: code
+    answer: D
+    explanation: |-
+      The top row is 1 1 1. Each cell below adds three entries, so the second row is 1 3 5. Without the diagonal step there would be 3 routes.
   - id: q3
     type: truefalse
     stem: |

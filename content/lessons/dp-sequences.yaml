@@ -225,27 +225,27 @@ pages:
 quiz:
   - id: q1
     type: choice
-    stem: |
-      What does this print?
+    stem: |-
+      Each entry is the length of the longest **falling** subsequence that ends there. What does this print?
     code: |
-      int a[4] = {2, 5, 7, 3}, dp[4];
-      for (int i = 0; i < 4; i++) {
+      int a[5] = {6, 8, 4, 5, 1}, dp[5];
+      for (int i = 0; i < 5; i++) {
         dp[i] = 1;
         for (int j = 0; j < i; j++)
-          if (a[j] < a[i])
+          if (a[j] > a[i])
             dp[i] = max(dp[i], dp[j] + 1);
+        cout << dp[i];
       }
-      cout << dp[3];
     options:
-      - '2'
-      - '3'
-      - '1'
-      - '4'
+      - "11234"
+      - "12121"
+      - "11223"
+      - "11213"
     optionFormat: code
-    answer: A
+    answer: C
     check: output
-    explanation: |
-      `dp[3]` must end at the 3, which can only follow the 2. The longest overall has length 3, but it ends at the 7.
+    explanation: |-
+      Both 4 and 5 can follow the 8, and the 1 can follow either of them. The 5 does not start again at 1, because a subsequence may skip the 4.
   - id: q2
     type: blank
     stem: |

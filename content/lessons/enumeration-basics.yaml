@@ -26,6 +26,8 @@ pages:
       ![The sizes 1 to 12, with 1, 2, 3, 4, 6 and 12 marked](algorithm-candidates)
 
       The loop offers each candidate. The `if` keeps those that leave nobody over.
+
+      Like an `if`, a loop needs no braces when its body is just one statement.
     code: |
       #include <iostream>
       using namespace std;
@@ -205,7 +207,7 @@ quiz:
       - 'Count down from 500 and stop at the first pass'
     answer: D
     explanation: |
-      Counting down meets big candidates first, so the first pass is the biggest. Counting up finds the smallest instead.
+      Counting down meets big candidates first, so the first one that passes is the biggest. Counting up finds the smallest instead.
   - id: q2
     type: blank
     stem: |

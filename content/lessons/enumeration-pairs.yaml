@@ -12,18 +12,18 @@ pages:
     kind: explain
     title: Two things to choose
     body: |
-      Pencils cost 3 coins and rubbers cost 5. You want to spend exactly 30 coins. How many of each can you buy?
+      Pencils cost 3 coins and erasers cost 5. You want to spend exactly 30 coins. How many of each can you buy?
 
-      Now a [candidate](term:candidate) has two parts: a number of pencils and a number of rubbers.
+      Now a [candidate](term:candidate) has two parts: a number of pencils and a number of erasers.
 
-      Use one loop for each part. For **every** number of pencils, the inner loop tries **every** number of rubbers. No combination can slip through.
+      Use one loop for each part. For **every** number of pencils, the inner loop tries **every** number of erasers. No combination can slip through.
   - id: spend-it-all
     kind: example
     title: Spend it all
     body: |
-      Thirty coins buy at most 10 pencils or 6 rubbers. Both loops start at 0, because buying none is allowed.
+      Thirty coins buy at most 10 pencils or 6 erasers. Both loops start at 0, because buying none is allowed.
 
-      Each line shows pencils, then rubbers.
+      Each line shows pencils, then erasers.
     code: |
       #include <iostream>
       using namespace std;

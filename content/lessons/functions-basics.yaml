@@ -91,7 +91,7 @@ pages:
 
       The values in a call are its [arguments](term:argument). In `drawLine(5, '*')`, the 5 goes into `n` and the star into `c`. They are matched in order.
 
-      C++ must know a function before it is called. To put one below `main`, copy its first line above `main` and end that with a semicolon.
+      C++ must know a function before it is called. To put one below `main`, copy its first line above `main`, with a semicolon instead of the `{`.
 
   - id: lines
     kind: example

@@ -2,7 +2,7 @@ unit: functions
 order: 2
 title: Getting an answer back
 summary: Write functions that work things out.
-durationMin: 9
+durationMin: 10
 level: 4
 tags: [functions]
 requiredUnits: []
@@ -136,6 +136,35 @@ pages:
       check: output
       explanation: '9 is more than 5, so the function returns 1 and ends. The second `if` is never reached.'
 
+  - id: defaults-overloads
+    kind: example
+    title: One name, different calls
+    body: |
+      A parameter can have a **default value**. It is used when the call leaves that argument out. Parameters with defaults must come last.
+
+      Two functions may also share a name, if their parameters differ. This is called **overloading**. C++ picks the one that fits the arguments. A different return type alone is not enough.
+    code: |
+      #include <iostream>
+      using namespace std;
+
+      int grow(int size, int extra = 1) {
+        return size + extra;
+      }
+
+      double grow(double size) {
+        return size * 2;
+      }
+
+      int main() {
+        cout << grow(5) << endl;
+        cout << grow(5, 3) << endl;
+        cout << grow(1.25) << endl;
+        return 0;
+      }
+    output: |
+      6
+      8
+      2.5
   - id: write-it
     kind: exercise
     item:

@@ -2,7 +2,7 @@ unit: functions
 order: 3
 title: Where a name lives
 summary: Learn who can see each variable.
-durationMin: 8
+durationMin: 9
 level: 4
 tags: [scope]
 requiredUnits: []
@@ -131,6 +131,29 @@ pages:
       check: output
       explanation: 'In `main`, the local `x` hides the global. But `show` cannot see the locals of `main`, so it prints the global 1.'
 
+  - id: static-local
+    kind: example
+    title: A local that remembers
+    body: |
+      Put `static` before a local variable, and it is made only **once**. It keeps its value between calls, like a global. But only its own function can see it.
+    code: |
+      #include <iostream>
+      using namespace std;
+
+      void addLap() {
+        static int laps = 0;
+        laps++;
+        cout << "Lap " << laps << endl;
+      }
+
+      int main() {
+        addLap();
+        addLap();
+        return 0;
+      }
+    output: |
+      Lap 1
+      Lap 2
   - id: write-it
     kind: exercise
     item:
@@ -241,6 +264,7 @@ pages:
       - A local variable lives only inside its braces.
       - A global variable is shared, and starts at zero.
       - A local hides an outer variable of the same name.
+      - A `static` local keeps its value between calls.
 
 quiz:
   - id: q1

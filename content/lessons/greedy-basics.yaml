@@ -60,7 +60,7 @@ pages:
 
       So how can you trust one? Try a **swap argument**.
 
-      Say you want as many toys as you can afford. If your basket has a dear toy while a cheaper one is on the shelf, swap them. You have just as many toys, and more money. So cheapest first can never lose.
+      Say you want as many toys as you can afford. If your basket has an expensive toy while a cheaper one is on the shelf, swap them. You have just as many toys, and more money. So cheapest first can never lose.
   - id: as-many-toys-as-possible
     kind: example
     title: As many toys as possible
@@ -251,7 +251,7 @@ quiz:
       - '12'
     answer: C
     explanation: |
-      Take both kilos of the dearer spice, then one of the other: 18 + 4. There is not enough of the dearer one to make 27.
+      Take both kilos of the 9-coin spice, then one of the other: 18 + 4. There is not enough of the 9-coin spice to make 27.
   - id: q5
     type: truefalse
     stem: |

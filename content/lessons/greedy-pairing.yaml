@@ -256,8 +256,8 @@ quiz:
       9 goes alone, 6 goes with 2, and 5 goes alone. Four people do not always fit into two boats.
   - id: q3
     type: truefalse
-    stem: |
-      Two pointers, `l` and `r`, close in from both ends to fill canoes. The loop can use `l < r` as its condition and still seat everybody.
+    stem: |-
+      Two pointers, `l` and `r`, close in from both ends to fill canoes. A loop that runs only while `l < r` is sure to have seated everybody when it ends.
     answer: false
     explanation: |
       When `l` equals `r`, one person is still waiting. The loop needs `<=` to give them a canoe.

@@ -245,13 +245,13 @@ quiz:
     type: blank
     stem: 'How many cells does `int board[5][8];` have?'
     answer: '40'
-    explanation: There are 5 rows of 8 cells, so multiply. The numbers in a declaration are sizes, not last indices.
+    explanation: There are 5 rows of 8 cells, so multiply. The numbers in a declaration are sizes, not last indexes.
 
   - id: q2
     type: truefalse
     stem: '`g[1][2]` and `g[2][1]` are the same cell.'
     answer: false
-    explanation: The first is in row 1 and the second is in row 2. The order of the two indices matters.
+    explanation: The first is in row 1 and the second is in row 2. The order of the two indexes matters.
 
   - id: q3
     type: choice

@@ -16,7 +16,7 @@ pages:
 
       From any cell, a player can step in four directions.
 
-      ![The four neighbours of cell r, c and their indices](course-neighbours)
+      ![The four neighbours of cell r, c and their indexes](course-neighbours)
 
       Row 0 is at the top. So going **up** makes the row number **smaller**.
 

@@ -75,11 +75,11 @@ pages:
     body: |
       In noughts and crosses, you can also win on a slant. A square grid has two diagonals.
 
-      ![The main diagonal has equal indices. On the other, the indices add up to n - 1](course-diagonals)
+      ![The main diagonal has equal indexes. On the other, the indexes add up to n - 1](course-diagonals)
 
       On the [main diagonal](term:main-diagonal), the row equals the column. Its cells are `g[i][i]`.
 
-      On the other one, the column goes down as the row goes up. Its cells are `g[i][n - 1 - i]`.
+      On the other one, the column number gets smaller as the row number gets bigger. Its cells are `g[i][n - 1 - i]`.
 
       A diagonal has only `n` cells, so one loop is enough.
 

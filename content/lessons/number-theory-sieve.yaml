@@ -2,7 +2,7 @@ unit: number-theory
 order: 2
 title: The prime sieve
 summary: Find every prime at once by crossing numbers out.
-durationMin: 9
+durationMin: 10
 level: 5
 tags: [primes]
 requiredUnits: [loops, arrays, functions]
@@ -95,6 +95,45 @@ pages:
       answer: '49'
       explanation: |
         It is 7 × 7. The smaller multiples 14, 21, 28, 35 and 42 have already gone.
+  - id: linear-sieve
+    kind: example
+    title: Cross out only once
+    body: |
+      Our sieve crosses out 12 twice, for 2 and for 3. The **linear sieve** crosses out each number just once, using its **smallest** prime factor. So it takes O(n) time.
+
+      It multiplies each `i` by the primes found so far, and stops after a prime that divides `i`. For `i` = 4 it crosses out 8 and stops. The 12 waits for 6 × 2.
+    code: |
+      #include <iostream>
+      #include <vector>
+      using namespace std;
+
+      int main() {
+        bool crossed[21] = {};
+        vector<int> primes;
+        for (int i = 2; i <= 20; i++) {
+          if (!crossed[i]) primes.push_back(i);
+          for (int p : primes) {
+            if (i * p > 20) break;
+            crossed[i * p] = true;
+            cout << i << " x " << p << " = ";
+            cout << i * p << endl;
+            if (i % p == 0) break;
+          }
+        }
+        return 0;
+      }
+    output: |
+      2 x 2 = 4
+      3 x 2 = 6
+      3 x 3 = 9
+      4 x 2 = 8
+      5 x 2 = 10
+      5 x 3 = 15
+      6 x 2 = 12
+      7 x 2 = 14
+      8 x 2 = 16
+      9 x 2 = 18
+      10 x 2 = 20
   - id: write-it
     kind: exercise
     item:
@@ -190,6 +229,7 @@ pages:
       - A sieve finds all the primes up to a limit.
       - Each prime crosses out its multiples, from `i * i` in steps of `i`.
       - Whatever is left, from 2 upwards, is prime.
+      - The linear sieve crosses out each number only once.
 quiz:
   - id: q1
     type: choice

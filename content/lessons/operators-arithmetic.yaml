@@ -53,7 +53,8 @@ pages:
         cout << 20 - 4 * 3;
       answer: '8'
       check: output
-      explanation: 'Multiply first: 4 * 3 is 12. Then 20 - 12 is 8. Going from left to right would wrongly give 48.'
+      explanation: |-
+        Multiply first: `4 * 3` is 12. Then `20 - 12` is 8. Going from left to right would wrongly give 48.
 
   - id: formulas
     kind: explain
@@ -208,7 +209,7 @@ quiz:
       cout << 2 * (a + (a - 1) * 4);
     answer: '22'
     check: output
-    explanation: 'The inner brackets give 2, and 2 * 4 is 8. Adding `a` makes 11, which doubles to 22. Inside brackets, `*` still goes before `+`.'
+    explanation: 'The inner brackets give 2, and `2 * 4` is 8. Adding `a` makes 11, which doubles to 22. Inside brackets, `*` still goes before `+`.'
 
   - id: q3
     type: truefalse

@@ -223,7 +223,7 @@ quiz:
     optionFormat: code
     answer: C
     check: output
-    explanation: 'The whole right side comes first, so this is 4 * 5. It is not 4 * 2 + 3.'
+    explanation: 'The whole right side comes first, so this is `4 * 5`. It is not `4 * 2 + 3`.'
 
   - id: q3
     type: blank

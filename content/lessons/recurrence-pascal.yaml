@@ -16,7 +16,7 @@ pages:
 
       ![Rows 0 to 5 of the triangle, with 3 and 3 adding to 6](algorithm-pascal)
 
-      This is [Pascal's triangle](term:pascal-triangle). In China it is named after Yang Hui, who wrote about it centuries earlier.
+      This is [Pascal's triangle](term:pascal-triangle). In China it is named after Yang Hui, who wrote about it centuries before Pascal did.
 
       It is a [recurrence](term:recurrence) with two indexes: the row, and the position in the row. Both start at 0.
   - id: build-five-rows

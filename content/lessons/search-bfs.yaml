@@ -136,54 +136,46 @@ pages:
     item:
       type: program
       title: The odd lift
-      stem: |
-        A tower has floors 1 to n. Its lift has just two buttons. One goes up exactly a floors, and the other goes down exactly b floors. A button does nothing if it would take you outside the tower. What is the fewest presses from floor 1 to floor t?
-      inputFormat: 'Four integers: n, a, b and t.'
+      stem: |-
+        A tower has floors 1 to n. Its lift has just two buttons. One goes up exactly a floors, and the other goes down exactly b floors. Floor w has wet paint, so the lift may pass it but not stop there. A button does nothing if it would end on floor w or outside the tower. What is the fewest presses from floor 1 to floor t?
+      inputFormat: |-
+        Five integers: n, a, b, t and w.
       outputFormat: The fewest presses, or -1 if floor t cannot be reached.
-      constraints: 1 ≤ a, b, t ≤ n ≤ 1000
+      constraints: |-
+        1 ≤ a, b, t ≤ n ≤ 1000, and 2 ≤ w ≤ n
       samples:
-        - input: |
-            10 5 2 4
+        - input: "10 5 2 4 9\n"
           expected: "2\n"
-        - input: |
-            8 2 2 6
+        - input: "10 5 2 4 6\n"
           expected: "-1\n"
       tests:
-        - input: |
-            1 1 1 1
+        - input: "2 1 1 1 2\n"
           expected: "0\n"
-        - input: |
-            10 3 1 10
-          expected: "3\n"
-        - input: |
-            5 5 1 2
+        - input: "10 3 1 10 4\n"
           expected: "-1\n"
-        - input: |
-            6 5 1 2
+        - input: "10 3 1 10 7\n"
+          expected: "-1\n"
+        - input: "6 5 1 2 2\n"
+          expected: "-1\n"
+        - input: "7 4 3 7 4\n"
           expected: "5\n"
-        - input: |
-            7 4 3 7
-          expected: "5\n"
-        - input: |
-            1000 1 1 1000
-          expected: "999\n"
-        - input: |
-            1000 37 23 500
+        - input: "1000 1 1 999 1000\n"
+          expected: "998\n"
+        - input: "1000 37 23 500 75\n"
           expected: "67\n"
-        - input: |
-            1000 600 599 3
+        - input: "1000 600 599 3 500\n"
           expected: "4\n"
       hints:
-        - 'Treat each floor as a cell with two neighbours: `f + a` and `f - b`.'
-        - Fill `dist` with −1, give floor 1 a distance of 0, and run BFS. Then print `dist[t]`.
+        - "Treat each floor as a cell with two neighbours: `f + a` and `f - b`. Floor w is a wall."
+        - "Fill `dist` with −1, give floor 1 a distance of 0, and run BFS. Then print `dist[t]`."
       referenceCode: |
         #include <iostream>
         #include <queue>
         using namespace std;
 
         int main() {
-          int n, a, b, t, dist[1001];
-          cin >> n >> a >> b >> t;
+          int n, a, b, t, wet, dist[1001];
+          cin >> n >> a >> b >> t >> wet;
           // -1 marks an unvisited floor.
           for (int f = 1; f <= n; f++)
             dist[f] = -1;
@@ -197,6 +189,7 @@ pages:
             for (int d = 0; d < 2; d++) {
               int to = f + step[d];
               if (to < 1 || to > n) continue;
+              if (to == wet) continue;
               if (dist[to] != -1) continue;
               dist[to] = dist[f] + 1;
               q.push(to);
@@ -211,8 +204,8 @@ pages:
         using namespace std;
 
         int main() {
-          int n, a, b, t, dist[1001];
-          cin >> n >> a >> b >> t;
+          int n, a, b, t, wet, dist[1001];
+          cin >> n >> a >> b >> t >> wet;
           for (int f = 1; f <= n; f++)
             dist[f] = -1;
           int step[2] = {a, -b};
@@ -224,7 +217,7 @@ pages:
             q.pop();
             for (int d = 0; d < 2; d++) {
               int to = f + step[d];
-              if (to < 1 || to >= n) continue;
+              if (to < 1 || to > n) continue;
               if (dist[to] != -1) continue;
               dist[to] = dist[f] + 1;
               q.push(to);

@@ -287,7 +287,7 @@ quiz:
       - '4'
     answer: D
     explanation: |
-      There are two upright pairs and two single cells. They would make one island only if corners counted.
+      There are two upright pairs and two single cells. Cells that touch only at a corner stay separate.
   - id: q2
     type: choice
     stem: |

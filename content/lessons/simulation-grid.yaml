@@ -234,8 +234,8 @@ pages:
 quiz:
   - id: q1
     type: choice
-    stem: |
-      Directions are numbered 0 to 3, clockwise. Which expression turns **left**?
+    stem: |-
+      Directions are numbered 0 to 3, clockwise. Which expression turns **left** correctly from every direction `d`?
     options:
       - '`(d + 1) % 4`'
       - '`(d + 2) % 4`'

@@ -127,75 +127,59 @@ pages:
     kind: exercise
     item:
       type: program
-      title: The rain barrel
-      stem: |
-        A barrel starts empty and holds c litres. Each morning some rain falls in. Anything over c spills away. Each evening Gran takes 2 litres for her roses, or all the water if there is less. How much is left after n days?
-      inputFormat: The first line has n and c. The second has the litres of rain on each of the n days.
-      outputFormat: The litres left after the last evening.
-      constraints: 1 ≤ n ≤ 100, 1 ≤ c ≤ 100, and each day's rain is from 0 to 100 litres.
+      title: The cleaning robot
+      stem: |-
+        A robot starts with a full battery of c units. It cleans n rooms in order, and each room uses some units. If it has too little for the next room, it first makes a trip to its charger and fills up to c. How many trips does it make, and how many units are left at the end?
+      inputFormat: |-
+        The first line has n and c. The second has the units that each room uses.
+      outputFormat: |-
+        The number of trips and the units left, separated by a space.
+      constraints: |-
+        1 ≤ n ≤ 100, 1 ≤ c ≤ 100, and each room uses 1 to c units.
       samples:
-        - input: |
-            3 10
-            5 9 1
-          expected: "7\n"
-        - input: |
-            2 6
-            1 5
-          expected: "3\n"
+        - input: "4 10\n4 5 3 6\n"
+          expected: "1 1\n"
+        - input: "2 6\n2 4\n"
+          expected: "0 0\n"
       tests:
-        - input: |
-            1 1
-            0
-          expected: "0\n"
-        - input: |
-            1 5
-            100
-          expected: "3\n"
-        - input: |
-            1 1
-            100
-          expected: "0\n"
-        - input: |
-            4 10
-            0 0 0 7
-          expected: "5\n"
-        - input: |
-            3 8
-            2 2 2
-          expected: "0\n"
-        - input: |
-            5 20
-            30 0 0 0 0
-          expected: "10\n"
-        - generate: |
-            100 50
-            {ints 100 0 5}
-          expected: "47\n"
-        - generate: |
-            100 100
-            {ints 100 0 100}
-          expected: "98\n"
+        - input: "1 1\n1\n"
+          expected: "0 0\n"
+        - input: "1 5\n2\n"
+          expected: "0 3\n"
+        - input: "3 5\n5 5 5\n"
+          expected: "2 0\n"
+        - input: "4 10\n6 6 6 6\n"
+          expected: "3 4\n"
+        - input: "5 8\n2 2 2 2 2\n"
+          expected: "1 6\n"
+        - input: "4 100\n99 1 1 99\n"
+          expected: "1 0\n"
+        - generate: "100 50\n{ints 100 1 9}\n"
+          expected: "10 43\n"
+        - generate: "100 100\n{ints 100 1 100}\n"
+          expected: "69 3\n"
       hints:
-        - 'The state is one number: the water in the barrel.'
-        - Each day, add the rain, cut down to c, take 2, and then make sure the water is not below 0.
+        - "The state is two numbers: the battery and the trips so far."
+        - "For each room, first charge if the battery is less than the room needs. Then take the units away."
       referenceCode: |
         #include <iostream>
         using namespace std;
 
         int main() {
-          int n, c, water = 0;
+          int n, c, trips = 0;
           cin >> n >> c;
-          for (int day = 0; day < n; day++) {
-            int rain;
-            cin >> rain;
-            // Morning: water is at most c.
-            water += rain;
-            if (water > c) water = c;
-            // Evening: water is at least 0.
-            water -= 2;
-            if (water < 0) water = 0;
+          int battery = c;
+          for (int room = 0; room < n; room++) {
+            int need;
+            cin >> need;
+            // Check first, and then clean.
+            if (battery < need) {
+              trips++;
+              battery = c;
+            }
+            battery -= need;
           }
-          cout << water << endl;
+          cout << trips << " " << battery << endl;
           return 0;
         }
       wrongCode: |
@@ -203,20 +187,23 @@ pages:
         using namespace std;
 
         int main() {
-          int n, c, water = 0;
+          int n, c, trips = 0;
           cin >> n >> c;
-          for (int day = 0; day < n; day++) {
-            int rain;
-            cin >> rain;
-            water += rain;
-            if (water > c) water = c;
-            water -= 2;
+          int battery = c;
+          for (int room = 0; room < n; room++) {
+            int need;
+            cin >> need;
+            if (battery <= need) {
+              trips++;
+              battery = c;
+            }
+            battery -= need;
           }
-          cout << water << endl;
+          cout << trips << " " << battery << endl;
           return 0;
         }
-      explanation: |
-        Follow the story in order, and apply both limits every day. A barrel cannot hold a negative amount of water.
+      explanation: |-
+        Follow the story in order: check, charge and then clean. A robot with exactly enough does not need a trip, so compare with `<`.
   - id: summary
     kind: summary
     title: What you learnt
@@ -275,8 +262,8 @@ quiz:
       The second rule works on what the first leaves behind. Using the same rules is not enough: the order counts too.
   - id: q5
     type: truefalse
-    stem: |
-      A running total should be set to 0 at the start of every turn of the loop.
+    stem: |-
+      A simulation adds up the coins found over a whole week, with one turn of the loop for each day. That total should be set to 0 at the start of every turn.
     answer: false
     explanation: |
       That would wipe out all the earlier steps. Set the starting state once, before the loop.

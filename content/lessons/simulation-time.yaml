@@ -112,72 +112,53 @@ pages:
     kind: exercise
     item:
       type: program
-      title: The night train
-      stem: |
-        A train leaves at hour h and minute m. Its journey has n parts, one straight after another. You know how many minutes each takes. What does a 24-hour clock show when it arrives?
-      inputFormat: The first line has h, m and n. The second has n lengths in minutes.
-      outputFormat: The hour and the minute, separated by a space, with no leading zeros.
-      constraints: 0 ≤ h ≤ 23, 0 ≤ m ≤ 59, 1 ≤ n ≤ 50, and each length is from 1 to 1000.
+      title: The thirsty cactus
+      stem: |-
+        You water a cactus today, and then again every k days, n times in all. The days of the week are numbered from 0 for Monday to 6 for Sunday. How many of the n waterings fall on a Saturday or a Sunday?
+      inputFormat: |-
+        Three integers: today's number d, then k and n.
+      outputFormat: |-
+        The number of waterings at a weekend.
+      constraints: |-
+        0 ≤ d ≤ 6, 1 ≤ k ≤ 100, and 1 ≤ n ≤ 1000
       samples:
-        - input: |
-            9 30 2
-            20 25
-          expected: "10 15"
-        - input: |
-            23 0 3
-            30 45 10
-          expected: "0 25"
+        - input: "2 3 4\n"
+          expected: "1\n"
+        - input: "6 14 3\n"
+          expected: "3\n"
       tests:
-        - input: |
-            0 0 1
-            1
-          expected: "0 1"
-        - input: |
-            23 59 1
-            1
-          expected: "0 0"
-        - input: |
-            10 59 1
-            1
-          expected: "11 0"
-        - input: |
-            12 0 2
-            720 720
-          expected: "12 0"
-        - input: |
-            5 5 4
-            1000 1000 1000 1000
-          expected: "23 45"
-        - input: |
-            0 0 2
-            1000 439
-          expected: "23 59"
-        - generate: |
-            18 45 50
-            {ints 50 1 1000}
-          expected: "14 41"
-        - generate: |
-            7 7 10
-            {ints 10 1 30}
-          expected: "9 38"
+        - input: "0 1 1\n"
+          expected: "0\n"
+        - input: "5 1 1\n"
+          expected: "1\n"
+        - input: "0 1 7\n"
+          expected: "2\n"
+        - input: "4 7 1000\n"
+          expected: "0\n"
+        - input: "6 1 2\n"
+          expected: "1\n"
+        - input: "3 10 20\n"
+          expected: "6\n"
+        - input: "1 100 1000\n"
+          expected: "285\n"
+        - input: "0 20 9\n"
+          expected: "3\n"
       hints:
-        - Turn the starting time into minutes since midnight, then add every part.
-        - Use `% 1440` to drop whole days. Then use `/ 60` and `% 60`.
+        - "Loop n times. Saturday is day 5 and Sunday is day 6."
+        - "Test the day first, because today counts. Then move on with `(day + k) % 7`."
       referenceCode: |
         #include <iostream>
         using namespace std;
 
         int main() {
-          int h, m, n;
-          cin >> h >> m >> n;
-          // t is minutes since midnight.
-          int t = h * 60 + m;
+          int day, k, n, weekends = 0;
+          cin >> day >> k >> n;
           for (int i = 0; i < n; i++) {
-            int length;
-            cin >> length;
-            t = (t + length) % 1440;
+            // Today counts, so test first.
+            if (day >= 5) weekends++;
+            day = (day + k) % 7;
           }
-          cout << t / 60 << " " << t % 60;
+          cout << weekends << endl;
           return 0;
         }
       wrongCode: |
@@ -185,19 +166,18 @@ pages:
         using namespace std;
 
         int main() {
-          int h, m, n;
-          cin >> h >> m >> n;
-          int t = h * 60 + m;
+          int day, k, n, weekends = 0;
+          cin >> day >> k >> n;
           for (int i = 0; i < n; i++) {
-            int length;
-            cin >> length;
-            t = t + length;
+            if (day >= 5) weekends++;
+            day += k;
+            if (day >= 7) day -= 7;
           }
-          cout << t / 60 << " " << t % 60;
+          cout << weekends << endl;
           return 0;
         }
-      explanation: |
-        With one unit, the journey is just a sum. The remainder drops whole days, however many nights the train travels.
+      explanation: |-
+        The remainder drops whole weeks, however many there are. Taking away 7 just once fails when k is longer than a week.
   - id: summary
     kind: summary
     title: What you learnt

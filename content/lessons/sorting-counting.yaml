@@ -222,19 +222,24 @@ quiz:
     explanation: |
       There are only a few possible ages, so few tallies are needed. Ten huge numbers sound easy, but their range is far too wide.
   - id: q2
-    type: blank
-    stem: |
-      What does this print?
+    type: choice
+    stem: |-
+      Each value had 2 added before it was counted. What does this print?
     code: |
-      int a[5] = {2, 1, 2, 2, 0};
-      int tally[3] = {};
-      for (int i = 0; i < 5; i++)
-        tally[a[i]]++;
-      cout << tally[2];
-    answer: '3'
+      int tally[5] = {1, 0, 0, 2, 0};
+      for (int v = 0; v < 5; v++)
+        for (int k = 0; k < tally[v]; k++)
+          cout << v - 2 << " ";
     check: output
-    explanation: |
-      `tally[2]` says how often the value 2 appears, which is three times. It is not the same as `a[2]`.
+    options:
+      - "0 3 3"
+      - "-2 1 1"
+      - "2 5 5"
+      - "-1 0 0"
+    optionFormat: code
+    answer: B
+    explanation: |-
+      Index 0 stands for −2, and index 3 stands for 1. You get 0 3 3 if you forget to take the 2 off again.
   - id: q3
     type: truefalse
     stem: |

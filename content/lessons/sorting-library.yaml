@@ -138,7 +138,7 @@ pages:
     kind: exercise
     item:
       type: program
-      title: The pumpkin show
+      title: Ranking the pumpkins
       stem: |
         There are n pumpkins, numbered from 1 in the order they arrive. The judges rank them from heaviest to lightest. If two weigh the same, the one that arrived first ranks higher. Print the pumpkins' numbers in rank order.
       inputFormat: The first line has n. The second has n weights.

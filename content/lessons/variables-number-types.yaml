@@ -53,7 +53,7 @@ pages:
         - big int
       optionFormat: code
       answer: A
-      explanation: 'Eight thousand million is past the `int` limit of about two thousand million. `long long` holds it easily. The other two are not C++ types.'
+      explanation: 'Eight thousand million is past the `int` limit of about two thousand million. `long long` holds it easily. C++ has no `big int` or `long long long`.'
 
   - id: products
     kind: explain

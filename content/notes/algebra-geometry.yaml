@@ -4,7 +4,7 @@ tags: [algebra-geometry]
 body: |
   **One unknown**
 
-  Three pens and a 4-coin rubber cost 19 coins. That is the [linear equation](term:linear-equation) 3x + 4 = 19. Do the same thing to both sides. Take away 4, then divide by 3, and x = 5.
+  Three pens and a 4-coin eraser cost 19 coins. That is the [linear equation](term:linear-equation) 3x + 4 = 19. Do the same thing to both sides. Take away 4, then divide by 3, and x = 5.
 
   In general, ax + b = 0 gives x = −b ÷ a, as long as a is not 0.
 
@@ -50,23 +50,44 @@ example:
   output: "12\n"
 questions:
   - id: q1
-    type: blank
-    stem: A shed holds 12 bicycles and tricycles altogether. They have 29 wheels. How many are tricycles?
-    answer: 5
-    explanation: The equations are b + t = 12 and 2b + 3t = 29. Double the first and take it from the second to get t = 5.
-  - id: q2
     type: choice
-    stem: What fills the gap so that this prints the triangle's exact area?
+    stem: |-
+      This solves x + 2y = 11 and 3x − y = 5. What does it print?
     code: |
-      int base = 5, height = 3;
-      double area = ____;
-      cout << area;
-    options: ['base * height / 2', '1 / 2 * base * height', 'base / 2 * height', 'base * height / 2.0']
+      int a = 1, b = 2, e = 11;
+      int c = 3, d = -1, f = 5;
+      int D = a * d - b * c;
+      cout << (e * d - b * f) / D << " ";
+      cout << (a * f - e * c) / D;
+    options:
+      - "4 3"
+      - "-3 -4"
+      - "1 5"
+      - "3 4"
     optionFormat: code
     answer: D
+    check: output
+    explanation: |-
+      D is −7, so x = −21 ÷ −7 and y = −28 ÷ −7. Check both equations: 1 and 5 fit the first but not the second.
+  - id: q2
+    type: choice
+    stem: |-
+      A trapezium has parallel sides `a` and `b` and height `h`. What fills the gap so that this prints its exact area?
+    code: |
+      int a = 4, b = 7, h = 3;
+      double area = ____;
+      cout << area;
+    options:
+      - (a + b) * h / 2
+      - (a + b) * h / 2.0
+      - a + b * h / 2.0
+      - (a + b) / 2 * h
+    optionFormat: code
+    answer: B
     check: fill
-    prints: '7.5'
-    explanation: Dividing by `2.0` keeps the half and gives 7.5. `base * height / 2` is already cut down to 7 before it is stored in the `double`.
+    prints: '16.5'
+    explanation: |-
+      The area is half of 11 × 3, and dividing by `2.0` keeps the half. Dividing by `2` cuts the answer down to 16 before it is stored in the `double`.
   - id: q3
     type: truefalse
     stem: Doubling the radius of a circle doubles its area.

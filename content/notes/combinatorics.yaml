@@ -25,6 +25,7 @@ body: |
   - **Must be together:** glue them into one block, then multiply by the orders inside it.
   - **Must be apart:** line up the others, then choose gaps.
   - **At least one:** count everything, and take away the ways with none.
+  - **One or the other:** add both counts, then take away those counted twice.
   - **Repeated letters:** divide by their orders. NOON has 4! ÷ (2! × 2!) = 6.
   - **Round table:** n people have (n − 1)! orders.
   - **Sharing** n identical sweets among k children, at least one each: C(n − 1, k − 1).

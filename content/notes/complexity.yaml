@@ -63,12 +63,43 @@ questions:
     explanation: j doubles, so the inner loop runs about log n times for each of the n outer turns. It would be O(n²) with `j++`.
   - id: q2
     type: choice
-    stem: An O(n²) program takes 1 second when n is 10,000. About how long will it take when n is 30,000?
-    options: [3 seconds, 9 seconds, 6 seconds, 1 second]
-    answer: B
-    explanation: n is 3 times as large, so n² is 3 × 3 = 9 times as large. An O(n) program would take 3 times as long.
+    stem: |-
+      Here n starts at 100 and is then doubled. What does this print?
+    code: |
+      for (int n = 100; n <= 200; n *= 2) {
+        int steps = 0;
+        for (int i = n; i > 1; i /= 2)
+          steps++;
+        cout << steps << " ";
+      }
+    options:
+      - "6 12"
+      - "50 100"
+      - "6 7"
+      - "99 199"
+    optionFormat: code
+    answer: C
+    check: output
+    explanation: |-
+      The inner loop is O(log n). Its first halving turns 200 into 100, so doubling n adds one step. It does not double the steps.
   - id: q3
-    type: truefalse
-    stem: Two loops of n steps each, one after the other, take O(n²) time.
-    answer: false
-    explanation: They take n + n steps, which is O(n). You multiply only when one loop is inside the other.
+    type: choice
+    stem: |-
+      These loops count their own steps. What do they print?
+    code: |
+      int n = 10, a = 0, b = 0;
+      for (int i = 0; i < n; i++)
+        for (int j = 0; j < 3; j++) a++;
+      for (int i = 0; i < n; i++)
+        for (int j = i; j < n; j++) b++;
+      cout << a << " " << b;
+    options:
+      - "30 55"
+      - "30 100"
+      - "13 55"
+      - "30 45"
+    optionFormat: code
+    answer: A
+    check: output
+    explanation: |-
+      The first pair makes 3n steps, which is O(n). The second makes 10 + 9 + … + 1. That is about half of n², so it is O(n²), but it is not the full 100.

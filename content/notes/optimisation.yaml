@@ -19,6 +19,7 @@ body: |
 
   - **Use a formula.** 1 + 2 + … + n is n(n + 1) ÷ 2.
   - **Prepare once.** [Prefix sums](term:prefix-sum) or a [sieve](term:sieve) answer many questions quickly.
+  - **Mark the ends.** To add x to a whole range, add x at its start and take x away just after its end. Prefix sums of these marks give the changes.
   - **Remember answers** with [memoisation](term:memoisation).
   - **Sort first.** Then use [binary search](term:binary-search) or [two pointers](term:two-pointers).
   - **Give up early** on hopeless choices. This is [pruning](term:pruning).
@@ -31,6 +32,8 @@ body: |
   A million `int` values take about 4 MB. If each row of a table needs only the row before it, keep just two rows. This is a [rolling array](term:rolling-array). It saves memory, but not steps.
 
   **Count the total work**
+
+  Big O is an upper limit on growth. **Θ** (say "theta") is exact: Θ(n²) grows just like n², no faster and no slower.
 
   A loop inside a loop is not always O(n²). If the inner index only ever moves forwards, it makes n moves in all.
 

@@ -24,7 +24,7 @@ body: |
 
   For a different game each time, use the clock as the seed. Call `srand(time(0))` **once**, at the start of `main`. `time` comes from `<ctime>`.
 
-  Random numbers can repeat, just as a dice can show 4 twice in a row. The example rolls 1000 times and finds the smallest and largest roll.
+  Random numbers can repeat, just as a die can show 4 twice in a row. The example rolls 1000 times and finds the smallest and largest roll.
 example:
   code: |
     #include <cstdlib>

@@ -69,16 +69,25 @@ questions:
     answer: 3
     explanation: The items are at indexes 6, 7 and 0. The formula agrees, as (1 − 6 + 8) % 8 = 3.
   - id: q3
-    type: truefalse
-    stem: This code prints `7`.
+    type: choice
+    stem: |-
+      Values move from a stack into a queue. What does this print?
     code: |
+      stack<int> s;
       queue<int> q;
-      q.push(4);
-      q.push(7);
-      q.push(9);
-      q.pop();
-      q.push(2);
-      cout << q.front();
-    answer: true
-    prints: '7'
-    explanation: '`pop` removes 4, which has waited longest. The 2 joins at the back, so 7 is at the front.'
+      for (int x = 1; x <= 4; x++) s.push(x);
+      for (int i = 0; i < 2; i++) {
+        q.push(s.top());
+        s.pop();
+      }
+      cout << q.front() << " " << s.top();
+    options:
+      - "3 2"
+      - "1 4"
+      - "4 1"
+      - "4 2"
+    optionFormat: code
+    answer: D
+    check: output
+    explanation: |-
+      The stack gives up 4 and then 3, which leaves 2 on top. The 4 joined the queue first, so it is at the front, ahead of the 3.

@@ -80,25 +80,24 @@ items:
 
   - id: c5
     type: choice
-    stem: >-
+    stem: |-
       What does this code print?
     code: |
-      int a = 9, b = 4;
-      a = a - b;
-      b = a + b;
-      a = b - a;
-      cout << a << " " << b;
+      int jar = 9, bag = 4;
+      int spare = jar - bag;
+      jar = bag;
+      bag = jar + spare * 2;
+      cout << jar << " " << bag;
     options:
-      - '4 9'
-      - '-5 13'
-      - '9 4'
-      - '5 9'
+      - "4 14"
+      - "4 19"
+      - "4 4"
+      - "9 14"
     optionFormat: code
     answer: A
     check: output
-    explanation: >-
-      Each line uses the newest values: `a` becomes 5, `b` becomes 5 + 4 = 9, and `a` becomes 9 − 5
-      = 4. Using the starting values on every line gives the wrong answer -5 13.
+    explanation: |-
+      `spare` stores 5 and keeps it. Then `jar` becomes 4, so `bag` becomes 4 + 10. Using the old value of `jar` gives 19.
     tags: [variables]
 
   - id: c6
@@ -282,18 +281,24 @@ items:
 
   - id: c14
     type: choice
-    stem: >-
-      `age` is an `int`. Which statement reads a number into it?
+    stem: |-
+      What does this code print for the input shown?
+    code: |
+      int laps;
+      double km;
+      scanf("%lf %d", &km, &laps);
+      printf("%d %.1f", laps, laps * km);
+    input: "1.5 4\n"
     options:
-      - 'scanf("%d", age);'
-      - 'scanf("%lf", &age);'
-      - 'cin << age;'
-      - 'scanf("%d", &age);'
+      - "1 4.0"
+      - "4 4.0"
+      - "4 6"
+      - "4 6.0"
     optionFormat: code
     answer: D
-    explanation: >-
-      `scanf` needs `%d` for an `int`, and `&` to tell it where the variable is. Without `&` it gets
-      only the old value. With `cin` the arrows must point to the variable: `cin >> age`.
+    check: output
+    explanation: |-
+      `%lf` reads 1.5 into `km`, and then `%d` reads 4 into `laps`. Their product is 6, and `%.1f` always shows one decimal place, even when it is 0.
     tags: [formatted-io, input]
 
   - id: c15

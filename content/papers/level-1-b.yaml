@@ -52,23 +52,23 @@ items:
 
   - id: c4
     type: choice
-    stem: >-
-      What value does this code give to `x`?
+    stem: |-
+      What does this code print?
     code: |
-      int x = 5;
-      x *= 2 + 4;
+      int x = 23;
+      x %= 9 - 4;
+      x += x * 2;
       cout << x;
     options:
-      - '30'
-      - '14'
-      - '6'
-      - '10'
+      - "9"
+      - "3"
+      - "12"
+      - "6"
     optionFormat: code
     answer: A
     check: output
-    explanation: >-
-      The whole right side is worked out first, so this means `x = x * (2 + 4)`, which is 30.
-      Reading it as `x * 2 + 4` gives 14.
+    explanation: |-
+      The whole right side is worked out first. So `x` becomes 23 % 5, which is 3, and then 3 + 6. Reading the second line as `x % 9 - 4` ends with 3.
     tags: [operators]
 
   - id: c5
@@ -137,18 +137,22 @@ items:
 
   - id: c8
     type: choice
-    stem: >-
-      What is the type of the expression `3 * 2.0 + 1`?
+    stem: |-
+      What does this code print?
+    code: |
+      int whole = 2.5 * 3;
+      double exact = 2.5 * 3;
+      cout << whole << " " << exact;
     options:
-      - 'long long'
-      - 'double'
-      - 'float'
-      - 'int'
+      - "6 7.5"
+      - "7 7.5"
+      - "8 7.5"
+      - "7 7"
     optionFormat: code
     answer: B
-    explanation: >-
-      `2.0` is a `double`, and mixing it with an `int` gives a `double`. The value happens to be
-      exactly 7, but that does not turn it into an `int`.
+    check: output
+    explanation: |-
+      Both products are the `double` 7.5. Storing it in an `int` chops off the fraction and does not round up to 8. The 2.5 is not chopped before the multiplying.
     tags: [data-types]
 
   - id: c9

@@ -445,7 +445,7 @@ items:
       Two calls of `rand() % 6` in a row always give different numbers.
     answer: false
     explanation: >-
-      Each call may give any number from 0 to 5. Like two rolls of a dice, they can match.
+      Each call may give any number from 0 to 5. Like two rolls of a die, they can match.
     tags: [random-numbers]
 
   - id: t10

@@ -494,11 +494,11 @@ items:
 
   - id: p1
     type: program
-    title: Two square yards
+    title: A square yard and a long yard
     stem: |-
-      A farmer has n square paving stones. He wants to lay **all** of them as two square yards, with each yard at least 1 stone wide. The yards may be the same size. For example, 25 stones make a 3 × 3 yard and a 4 × 4 yard.
+      A farmer has n square paving stones. He wants to lay **all** of them as two yards. One must be a square. The other must be exactly twice as long as it is wide. Each yard is at least 1 stone wide. For example, 17 stones make a 3 × 3 yard and a 2 × 4 yard.
 
-      For each of t piles of stones, count the ways to do it. Swapping the two yards is not a new way.
+      For each of t piles of stones, count the ways to choose the sizes of the yards.
     inputFormat: >-
       The first line has t. Each of the next t lines has one number, n.
     outputFormat: >-
@@ -506,48 +506,50 @@ items:
     constraints: >-
       1 ≤ t ≤ 50; 1 ≤ n ≤ 1000000
     samples:
-      - input: "3\n25\n7\n65\n"
+      - input: "3\n17\n7\n27\n"
         expected: |
           1
           0
           2
       - input: "2\n8\n9\n"
         expected: |
-          1
           0
+          1
     tests:
       - input: "1\n1\n"
         expected: "0\n"
-      - input: "1\n2\n"
-        expected: "1\n"
+      - input: "2\n2\n3\n"
+        expected: |
+          0
+          1
       - input: "3\n50\n200\n18\n"
         expected: |
-          2
-          2
+          0
+          0
           1
-      - input: "4\n4\n16\n100\n169\n"
+      - input: "4\n4\n33\n99\n169\n"
         expected: |
           0
+          2
+          3
           0
-          1
-          1
       - input: "2\n1000000\n999999\n"
         expected: |
-          3
           0
-      - input: "3\n325\n1105\n5525\n"
+          0
+      - input: "3\n561\n1089\n10659\n"
         expected: |
-          3
           4
-          6
-      - input: "2\n801125\n781250\n"
+          4
+          8
+      - input: "2\n531441\n437019\n"
         expected: |
+          6
           16
-          5
       - generate: "50\n{rows 50 1..200}\n"
-        expected: "0\n2\n0\n0\n0\n0\n1\n1\n1\n0\n1\n1\n0\n0\n0\n0\n0\n1\n1\n1\n0\n1\n0\n0\n0\n2\n0\n1\n1\n2\n0\n0\n0\n1\n0\n2\n0\n0\n1\n1\n0\n0\n1\n0\n0\n1\n1\n0\n0\n1\n"
+        expected: "0\n0\n0\n1\n1\n0\n0\n0\n0\n1\n1\n0\n0\n1\n0\n1\n2\n0\n0\n0\n1\n0\n0\n1\n1\n0\n0\n0\n0\n0\n1\n0\n1\n1\n0\n0\n0\n1\n1\n0\n0\n0\n1\n0\n1\n1\n0\n0\n1\n0\n"
       - generate: "50\n{rows 50 900000..1000000}\n"
-        expected: "4\n0\n0\n0\n0\n2\n0\n0\n0\n1\n0\n0\n2\n0\n0\n0\n4\n0\n0\n0\n0\n0\n1\n0\n5\n0\n0\n0\n0\n0\n2\n0\n0\n0\n4\n0\n0\n0\n0\n0\n0\n1\n1\n0\n0\n0\n0\n0\n0\n0\n"
+        expected: "0\n0\n0\n2\n0\n0\n0\n0\n2\n3\n3\n0\n0\n3\n0\n2\n0\n3\n2\n0\n0\n0\n0\n0\n1\n2\n0\n0\n0\n0\n0\n1\n0\n0\n0\n0\n0\n0\n0\n0\n0\n1\n1\n0\n0\n0\n0\n2\n0\n0\n"
     referenceCode: |
       #include <cmath>
       #include <iostream>
@@ -559,9 +561,9 @@ items:
         while (t--) {
           int n, ways = 0;
           cin >> n;
-          // a is the smaller yard's side.
-          for (int a = 1; 2*a*a <= n; a++) {
-            int rest = n - a * a;
+          // a is the long yard's width.
+          for (int a = 1; 2*a*a < n; a++) {
+            int rest = n - 2 * a * a;
             int b = round(sqrt(rest));
             if (b * b == rest) ways++;
           }
@@ -580,8 +582,8 @@ items:
         while (t--) {
           int n, ways = 0;
           cin >> n;
-          for (int a = 1; a * a < n; a++) {
-            int rest = n - a * a;
+          for (int a = 1; 2*a*a <= n; a++) {
+            int rest = n - 2 * a * a;
             int b = round(sqrt(rest));
             if (b * b == rest) ways++;
           }
@@ -589,10 +591,8 @@ items:
         }
         return 0;
       }
-    explanation: >-
-      Try each side a for the smaller yard, which can use at most half the stones. What is left must
-      be a square number, and `sqrt` finds its side. Letting a grow further counts both 3, 4 and 4,
-      3.
+    explanation: |-
+      Try each width a for the long yard, which uses 2 × a × a stones. What is left must be a square number, and `sqrt` finds its side. Stop before the long yard uses every stone, because a square of side 0 is not allowed.
     tags: [nested-loops, enumeration]
 
   - id: p2

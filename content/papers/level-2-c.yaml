@@ -552,8 +552,8 @@ items:
         return 0;
       }
     explanation: >-
-      Try every count of the two dearer stamps. What is left must be a multiple of a, so no third
-      loop is needed. Always taking the dearest stamp first can fail: for 14 pence it uses 10 + 1 +
+      Try every count of the two more expensive stamps. What is left must be a multiple of a, so no third
+      loop is needed. Always taking the most expensive stamp first can fail: for 14 pence it uses 10 + 1 +
       1 + 1 + 1 instead of 7 + 7.
     tags: [nested-loops, enumeration]
 

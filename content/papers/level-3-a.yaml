@@ -182,8 +182,7 @@ items:
     type: choice
     stem: >-
       A bike lock has three wheels, each with the digits 0 to 9. Sam remembers that the first digit
-      is odd and that the last two digits are different from each other. How many codes must a
-      complete enumeration try?
+      is odd and that the last two digits are different from each other. An enumeration lists every code that fits both clues. How many does it list?
     options:
       - '360'
       - '450'

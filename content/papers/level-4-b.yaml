@@ -33,17 +33,15 @@ items:
       - id: paper-4b-garden
         description: >-
           A grid with 3 rows and 4 columns. S is top left and F is bottom right. The pond is in the
-          second row and second column.
+          top row and third column.
     options:
-      - '4'
+      - '7'
       - '10'
       - '6'
       - '9'
     answer: A
-    explanation: >-
-      The routes to a square are those from above plus those from the left, and the pond has 0. The
-      rows are 1 1 1 1, then 1 0 1 2, then 1 1 2 4. Without the pond there would be 10, but it
-      blocks six of them, not one.
+    explanation: |-
+      The routes to a square are those from above plus those from the left, and the pond has 0. The rows are 1 1 0 0, then 1 2 2 2, then 1 3 5 7. Without the pond there would be 10, but it blocks three of them, not one.
     tags: [recurrence, two-dimensional-arrays]
 
   - id: c3
@@ -175,18 +173,26 @@ items:
 
   - id: c8
     type: choice
-    stem: >-
-      A program takes O(n²) time. It needs about 2 seconds when n is 10000. About how long will it
-      need when n is 30000?
+    stem: |-
+      Bubble sort makes O(n²) comparisons. This code counts them for n = 5 and n = 10. What does it print?
+    code: |
+      for (int n = 5; n <= 10; n += 5) {
+        int steps = 0;
+        for (int p = 1; p < n; p++)
+          for (int j = 0; j < n - p; j++)
+            steps++;
+        cout << steps << " ";
+      }
     options:
-      - '4 seconds'
-      - '6 seconds'
-      - '18 seconds'
-      - '54 seconds'
+      - "10 20"
+      - "25 100"
+      - "10 45"
+      - "15 55"
+    optionFormat: code
     answer: C
-    explanation: >-
-      Three times as much data means 3 × 3 = 9 times as much work. 6 seconds would be right for an
-      O(n) program.
+    check: output
+    explanation: |-
+      The passes make (n − 1) + … + 2 + 1 comparisons. Doubling n makes roughly four times the work, not twice. O(n²) describes that growth and does not mean exactly n² steps.
     tags: [complexity]
 
   - id: c9

@@ -303,26 +303,31 @@ items:
   - id: c14
     type: choice
     stem: |-
-      `getPower(a, n)` should return aⁿ. What goes in the gap?
+      `getPower(a, n)` returns aⁿ and counts its multiplications. What does this code print?
     code: |
+      int products = 0;
       int getPower(int a, int n) {
-        if (n == 0) return 1;
-        int half = getPower(a, n / 2);
-        if (n % 2 == 0) return half * half;
-        return ____;
+        if (n == 1) return a;
+        int result = getPower(a * a, n / 2);
+        products++;
+        if (n % 2 == 0) return result;
+        products++;
+        return result * a;
       }
-      int main() { cout << getPower(3, 5); }
+      int main() {
+        int value = getPower(2, 11);
+        cout << value << " " << products;
+      }
     options:
-      - 'half * half * a'
-      - 'half * half * n'
-      - 'half * half + a'
-      - 'half * (half + a)'
+      - "2048 5"
+      - "2048 3"
+      - "2048 10"
+      - "256 3"
     optionFormat: code
     answer: A
-    check: fill
-    prints: '243'
+    check: output
     explanation: |-
-      For odd n, `n / 2` rounds down, so the two halves make only aⁿ⁻¹ and one more factor a is needed. Multiplying by n mixes up the base and the exponent.
+      The exponents are 11, 5, 2 and 1. Three calls square `a`, and the odd exponents 11 and 5 each need one more multiplication. A plain loop would need 10.
     tags: [divide-and-conquer, recursion]
 
   - id: c15
@@ -567,58 +572,61 @@ items:
     type: program
     title: The lantern workshop
     stem: |-
-      A workshop has n machines that fold paper lanterns. Machine i needs tᵢ seconds for each lantern and starts the next one straight away. All the machines start together and work at the same time.
+      A workshop has n machines that fold paper lanterns. Machine i needs tᵢ seconds for each lantern. After every third lantern that it folds, a machine must cool down for r seconds. Otherwise it starts the next one straight away. All the machines start together and work at the same time.
 
       The festival needs k lanterns. After how many seconds are at least k lanterns finished?
     inputFormat: |-
-      The first line has n and k. The second line has the n times tᵢ.
+      The first line has n, k and r. The second line has the n times tᵢ.
     outputFormat: |-
       One integer: the smallest number of seconds.
     constraints: |-
-      1 ≤ n ≤ 1000, 1 ≤ k ≤ 10⁶, 1 ≤ tᵢ ≤ 10⁶
+      1 ≤ n ≤ 1000, 1 ≤ k ≤ 10⁶, 1 ≤ tᵢ ≤ 10⁶, 0 ≤ r ≤ 10⁶
     samples:
-      - input: "2 5\n3 4\n"
-        expected: "9\n"
-      - input: "3 1\n8 5 6\n"
+      - input: "2 7 5\n3 4\n"
+        expected: "17\n"
+      - input: "3 1 9\n8 5 6\n"
         expected: "5\n"
     tests:
-      - input: "1 1\n1\n"
+      - input: "1 1 0\n1\n"
         expected: "1\n"
-      - input: "1 1000000\n1000000\n"
-        expected: "1000000000000\n"
-      - input: "4 4\n7 7 7 7\n"
-        expected: "7\n"
-      - input: "4 5\n7 7 7 7\n"
-        expected: "14\n"
-      - input: "2 10\n1 1000000\n"
+      - input: "1 1000000 1000000\n1000000\n"
+        expected: "1333333000000\n"
+      - input: "4 12 100\n7 7 7 7\n"
+        expected: "21\n"
+      - input: "4 13 100\n7 7 7 7\n"
+        expected: "128\n"
+      - input: "2 10 0\n1 1000000\n"
         expected: "10\n"
-      - input: "3 999999\n999983 500000 765432\n"
-        expected: "232209000000\n"
-      - generate: "20 5000\n{ints 20 1 100}\n"
-        expected: "4828\n"
-      - generate: "1000 1000000\n{ints 1000 1 1000000}\n"
-        expected: "108374175\n"
-      - generate: "1000 999999\n{ints 1000 900000 1000000}\n"
-        expected: "948921332\n"
+      - input: "3 999999 12345\n999983 500000 765432\n"
+        expected: "233696111125\n"
+      - generate: "20 5000 60\n{ints 20 1 100}\n"
+        expected: "12498\n"
+      - generate: "1000 1000000 500\n{ints 1000 1 1000000}\n"
+        expected: "112861181\n"
+      - generate: "1000 999999 1000000\n{ints 1000 900000 1000000}\n"
+        expected: "1282002712\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
 
       int main() {
         int n;
-        long long k;
-        cin >> n >> k;
+        long long k, r;
+        cin >> n >> k >> r;
         vector<int> t(n);
         for (int i = 0; i < n; i++)
           cin >> t[i];
         // One machine alone is done by hi.
-        long long lo = 1, hi = k * t[0];
+        long long lo = 1, hi = k * (t[0] + r);
         while (lo < hi) {
           long long mid = (lo + hi) / 2;
           // Lanterns finished by time mid.
           long long made = 0;
-          for (int i = 0; i < n; i++)
-            made += mid / t[i];
+          for (int i = 0; i < n; i++) {
+            long long batch = 3 * t[i] + r;
+            made += mid / batch * 3;
+            made += min(3LL, mid % batch / t[i]);
+          }
           if (made >= k) hi = mid;
           else lo = mid + 1;
         }
@@ -630,17 +638,20 @@ items:
 
       int main() {
         int n;
-        long long k;
-        cin >> n >> k;
+        long long k, r;
+        cin >> n >> k >> r;
         vector<int> t(n);
         for (int i = 0; i < n; i++)
           cin >> t[i];
-        long long lo = 1, hi = 1000000000;
+        long long lo = 1, hi = k * (t[0] + r);
         while (lo < hi) {
           long long mid = (lo + hi) / 2;
           long long made = 0;
-          for (int i = 0; i < n; i++)
-            made += mid / t[i];
+          for (int i = 0; i < n; i++) {
+            long long batch = 3 * t[i] + r;
+            made += mid / batch * 3;
+            made += mid % batch / t[i];
+          }
           if (made >= k) hi = mid;
           else lo = mid + 1;
         }
@@ -651,12 +662,13 @@ items:
       using namespace std;
 
       int main() {
-        int n, k;
-        cin >> n >> k;
+        int n, k, r;
+        cin >> n >> k >> r;
         vector<long long> t(n);
         for (int i = 0; i < n; i++)
           cin >> t[i];
         vector<long long> due = t;
+        vector<int> made(n);
         long long now = 0;
         while (k--) {
           int best = 0;
@@ -664,9 +676,11 @@ items:
             if (due[i] < due[best]) best = i;
           now = due[best];
           due[best] += t[best];
+          if (++made[best] % 3 == 0)
+            due[best] += r;
         }
         cout << now << endl;
       }
     explanation: |-
-      After s seconds, machine i has finished s / tᵢ lanterns, rounded down. More time never means fewer lanterns, so binary search for the first s that gives at least k. The answer can be 10¹², so use `long long` and a large enough upper end. Simulating the lanterns one by one takes n × k steps.
+      A batch of three lanterns and a rest takes 3 × tᵢ + r seconds. After s seconds, count the whole batches, then the lanterns of the unfinished one. That is at most 3, because nothing is folded during the rest. More time never means fewer lanterns, so binary search for the first s that gives at least k, using `long long`. Simulating the lanterns one by one takes n × k steps.
     tags: [binary-search]

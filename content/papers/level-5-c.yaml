@@ -292,15 +292,29 @@ items:
   - id: c13
     type: choice
     stem: |-
-      Moving a Tower of Hanoi with n discs means moving n − 1 discs, then the largest disc, then the n − 1 discs again. One disc takes one move. How many moves do 7 discs take?
+      What does this code print?
+    code: |
+      int calls = 0;
+      void split(int n) {
+        calls++;
+        if (n == 1) return;
+        for (int i = 0; i < 3; i++)
+          split(n / 2);
+      }
+      int main() {
+        split(8);
+        cout << calls;
+      }
     options:
-      - '49'
-      - '128'
-      - '64'
-      - '127'
+      - "27"
+      - "15"
+      - "13"
+      - "40"
+    optionFormat: code
     answer: D
+    check: output
     explanation: |-
-      Each extra disc doubles the count and adds one: 1, 3, 7, 15, 31, 63, 127. Doubling alone gives 64, which forgets the move of the largest disc.
+      The sizes are 8, 4, 2 and 1, and each level has three times the calls of the one before: 1 + 3 + 9 + 27. The answer 27 counts only the base cases.
     tags: [recursion, complexity]
 
   - id: c14
@@ -440,7 +454,7 @@ items:
       You may take any fraction of each of several spices, up to a total weight limit. Taking the spices in order of value per gram, highest first, gives the greatest total value.
     answer: true
     explanation: |-
-      Swapping a gram of a cheaper spice for a gram of a dearer one never loses value. The rule can fail only when things must be taken whole.
+      Swapping a gram of a cheaper spice for a gram of a more valuable one never loses value. The rule can fail only when things must be taken whole.
     tags: [greedy]
 
   - id: t9
@@ -481,39 +495,39 @@ items:
     type: program
     title: Posts along the pier
     stem: |-
-      There are n lamp posts along a straight pier. Post i stands xᵢ metres from the shore. The posts are listed in no special order, and no two stand in the same place.
+      A straight pier is L metres long. It has n lamp posts, and post i stands xᵢ metres from the shore. No two stand in the same place.
 
-      The harbour master wants every two neighbouring posts to be the same distance apart. No post may be moved, but new ones may be added. What is the smallest number of new posts needed?
+      The harbour master wants a post at the shore, a post at the far end, and the same distance between every two neighbouring posts. No post may be moved, and she will add as few as she can. What is the distance between posts, and how many does she add?
     inputFormat: |-
-      The first line has n. The second line has the n positions xᵢ.
+      The first line has n and L. The second line has the n positions xᵢ, in no special order.
     outputFormat: |-
-      One integer: the smallest number of new posts.
+      Two integers: the distance between neighbouring posts and the number of new posts.
     constraints: |-
-      2 ≤ n ≤ 1000, 0 ≤ xᵢ ≤ 10⁹
+      1 ≤ n ≤ 1000, 0 < xᵢ < L ≤ 10⁹
     samples:
-      - input: "3\n13 1 5\n"
-        expected: "1\n"
-      - input: "4\n0 10 4 19\n"
-        expected: "16\n"
+      - input: "2 20\n12 4\n"
+        expected: "4 4\n"
+      - input: "2 15\n6 12\n"
+        expected: "3 4\n"
     tests:
-      - input: "2\n0 1000000000\n"
-        expected: "0\n"
-      - input: "2\n8 7\n"
-        expected: "0\n"
-      - input: "5\n50 40 30 20 10\n"
-        expected: "0\n"
-      - input: "3\n1 7 16\n"
-        expected: "3\n"
-      - input: "3\n0 1 1000000000\n"
-        expected: "999999998\n"
-      - input: "3\n0 499999999 999999999\n"
-        expected: "999999997\n"
-      - input: "4\n7 300000007 900000007 700000007\n"
-        expected: "6\n"
-      - input: "6\n1004 94 367 3 1914 731\n"
-        expected: "16\n"
-      - generate: "1000\n{permutation 1000}\n"
-        expected: "0\n"
+      - input: "1 2\n1\n"
+        expected: "1 2\n"
+      - input: "1 1000000000\n500000000\n"
+        expected: "500000000 2\n"
+      - input: "4 50\n40 30 20 10\n"
+        expected: "10 2\n"
+      - input: "3 31\n6 12 18\n"
+        expected: "1 29\n"
+      - input: "1 1000000000\n1\n"
+        expected: "1 1000000000\n"
+      - input: "1 999999999\n499999999\n"
+        expected: "1 999999999\n"
+      - input: "3 1000000000\n300000000 900000000 700000000\n"
+        expected: "100000000 8\n"
+      - input: "5 2002\n1001 91 364 1911 728\n"
+        expected: "91 18\n"
+      - generate: "1000 1001\n{permutation 1000}\n"
+        expected: "1 2\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
@@ -523,38 +537,39 @@ items:
       }
 
       int main() {
-        int n;
-        cin >> n;
-        vector<int> x(n);
-        for (int& v : x) cin >> v;
-        sort(x.begin(), x.end());
-        // The spacing must divide every gap.
-        int step = x[1] - x[0];
-        for (int i = 2; i < n; i++) {
-          int gap = x[i] - x[i - 1];
-          step = getGcd(step, gap);
+        int n, length;
+        cin >> n >> length;
+        // The spacing must divide the length
+        // and every distance from the shore.
+        int step = length;
+        for (int i = 0; i < n; i++) {
+          int x;
+          cin >> x;
+          step = getGcd(step, x);
         }
         // A row has one more post than gaps.
-        int length = x[n - 1] - x[0];
-        cout << length / step + 1 - n << endl;
+        int added = length / step + 1 - n;
+        cout << step << " " << added << endl;
       }
     wrongCode: |
       #include <bits/stdc++.h>
       using namespace std;
 
+      int getGcd(int a, int b) {
+        return b ? getGcd(b, a % b) : a;
+      }
+
       int main() {
-        int n;
-        cin >> n;
-        vector<int> x(n);
-        for (int& v : x) cin >> v;
-        sort(x.begin(), x.end());
-        int step = x[1] - x[0];
-        for (int i = 2; i < n; i++) {
-          int gap = x[i] - x[i - 1];
-          step = min(step, gap);
+        int n, length;
+        cin >> n >> length;
+        int step = 0;
+        for (int i = 0; i < n; i++) {
+          int x;
+          cin >> x;
+          step = getGcd(step, x);
         }
-        int length = x[n - 1] - x[0];
-        cout << length / step + 1 - n << endl;
+        int added = length / step + 1 - n;
+        cout << step << " " << added << endl;
       }
     slowCode: |
       #include <bits/stdc++.h>
@@ -567,21 +582,19 @@ items:
       }
 
       int main() {
-        int n;
-        cin >> n;
-        vector<int> x(n);
-        for (int& v : x) cin >> v;
-        sort(x.begin(), x.end());
-        int step = x[1] - x[0];
-        for (int i = 2; i < n; i++) {
-          int gap = x[i] - x[i - 1];
-          step = getGcd(step, gap);
+        int n, length;
+        cin >> n >> length;
+        int step = length;
+        for (int i = 0; i < n; i++) {
+          int x;
+          cin >> x;
+          step = getGcd(step, x);
         }
-        int length = x[n - 1] - x[0];
-        cout << length / step + 1 - n << endl;
+        int added = length / step + 1 - n;
+        cout << step << " " << added << endl;
       }
     explanation: |-
-      Sort the posts. The final spacing must divide every gap, and the widest such spacing, their GCD, needs the fewest posts. The smallest gap is not enough: gaps of 6 and 9 need a spacing of 3. Use Euclid's algorithm, because counting down to find the GCD can take hundreds of millions of steps.
+      The posts stand at multiples of the spacing, so it must divide every xᵢ and also L. The widest such spacing, their GCD, needs the fewest posts. Leaving L out can miss the far end. Use Euclid's algorithm, because counting down to find the GCD can take hundreds of millions of steps.
     tags: [gcd]
 
   - id: p2

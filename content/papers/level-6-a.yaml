@@ -186,22 +186,23 @@ items:
     stem: |-
       What does this code print?
     code: |
-      int a[6] = {5, 9, 6, 1, 2, 7};
-      int dp[6] = {5, 9};
-      for (int i = 2; i < 6; i++)
-        dp[i] = max(dp[i - 1],
-                    dp[i - 2] + a[i]);
-      cout << dp[3] << " " << dp[5];
+      int price[5] = {0, 2, 5, 9, 10};
+      int dp[7] = {};
+      for (int n = 1; n <= 6; n++)
+        for (int k = 1; k <= min(n, 4); k++)
+          dp[n] = max(dp[n],
+                      dp[n - k] + price[k]);
+      cout << dp[4] << " " << dp[6];
     options:
-      - '11 18'
-      - '11 20'
-      - '10 18'
-      - '10 17'
+      - "11 18"
+      - "10 15"
+      - "10 18"
+      - "11 16"
     optionFormat: code
     answer: A
     check: output
     explanation: |-
-      `dp[i]` is the best total up to index i with no two neighbours chosen: 5, 9, 11, 11, 13, 18. Always taking `a[i]` would give 10 and 17, but `max` may skip it.
+      `dp[n]` is the most money from splitting n things into bags, where a bag of k sells for `price[k]`. The best splits are 3 + 1 and 3 + 3. Always filling the biggest bag gives only 10 and 15.
     tags: [dynamic-programming]
 
   - id: c11
@@ -550,61 +551,68 @@ items:
     stem: |-
       A mobile is made of n beads joined by n − 1 strings. It hangs from bead 1, and every other bead hangs from exactly one bead above it. Bead i weighs wᵢ grams.
 
-      If you cut one string, the mobile falls into two pieces. You want their weights to be as close as possible. What is the smallest possible difference?
+      You will cut one string to make two smaller mobiles. A mobile looks bare unless it has at least k beads, so both pieces must have that many. You want their weights to be as close as possible. What is the smallest possible difference?
     inputFormat: |-
-      The first line has n. The second line has the n weights. Each of the next n − 1 lines has u and v, meaning that bead v hangs from bead u.
+      The first line has n and k. The second line has the n weights. Each of the next n − 1 lines has u and v, meaning that bead v hangs from bead u.
     outputFormat: |-
-      One integer: the smallest difference between the two weights.
+      The smallest difference between the two weights, or -1 if no cut is allowed.
     constraints: |-
-      2 ≤ n ≤ 4000, 1 ≤ wᵢ ≤ 10⁹
+      2 ≤ n ≤ 4000, 1 ≤ k ≤ n, 1 ≤ wᵢ ≤ 10⁹
     samples:
-      - input: "5\n3 2 6 4 1\n1 2\n1 3\n2 4\n2 5\n"
+      - input: "5 2\n3 2 6 4 1\n1 2\n1 3\n2 4\n2 5\n"
         expected: "2\n"
-      - input: "2\n10 3\n1 2\n"
-        expected: "7\n"
+      - input: "2 2\n10 3\n1 2\n"
+        expected: "-1\n"
     tests:
-      - input: "2\n5 5\n1 2\n"
+      - input: "2 1\n5 5\n1 2\n"
         expected: "0\n"
-      - input: "4\n1 1 1 100\n1 2\n1 3\n1 4\n"
-        expected: "97\n"
-      - input: "4\n100 1 2 3\n1 2\n1 3\n1 4\n"
+      - input: "4 2\n1 1 1 100\n1 2\n1 3\n1 4\n"
+        expected: "-1\n"
+      - input: "4 1\n100 1 2 3\n1 2\n1 3\n1 4\n"
         expected: "100\n"
-      - input: "5\n1 1 1 1 4\n1 5\n5 4\n4 3\n3 2\n"
+      - input: "5 2\n1 1 1 1 4\n1 5\n5 4\n4 3\n3 2\n"
         expected: "2\n"
-      - input: "6\n1 1 1 1 1 1\n5 6\n4 5\n3 4\n2 3\n1 2\n"
+      - input: "6 3\n1 1 1 1 1 1\n5 6\n4 5\n3 4\n2 3\n1 2\n"
         expected: "0\n"
-      - input: "5\n1000000000 1000000000 1000000000 1000000000 1000000000\n1 2\n1 3\n1 4\n1 5\n"
+      - input: "5 1\n1000000000 1000000000 1000000000 1000000000 1000000000\n1 2\n1 3\n1 4\n1 5\n"
         expected: "3000000000\n"
-      - generate: "30\n{ints 30 1 20}\n{tree 30}\n"
+      - generate: "30 4\n{ints 30 1 20}\n{tree 30}\n"
         expected: "25\n"
-      - generate: "600\n{ints 600 1 1000000000}\n{tree 600}\n"
+      - generate: "600 20\n{ints 600 1 1000000000}\n{tree 600}\n"
         expected: "31122258601\n"
-      - generate: "4000\n{ints 4000 1 999}\n{tree 4000}\n"
+      - generate: "4000 100\n{ints 4000 1 999}\n{tree 4000}\n"
         expected: "586338\n"
+      - input: "4 2\n9 1 1 1\n1 2\n2 3\n3 4\n"
+        expected: "8\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
 
+      int n, k, beads[4001];
       vector<int> kids[4001];
       long long w[4001], total = 0;
-      long long best = 1e18;
+      const long long NONE = 1e18;
+      long long best = NONE;
 
-      // Returns the weight of u's subtree.
+      // Returns the weight of u's subtree,
+      // and counts its beads in beads[u].
       long long weigh(int u) {
         long long sum = w[u];
+        beads[u] = 1;
         for (int v : kids[u]) {
           long long part = weigh(v);
           // Try cutting the string u-v.
           long long rest = total - part;
-          best = min(best, abs(rest - part));
+          if (beads[v] >= k && n - beads[v] >= k)
+            best = min(best, abs(rest - part));
           sum += part;
+          beads[u] += beads[v];
         }
         return sum;
       }
 
       int main() {
-        int n;
-        cin >> n;
+        cin >> n >> k;
         for (int i = 1; i <= n; i++) {
           cin >> w[i];
           total += w[i];
@@ -615,30 +623,35 @@ items:
           kids[u].push_back(v);
         }
         weigh(1);
-        cout << best << endl;
+        cout << (best == NONE ? -1 : best);
+        cout << endl;
       }
     wrongCode: |
       #include <bits/stdc++.h>
       using namespace std;
 
+      int n, k, beads[4001];
       vector<int> kids[4001];
       long long w[4001], total = 0;
-      long long best = 1e18;
+      const long long NONE = 1e18;
+      long long best = NONE;
 
       long long weigh(int u) {
         long long sum = w[u];
+        beads[u] = 1;
         for (int v : kids[u]) {
           long long part = weigh(v);
           long long rest = total - part;
-          best = min(best, abs(rest - part));
-          sum += w[v];
+          if (beads[v] >= k)
+            best = min(best, abs(rest - part));
+          sum += part;
+          beads[u] += beads[v];
         }
         return sum;
       }
 
       int main() {
-        int n;
-        cin >> n;
+        cin >> n >> k;
         for (int i = 1; i <= n; i++) {
           cin >> w[i];
           total += w[i];
@@ -649,8 +662,9 @@ items:
           kids[u].push_back(v);
         }
         weigh(1);
-        cout << best << endl;
+        cout << (best == NONE ? -1 : best);
+        cout << endl;
       }
     explanation: |-
-      Cutting the string above bead v drops the whole subtree of v, and the other piece is the total minus that. One depth-first search finds every subtree's weight from those of its children. Add each child's whole subtree, not just the child's own bead. The weights need `long long`.
+      Cutting the string above bead v drops the whole subtree of v, and the other piece is everything else. One depth-first search finds every subtree's weight and number of beads from those of its children. Check the number of beads in both pieces, not just the one that drops. The weights need `long long`.
     tags: [trees, dfs]

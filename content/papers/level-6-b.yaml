@@ -20,7 +20,7 @@ items:
   - id: c2
     type: choice
     stem: |-
-      `class Car : public Vehicle` inherits a `protected` member called `speed`. Which ordinary functions may use a car's `speed`?
+      `class Car : public Vehicle` inherits a `protected` member called `speed`. Neither class has any `friend`. Which functions may use a car's `speed`?
     options:
       - 'Only methods of `Vehicle`'
       - 'Any function that has a `Car` object'
@@ -78,7 +78,7 @@ items:
   - id: c5
     type: choice
     stem: |-
-      A complete binary tree is stored level by level in an array, with the root at index 0. What are the indices of the parent and the right child of the node at index 10?
+      A complete binary tree is stored level by level in an array, with the root at index 0. What are the indexes of the parent and the right child of the node at index 10?
     options:
       - '4 and 21'
       - '5 and 22'
@@ -459,39 +459,39 @@ items:
     type: program
     title: Charging the rover
     stem: |-
-      A toy rover needs at least E units of energy for its trip. The shop has n batteries, one of each kind. Battery i holds eᵢ units and costs cᵢ coins. Spare energy does no harm.
+      A toy rover runs only when its batteries hold from A to B units of energy altogether. With less it will not start, and with more it blows a fuse. The shop has n batteries, one of each kind. Battery i holds eᵢ units and costs cᵢ coins.
 
-      What is the least you can pay for batteries that hold at least E units altogether?
+      How many different totals from A to B can be made? And what is the least you can pay to make the rover run?
     inputFormat: |-
-      The first line has n and E. Each of the next n lines has eᵢ and cᵢ.
+      The first line has n, A and B. Each of the next n lines has eᵢ and cᵢ.
     outputFormat: |-
-      The least cost, or -1 if even all the batteries together are not enough.
+      Two integers: the number of totals and the least cost. If the rover cannot run, print `0 -1`.
     constraints: |-
-      1 ≤ n ≤ 100, 1 ≤ E ≤ 2000, 1 ≤ eᵢ ≤ 5000, 1 ≤ cᵢ ≤ 10000
+      1 ≤ n ≤ 100, 1 ≤ A ≤ B ≤ 2000, 1 ≤ eᵢ ≤ 5000, 1 ≤ cᵢ ≤ 10000
     samples:
-      - input: "3 10\n6 5\n5 4\n12 11\n"
-        expected: "9\n"
-      - input: "2 9\n4 1\n4 2\n"
-        expected: "-1\n"
+      - input: "3 10 12\n6 5\n5 4\n12 11\n"
+        expected: "2 9\n"
+      - input: "2 5 7\n4 1\n4 2\n"
+        expected: "0 -1\n"
     tests:
-      - input: "1 1\n1 1\n"
-        expected: "1\n"
-      - input: "1 2000\n5000 7\n"
-        expected: "7\n"
-      - input: "1 6\n3 2\n"
-        expected: "-1\n"
-      - input: "3 10\n9 9\n5 6\n5 6\n"
-        expected: "12\n"
-      - input: "3 12\n4 10000\n4 10000\n4 10000\n"
-        expected: "30000\n"
-      - input: "3 7\n7 50\n8 3\n1 1\n"
-        expected: "3\n"
-      - generate: "20 2000\n{rows 20 80..230 1..10000}\n"
-        expected: "37975\n"
-      - generate: "27 1700\n{rows 27 70..110 100..200}\n"
-        expected: "2522\n"
-      - generate: "100 2000\n{rows 100 700..2500 1..10000}\n"
-        expected: "619\n"
+      - input: "1 1 1\n1 1\n"
+        expected: "1 1\n"
+      - input: "1 1 2000\n5000 7\n"
+        expected: "0 -1\n"
+      - input: "1 6 6\n3 2\n"
+        expected: "0 -1\n"
+      - input: "3 10 14\n9 9\n5 6\n5 6\n"
+        expected: "2 12\n"
+      - input: "3 12 12\n4 10000\n4 10000\n4 10000\n"
+        expected: "1 30000\n"
+      - input: "3 7 7\n7 50\n8 3\n1 1\n"
+        expected: "1 50\n"
+      - generate: "20 1900 2000\n{rows 20 80..230 1..10000}\n"
+        expected: "101 36963\n"
+      - generate: "26 1600 1700\n{rows 26 70..110 100..200}\n"
+        expected: "101 2340\n"
+      - generate: "100 1000 2000\n{rows 100 700..2500 1..10000}\n"
+        expected: "270 387\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
@@ -499,24 +499,27 @@ items:
       const int NONE = 1000000000;
 
       int main() {
-        int n, need;
-        cin >> n >> need;
-        // cost[j]: cheapest way to get at
-        // least j units.
-        vector<int> cost(need + 1, NONE);
+        int n, low, high;
+        cin >> n >> low >> high;
+        // cost[j]: cheapest way to get
+        // exactly j units.
+        vector<int> cost(high + 1, NONE);
         cost[0] = 0;
         while (n--) {
           int e, c;
           cin >> e >> c;
           // Downwards: each battery once.
-          for (int j = need; j >= 1; j--) {
-            int rest = max(0, j - e);
-            if (cost[rest] + c < cost[j])
-              cost[j] = cost[rest] + c;
-          }
+          for (int j = high; j >= e; j--)
+            if (cost[j - e] + c < cost[j])
+              cost[j] = cost[j - e] + c;
         }
-        if (cost[need] == NONE) cout << -1;
-        else cout << cost[need];
+        int best = low, choices = 0;
+        for (int j = low; j <= high; j++) {
+          if (cost[j] != NONE) choices++;
+          if (cost[j] < cost[best]) best = j;
+        }
+        cout << choices << " ";
+        cout << (choices ? cost[best] : -1);
         cout << endl;
       }
     wrongCode: |
@@ -526,49 +529,57 @@ items:
       const int NONE = 1000000000;
 
       int main() {
-        int n, need;
-        cin >> n >> need;
-        vector<int> cost(need + 1, NONE);
+        int n, low, high;
+        cin >> n >> low >> high;
+        vector<int> cost(high + 1, NONE);
         cost[0] = 0;
         while (n--) {
           int e, c;
           cin >> e >> c;
-          for (int j = need; j >= e; j--) {
-            int rest = j - e;
-            if (cost[rest] + c < cost[j])
-              cost[j] = cost[rest] + c;
-          }
+          for (int j = e; j <= high; j++)
+            if (cost[j - e] + c < cost[j])
+              cost[j] = cost[j - e] + c;
         }
-        if (cost[need] == NONE) cout << -1;
-        else cout << cost[need];
+        int best = low, choices = 0;
+        for (int j = low; j <= high; j++) {
+          if (cost[j] != NONE) choices++;
+          if (cost[j] < cost[best]) best = j;
+        }
+        cout << choices << " ";
+        cout << (choices ? cost[best] : -1);
         cout << endl;
       }
     slowCode: |
       #include <bits/stdc++.h>
       using namespace std;
 
-      const int NONE = 1000000000;
-      int n, e[100], c[100];
+      int n, low, high, e[100], c[100];
+      int best = -1, choices = 0;
+      bool seen[2001];
 
-      int findCost(int i, int need) {
-        if (need <= 0) return 0;
-        if (i == n) return NONE;
-        int skip = findCost(i + 1, need);
-        int buy = findCost(i + 1, need - e[i]);
-        return min(skip, buy + c[i]);
+      void trySets(int i, int total, int cost) {
+        if (total > high) return;
+        if (i < n) {
+          trySets(i + 1, total, cost);
+          trySets(i + 1, total + e[i],
+                  cost + c[i]);
+        } else if (total >= low) {
+          if (!seen[total]) choices++;
+          seen[total] = true;
+          if (best < 0 || cost < best)
+            best = cost;
+        }
       }
 
       int main() {
-        int need;
-        cin >> n >> need;
+        cin >> n >> low >> high;
         for (int i = 0; i < n; i++)
           cin >> e[i] >> c[i];
-        int best = findCost(0, need);
-        cout << (best == NONE ? -1 : best);
-        cout << endl;
+        trySets(0, 0, 0);
+        cout << choices << " " << best << endl;
       }
     explanation: |-
-      This is a 0/1 knapsack in which cost[j] is the least price of at least j units. After choosing a battery we still need j − e units, or 0 if it is more than enough. The usual loop that stops at j = e finds only totals of exactly E, and misses cheaper sets with energy to spare. Trying every set of batteries is too slow.
+      This is a 0/1 knapsack in which cost[j] is the least price of exactly j units. A total that cannot be made keeps a huge value. Update j downwards, or one battery is bought several times. Then read the entries from A to B. Trying every set of batteries is too slow.
     tags: [knapsack, dynamic-programming]
 
   - id: p2

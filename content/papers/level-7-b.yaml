@@ -386,39 +386,39 @@ items:
     stem: |-
       A class has n pupils, numbered 1 to n. There are m pairs of rivals. The teacher wants to put every pupil in the red team or the blue team, so that no two rivals are in the same team. A team may be empty.
 
-      There are plenty of red bibs but few blue ones. What is the smallest possible size of the blue team?
+      Each pupil has asked for one of the two colours, and is disappointed if they get the other. What is the smallest possible number of disappointed pupils?
     inputFormat: |-
-      The first line has n and m. Each of the next m lines has two different pupils, u and v, who are rivals. A pair may be listed more than once.
+      The first line has n and m. The second has n letters, `R` or `B`, with no spaces: the colour that each pupil asked for. Each of the next m lines has two different pupils, u and v, who are rivals. A pair may be listed more than once.
     outputFormat: |-
-      The smallest size of the blue team, or -1 if the teams cannot be made.
+      The smallest number of disappointed pupils, or -1 if the teams cannot be made.
     constraints: |-
       1 ≤ n ≤ 5000, 0 ≤ m ≤ 5000
     samples:
-      - input: "6 3\n1 2\n1 3\n4 5\n"
-        expected: "2\n"
-      - input: "3 3\n1 2\n2 3\n3 1\n"
+      - input: "6 3\nRRRRBB\n1 2\n1 3\n4 5\n"
+        expected: "1\n"
+      - input: "3 3\nRBR\n1 2\n2 3\n3 1\n"
         expected: "-1\n"
     tests:
-      - input: "1 0\n"
+      - input: "1 0\nB\n"
         expected: "0\n"
-      - input: "5000 0\n"
+      - generate: "5000 0\n{word 5000 RB}\n"
         expected: "0\n"
-      - input: "2 2\n1 2\n2 1\n"
+      - input: "2 2\nRR\n1 2\n2 1\n"
         expected: "1\n"
-      - input: "4 4\n1 2\n2 3\n3 4\n4 1\n"
-        expected: "2\n"
-      - input: "8 6\n1 2\n1 3\n1 4\n5 8\n6 8\n7 8\n"
-        expected: "2\n"
-      - input: "7 6\n1 2\n3 4\n4 5\n5 6\n6 7\n7 3\n"
+      - input: "4 4\nRBRB\n1 2\n2 3\n3 4\n4 1\n"
+        expected: "0\n"
+      - input: "8 6\nBBBBRRRB\n1 2\n1 3\n1 4\n5 8\n6 8\n7 8\n"
+        expected: "1\n"
+      - input: "7 6\nRBRBRBR\n1 2\n3 4\n4 5\n5 6\n6 7\n7 3\n"
         expected: "-1\n"
-      - generate: "300 200\n{rows 200 1..140 141..300}\n"
-        expected: "103\n"
-      - generate: "500 900\n{graph 500 900}\n"
+      - generate: "300 200\n{word 300 RB}\n{rows 200 1..140 141..300}\n"
+        expected: "86\n"
+      - generate: "500 900\n{word 500 RB}\n{graph 500 900}\n"
         expected: "-1\n"
-      - generate: "3000 2999\n{tree 3000}\n"
-        expected: "1487\n"
-      - generate: "5000 3000\n{rows 3000 1..2500 2501..5000}\n"
-        expected: "1615\n"
+      - generate: "3000 2999\n{word 3000 RB}\n{tree 3000}\n"
+        expected: "1459\n"
+      - generate: "5000 3000\n{word 5000 RB}\n{rows 3000 1..2500 2501..5000}\n"
+        expected: "1371\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
@@ -429,25 +429,30 @@ items:
 
       int main() {
         int n, m;
-        cin >> n >> m;
+        string wish;
+        cin >> n >> m >> wish;
         while (m--) {
           int u, v;
           cin >> u >> v;
           rivals[u].push_back(v);
           rivals[v].push_back(u);
         }
-        int blue = 0;
+        int sad = 0;
         for (int s = 1; s <= n; s++) {
           if (side[s] != 0) continue;
           // Colour one connected group.
-          int sizes[3] = {};
+          // Count who is pleased and who is
+          // not, if side 1 wears red.
+          int pleased = 0, upset = 0;
           queue<int> q;
           side[s] = 1;
           q.push(s);
           while (!q.empty()) {
             int u = q.front();
             q.pop();
-            sizes[side[u]]++;
+            char team = side[u] == 1 ? 'R' : 'B';
+            if (wish[u - 1] == team) pleased++;
+            else upset++;
             for (int v : rivals[u]) {
               if (side[v] == side[u]) {
                 cout << -1 << endl;
@@ -458,10 +463,10 @@ items:
               q.push(v);
             }
           }
-          // Its smaller side wears blue.
-          blue += min(sizes[1], sizes[2]);
+          // Swapping colours swaps the counts.
+          sad += min(pleased, upset);
         }
-        cout << blue << endl;
+        cout << sad << endl;
       }
     wrongCode: |
       #include <bits/stdc++.h>
@@ -472,24 +477,27 @@ items:
 
       int main() {
         int n, m;
-        cin >> n >> m;
+        string wish;
+        cin >> n >> m >> wish;
         while (m--) {
           int u, v;
           cin >> u >> v;
           rivals[u].push_back(v);
           rivals[v].push_back(u);
         }
-        int blue = 0;
+        int sad = 0;
         for (int s = 1; s <= n; s++) {
           if (side[s] != 0) continue;
-          int sizes[3] = {};
+          int pleased = 0, upset = 0;
           queue<int> q;
           side[s] = 1;
           q.push(s);
           while (!q.empty()) {
             int u = q.front();
             q.pop();
-            sizes[side[u]]++;
+            char team = side[u] == 1 ? 'R' : 'B';
+            if (wish[u - 1] == team) pleased++;
+            else upset++;
             for (int v : rivals[u]) {
               if (side[v] == side[u]) {
                 cout << -1 << endl;
@@ -500,53 +508,54 @@ items:
               q.push(v);
             }
           }
-          blue += sizes[2];
+          if (wish[s - 1] == 'R') sad += upset;
+          else sad += pleased;
         }
-        cout << blue << endl;
+        cout << sad << endl;
       }
     explanation: |-
-      Pupils are vertices and rivalries are edges. Placing one pupil decides everybody in the same connected group, so search each group and give neighbours opposite sides. Two rivals on the same side make the task impossible. Each group can swap its colours by itself, so add up the smaller sides instead of always giving the first pupil red.
+      Pupils are vertices and rivalries are edges. Placing one pupil decides everybody in the same connected group, so search each group and give neighbours opposite sides. Two rivals on the same side make the task impossible. Each group can swap its colours by itself, so count the disappointed pupils both ways and keep the smaller number. Granting the first pupil's wish is not always best.
     tags: [graphs, bfs]
 
   - id: p2
     type: program
-    title: The mountain photograph
+    title: The xylophone tune
     stem: |-
-      There are n children standing in a row. A photographer asks some of them to step out, and the rest stay in the same order.
+      A tune has n notes, and note i has pitch hᵢ. You may cross out any notes, and you play the rest in the same order on a xylophone.
 
-      The heights of those who stay must look like a mountain: strictly rising up to one child, then strictly falling. There must be at least one child on each side of the tallest. What is the largest number of children who can stay?
+      Your hand likes to move up: each note must be strictly higher than the one played before it. But **once** during the tune you may lift your hand and go to any pitch at all. What is the largest number of notes that you can play?
     inputFormat: |-
-      The first line has n. The second line has the n heights hᵢ.
+      The first line has n. The second line has the n pitches hᵢ.
     outputFormat: |-
-      The largest number of children, or 0 if no mountain can be made.
+      One integer: the largest number of notes.
     constraints: |-
       1 ≤ n ≤ 12000, 1 ≤ hᵢ ≤ 9999
     samples:
-      - input: "7\n2 5 3 4 8 6 6\n"
-        expected: "5\n"
-      - input: "4\n1 2 3 4\n"
-        expected: "0\n"
+      - input: "7\n2 5 3 4 8 6 7\n"
+        expected: "6\n"
+      - input: "4\n9 7 5 3\n"
+        expected: "2\n"
     tests:
       - input: "1\n5\n"
-        expected: "0\n"
+        expected: "1\n"
       - input: "3\n1 9 1\n"
         expected: "3\n"
       - input: "4\n7 7 7 7\n"
-        expected: "0\n"
-      - input: "5\n9 7 5 3 1\n"
-        expected: "0\n"
+        expected: "2\n"
+      - input: "5\n1 2 3 4 5\n"
+        expected: "5\n"
       - input: "6\n1 2 2 2 1 1\n"
         expected: "3\n"
       - input: "8\n1 3 2 4 5 6 7 8\n"
-        expected: "3\n"
-      - input: "5\n9 4 1 4 9\n"
-        expected: "0\n"
+        expected: "8\n"
+      - input: "10\n6 7 8 9 5 5 1 2 3 4\n"
+        expected: "8\n"
       - generate: "300\n{ints 300 1 20}\n"
-        expected: "30\n"
+        expected: "32\n"
       - generate: "2000\n{permutation 2000}\n"
-        expected: "119\n"
+        expected: "120\n"
       - generate: "12000\n{ints 12000 1 9999}\n"
-        expected: "296\n"
+        expected: "302\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
@@ -571,15 +580,18 @@ items:
         cin >> n;
         vector<int> h(n);
         for (int& x : h) cin >> x;
-        vector<int> up = findRises(h);
-        // Falling is rising from the right.
+        vector<int> ending = findRises(h);
+        // Reversing and negating gives the
+        // longest rise that starts at each h.
         reverse(h.begin(), h.end());
-        vector<int> down = findRises(h);
-        int best = 0;
+        for (int& x : h) x = -x;
+        vector<int> starting = findRises(h);
+        // before: best rise left of index i.
+        int best = 0, before = 0;
         for (int i = 0; i < n; i++) {
-          int a = up[i], b = down[n - 1 - i];
-          if (a > 1 && b > 1)
-            best = max(best, a + b - 1);
+          int after = starting[n - 1 - i];
+          best = max(best, before + after);
+          before = max(before, ending[i]);
         }
         cout << best << endl;
       }
@@ -605,13 +617,15 @@ items:
         cin >> n;
         vector<int> h(n);
         for (int& x : h) cin >> x;
-        vector<int> up = findRises(h);
+        vector<int> ending = findRises(h);
         reverse(h.begin(), h.end());
-        vector<int> down = findRises(h);
-        int best = 0;
+        for (int& x : h) x = -x;
+        vector<int> starting = findRises(h);
+        int best = 0, before = 0;
         for (int i = 0; i < n; i++) {
-          int a = up[i], b = down[n - 1 - i];
-          best = max(best, a + b - 1);
+          int after = starting[n - 1 - i];
+          best = max(best, before + after);
+          before = ending[i];
         }
         cout << best << endl;
       }
@@ -634,17 +648,18 @@ items:
         cin >> n;
         vector<int> h(n);
         for (int& x : h) cin >> x;
-        vector<int> up = findRises(h);
+        vector<int> ending = findRises(h);
         reverse(h.begin(), h.end());
-        vector<int> down = findRises(h);
-        int best = 0;
+        for (int& x : h) x = -x;
+        vector<int> starting = findRises(h);
+        int best = 0, before = 0;
         for (int i = 0; i < n; i++) {
-          int a = up[i], b = down[n - 1 - i];
-          if (a > 1 && b > 1)
-            best = max(best, a + b - 1);
+          int after = starting[n - 1 - i];
+          best = max(best, before + after);
+          before = max(before, ending[i]);
         }
         cout << best << endl;
       }
     explanation: |-
-      For each child, find the longest increasing subsequence that ends there, once from the left and once from the right. With that child as the peak, the mountain has both lengths minus 1, but only if each length is at least 2. Keeping the smallest ending for each length and using binary search takes O(n log n); the O(n²) method is too slow.
+      The notes played are one increasing subsequence followed by another. For each note, find the longest that ends there and the longest that starts there. Try each note as the start of the second part, and add the best first part that ends **anywhere** before it, not only at its neighbour. Keeping the smallest ending for each length and using binary search takes O(n log n); the O(n²) method is too slow.
     tags: [subsequences, binary-search]

@@ -353,7 +353,7 @@ items:
   - id: t10
     type: truefalse
     stem: |-
-      In a sorted array, two indices moving inwards from the ends can find two values with a given sum in O(n) time.
+      In a sorted array, two indexes moving inwards from the ends can find two values with a given sum in O(n) time.
     answer: true
     explanation: |-
       If the sum is too small, the left value is useless with every remaining partner. If it is too large, the right one is. Each step rules out one value, so we need not try all the pairs.
@@ -365,7 +365,7 @@ items:
     stem: |-
       There are n villages, and each needs water. Village i can dig its own well for wᵢ coins. There are also m pipes that could be laid, each joining two villages at a given cost. Water flows both ways along a pipe.
 
-      A village has water if it has a well, or if pipes lead from it to a village with a well. What is the least total cost of giving every village water?
+      A village has water if it has a well, or if pipes lead from it to a village with a well. A charity will dig **one** well for free, in any village that you choose. What is the least total cost of giving every village water?
     inputFormat: |-
       The first line has n and m. The second line has the n costs wᵢ. Each of the next m lines has u, v and c: a pipe between the different villages u and v costs c.
     outputFormat: |-
@@ -373,29 +373,29 @@ items:
     constraints: |-
       1 ≤ n ≤ 2000, 0 ≤ m ≤ 4000, 1 ≤ wᵢ, c ≤ 10⁹
     samples:
-      - input: "3 2\n5 9 4\n1 2 2\n2 3 8\n"
-        expected: "11\n"
+      - input: "3 2\n3 9 4\n1 2 6\n2 3 8\n"
+        expected: "7\n"
       - input: "2 0\n3 6\n"
-        expected: "9\n"
+        expected: "3\n"
     tests:
       - input: "1 0\n7\n"
-        expected: "7\n"
+        expected: "0\n"
       - input: "2 2\n10 10\n1 2 9\n2 1 3\n"
-        expected: "13\n"
-      - input: "3 3\n1 1 1\n1 2 5\n2 3 5\n1 3 5\n"
         expected: "3\n"
+      - input: "3 3\n1 1 1\n1 2 5\n2 3 5\n1 3 5\n"
+        expected: "2\n"
       - input: "4 4\n50 40 30 20\n1 2 1\n2 3 1\n3 4 1\n4 1 1\n"
-        expected: "23\n"
+        expected: "3\n"
       - input: "4 0\n1000000000 1000000000 1000000000 1000000000\n"
-        expected: "4000000000\n"
+        expected: "3000000000\n"
       - input: "5 2\n8 3 9 9 2\n1 2 4\n3 4 1\n"
-        expected: "19\n"
+        expected: "10\n"
       - generate: "40 100\n{ints 40 1 100}\n{graph 40 100 1 100}\n"
-        expected: "913\n"
+        expected: "849\n"
       - generate: "300 400\n{ints 300 1 1000000000}\n{graph 300 400 1 1000000000}\n"
-        expected: "78747336908\n"
+        expected: "77901892551\n"
       - generate: "2000 4000\n{ints 2000 100 999}\n{graph 2000 4000 1 999}\n"
-        expected: "460293\n"
+        expected: "459321\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
@@ -434,14 +434,18 @@ items:
         sort(edges.begin(), edges.end(),
              isCheaper);
         long long total = 0;
+        int saving = 0;
         for (Edge e : edges) {
           int a = findRoot(e.u);
           int b = findRoot(e.v);
           if (a == b) continue;
           parent[a] = b;
           total += e.cost;
+          // The free well can replace any one
+          // edge of the tree.
+          saving = max(saving, e.cost);
         }
-        cout << total << endl;
+        cout << total - saving << endl;
       }
     wrongCode: |
       #include <bits/stdc++.h>
@@ -451,8 +455,6 @@ items:
       int parent[2001];
 
       bool isCheaper(Edge a, Edge b) {
-        if ((a.u == 0) != (b.u == 0))
-          return b.u == 0;
         return a.cost < b.cost;
       }
 
@@ -480,17 +482,20 @@ items:
         sort(edges.begin(), edges.end(),
              isCheaper);
         long long total = 0;
+        int saving = 0;
         for (Edge e : edges) {
           int a = findRoot(e.u);
           int b = findRoot(e.v);
           if (a == b) continue;
           parent[a] = b;
           total += e.cost;
+          if (e.u == 0)
+            saving = max(saving, e.cost);
         }
-        cout << total << endl;
+        cout << total - saving << endl;
       }
     explanation: |-
-      Add an extra vertex for the water under the ground, and treat each well as an edge to it. Every village has water exactly when the graph is connected, so the answer is a minimum spanning tree. Wells and pipes must be sorted together. Laying all the useful pipes first misses cases where a second well is cheaper than a pipe.
+      Add an extra vertex for the water under the ground, and treat each well as an edge to it. Every village has water exactly when the graph is connected, so find a minimum spanning tree. Removing any one edge cuts off some villages, and the free well can be dug among them. So subtract the most expensive edge of the tree, whether it is a well or a pipe.
     tags: [spanning-trees]
 
   - id: p2
