@@ -7,6 +7,7 @@ import { openExpoSqlConnection } from '@/services/expoSqlConnection';
 import { expoVideoStorage } from '@/services/expoVideoStorage';
 import { createNetInfoConnectivity } from '@/services/netInfoConnectivity';
 import { createVideoHost } from '@/services/videoHost';
+import { createWorkletCodeRunner } from '@/services/workletCodeRunner';
 
 import { loadStoreBillingModule, type StoreSettings } from './modules/store-billing';
 
@@ -21,6 +22,7 @@ registerApp({
     connectivity,
   }),
   clock: systemClock,
+  codeRunner: createWorkletCodeRunner(),
   connectivity,
   videoHost: createVideoHost(Constants.expoConfig?.extra?.videoBaseUrl),
   videoStorage: expoVideoStorage,

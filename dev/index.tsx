@@ -4,10 +4,12 @@ import 'expo-sqlite/localStorage/install';
 
 import { registerApp } from '@/registerApp';
 import { openExpoSqlConnection } from '@/services/expoSqlConnection';
+import { createWorkletCodeRunner } from '@/services/workletCodeRunner';
 
+import { createBrowserCodeRunner } from './browserCodeRunner';
+import { addBrowserStyles } from './browserStyles';
 import { createDevPanelWrapper } from './DevPanel';
 import { createFakeBilling } from './fakeBilling';
-import { addBrowserStyles } from './browserStyles';
 import { createFakeClock } from './fakeClock';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { applyPreviewSetup } from './previewSetup';
@@ -24,6 +26,7 @@ const isSubscriber = globalThis.previewSetup?.isSubscriber;
 const services = {
   billing: createFakeBilling({ clock, connectivity, isSubscriber, storage: localStorage }),
   clock,
+  codeRunner: isBrowser ? createBrowserCodeRunner() : createWorkletCodeRunner(),
   connectivity,
   ...createDevVideoServices(),
   async openSqlConnection() {

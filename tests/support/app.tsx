@@ -8,6 +8,7 @@ import { createFakeClock } from '../../dev/fakeClock';
 import { createFakeConnectivity } from '../../dev/fakeConnectivity';
 import { createFakeVideoHost, createFakeVideoStorage } from '../../dev/fakeVideoServices';
 import { applyPreviewSetup, type PreviewSetup } from '../../dev/previewSetup';
+import { createDirectCodeRunner } from './directCodeRunner';
 import { openNodeSqlConnection } from './nodeSqlConnection';
 
 /** Longer than a button's double-tap guard. */
@@ -26,6 +27,7 @@ export async function installApp(setup: PreviewSetup = {}) {
   const services = {
     billing: createFakeBilling({ clock, connectivity, isSubscriber: setup.isSubscriber }),
     clock,
+    codeRunner: createDirectCodeRunner(),
     connectivity,
     videoHost: createFakeVideoHost(),
     videoStorage: createFakeVideoStorage(),
@@ -34,14 +36,20 @@ export async function installApp(setup: PreviewSetup = {}) {
   await applyPreviewSetup(sql, setup, services.clock.getTime());
   let root;
 
+  async function quit() {
+    await root?.unmount();
+    root = undefined;
+  }
+
   return {
     services,
     sql,
     database: await openDatabase(sql),
     getPathname: () => root.getPathname(),
+    quit,
     /** Quits the app if it is running, and launches it with the stored data kept. */
     async launch(initialUrl = '/') {
-      await root?.unmount();
+      await quit();
       root = await renderRouter('app', {
         initialUrl,
         wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

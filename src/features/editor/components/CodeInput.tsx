@@ -33,7 +33,7 @@ function TransparentInput({ store }: { store: EditorStore }) {
   return (
     <TextInput
       ref={input}
-      aria-label="Program code"
+      aria-label="Code"
       {...CODE_KEYBOARD_PROPS}
       multiline
       scrollEnabled={false}

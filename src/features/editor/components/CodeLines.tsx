@@ -8,7 +8,7 @@ import type { HighlightedLine } from '../editing/highlighting';
 
 const CodeLine = memo(function CodeLine({ line }: { line: HighlightedLine }) {
   return (
-    <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip" style={useStyles().line}>
+    <Text allowFontScaling={false} style={useStyles().line}>
       <CodeTokens tokens={line.tokens} />
     </Text>
   );

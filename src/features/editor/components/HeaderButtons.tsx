@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton, Row, useShowToast } from '@/components/ui';
+import { Dialog, IconButton, Row } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { createCaret } from '../editing/buffer';
@@ -18,25 +18,35 @@ export function HeaderButtons({ children }: { children: ReactNode }) {
 
 type ResetProps = { store: EditorStore; originalCode: string; label?: string };
 
-/** Restores `originalCode` as one edit, which Undo reverses. */
+/** Restores `originalCode` after a confirmation, as one edit that Undo reverses. */
 export function ResetButton({ store, originalCode, label = 'Start again' }: ResetProps) {
-  const showToast = useShowToast();
   const isChanged = useStore(store, state => state.code !== originalCode);
+  const [isAsking, setIsAsking] = useState(false);
 
-  function replaceCode(code: string) {
-    store.applyEdit(() => ({ code, selection: createCaret(0) }));
+  function askToReset() {
+    store.setState({ isEditing: false });
+    setIsAsking(true);
   }
 
   function resetCode() {
-    const { code } = store.getState();
-    replaceCode(originalCode);
-    showToast({
-      message: 'Your changes were cleared',
-      action: { label: 'Undo', onPress: () => replaceCode(code) },
-    });
+    setIsAsking(false);
+    store.applyEdit(() => ({ code: originalCode, selection: createCaret(0) }));
   }
 
-  return <IconButton icon="rotate-ccw" label={label} isDisabled={!isChanged} onPress={resetCode} />;
+  return (
+    <>
+      <IconButton icon="refresh-ccw" label={label} isDisabled={!isChanged} onPress={askToReset} />
+      {isAsking && (
+        <Dialog
+          title={`${label}?`}
+          message="This clears the changes you have made to the code."
+          actions={[{ label: 'Clear my changes', variant: 'danger', onPress: resetCode }]}
+          dismissLabel="Keep my code"
+          onDismiss={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ buttons: { marginRight: -10, marginLeft: -spacing.xs } });

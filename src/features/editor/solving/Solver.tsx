@@ -23,7 +23,7 @@ type SolverTab = 'problem' | 'code' | 'tests';
 
 const SEGMENTS: { value: SolverTab; label: string }[] = [
   { value: 'problem', label: 'Problem' },
-  { value: 'code', label: 'Code' },
+  { value: 'code', label: 'My code' },
   { value: 'tests', label: 'Tests' },
 ];
 
