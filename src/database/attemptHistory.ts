@@ -1,8 +1,10 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
 import { getNoteSummaries, getPaper } from '@/catalog';
 import type { Attempt } from '@/domain/attempts';
 import type { SqlConnection } from '@/services/sqlConnection';
 
-import { useStoredQuery } from './hooks';
+import { useDatabase, useStoredQuery } from './hooks';
 import { getTrackStatuses, type TrackStatuses } from './lessonProgress';
 
 export type PaperRecord = {
@@ -34,8 +36,8 @@ export async function getExamOverview(sql: SqlConnection): Promise<ExamOverview>
 }
 
 export type PastAttempt = Pick<Attempt, 'id' | 'paperId' | 'state' | 'startedAt' | 'score'> & {
-  /** `repeatMock` follows a submitted mock of the same paper. */
-  kind: 'practice' | 'firstMock' | 'repeatMock';
+  /** `firstMock` and `repeatMock` are submitted mocks; `mock` is an abandoned one. */
+  kind: 'practice' | 'mock' | 'firstMock' | 'repeatMock';
 };
 
 /** The latest `limit` submitted or abandoned attempts at `paperIds`, newest first. */
@@ -43,7 +45,7 @@ export function listPastAttempts(sql: SqlConnection, paperIds: string[], limit: 
   return sql.getAll<PastAttempt>(
     `SELECT id, paper_id AS paperId, state, started_at AS startedAt, score,
        CASE
-         WHEN mode = 'practice' THEN 'practice'
+         WHEN mode = 'practice' OR state = 'abandoned' THEN mode
          WHEN EXISTS (
            SELECT 1 FROM attempts
            WHERE paper_id = latest.paper_id AND started_at < latest.started_at
@@ -81,11 +83,14 @@ export function useExamOverview({ enabled }: { enabled?: boolean } = {}) {
   });
 }
 
+/** Keeps the current rows on screen while a larger `limit` loads. */
 export function usePastAttempts(paperIds: string[], limit: number) {
-  return useStoredQuery({
-    key: ['pastAttempts', paperIds, limit],
-    tables: ['attempts'],
-    read: sql => listPastAttempts(sql, paperIds, limit),
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ['pastAttempts', paperIds, limit],
+    queryFn: () => database.read(sql => listPastAttempts(sql, paperIds, limit)),
+    meta: { tables: ['attempts'] },
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -1,3 +1,5 @@
+import { MAIN_TEMPLATE } from '@/domain/programs';
+
 import {
   ATTEMPT_ID,
   createAttempt,
@@ -55,6 +57,13 @@ test('wrong answers enter the Mistake Book, and unanswered items do not', async 
   await submit();
   const itemIds = (await listMistakes(sql)).map(mistake => mistake.itemId);
   expect(itemIds.sort()).toEqual([questions[1].id, programs[1].id].sort());
+});
+
+test.each(['', ' \n', MAIN_TEMPLATE])('the draft %j counts as unanswered', async code => {
+  const { attempt, submit } = await setUp();
+  await attempt.saveDraft(programs[1], code);
+  await submit();
+  expect((await attempt.read()).answers[programs[1].id]).toBeUndefined();
 });
 
 test('concurrent and repeated submissions count a mistake once', async () => {

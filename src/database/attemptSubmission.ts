@@ -1,10 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import type { ProgramItem } from '@/catalog/types';
 import { computeAttemptScore, getOutcome } from '@/domain/attemptScoring';
-import { getAttemptEntries, type Attempt } from '@/domain/attempts';
+import { getAttemptEntries, type Attempt, type AttemptEntry } from '@/domain/attempts';
 import { getSubmissionTime } from '@/domain/examTiming';
 import { gradeAnswer } from '@/domain/grading';
 import { areAllTestsPassed, judgeProgram, type Verdict } from '@/domain/judging';
+import { MAIN_TEMPLATE } from '@/domain/programs';
 import type { CodeRunner } from '@/services/codeRunner';
 import { useServices, type Services } from '@/services/services';
 import type { SqlConnection } from '@/services/sqlConnection';
@@ -15,13 +17,17 @@ import type { Database } from './database';
 import { getAttemptDraftKey, getDraft } from './drafts';
 import { refreshTables, useDatabase, useStoredMutation, useStoredQuery } from './hooks';
 
+function hasLearnerCode(item: ProgramItem, code: string): boolean {
+  return code.trim() !== '' && code !== (item.starterCode ?? MAIN_TEMPLATE);
+}
+
 /** `attempt` with each program replaced by its latest draft, unless it is solved or revealed. */
 async function applyLatestDrafts(sql: SqlConnection, attempt: Attempt): Promise<Attempt> {
   const answers = { ...attempt.answers };
   for (const { item, answer, isCorrect, isRevealed, isFlagged } of getAttemptEntries(attempt)) {
     if (item.type !== 'program' || isCorrect || isRevealed) continue;
     const draft = await getDraft(sql, getAttemptDraftKey(attempt.id, item.id));
-    if (!draft || draft.code === answer || draft.code.trim() === '') continue;
+    if (!draft || draft.code === answer || !hasLearnerCode(item, draft.code)) continue;
     answers[item.id] = {
       answer: draft.code,
       isFlagged,
@@ -50,8 +56,8 @@ export async function closeAttempt(sql: SqlConnection, attemptId: string, now: n
   ]);
 }
 
-function getUngradedEntries(attempt: Attempt) {
-  return getAttemptEntries(attempt).filter(entry => getOutcome(entry) === 'answered');
+function isUngraded(entry: AttemptEntry): boolean {
+  return getOutcome(entry) === 'answered';
 }
 
 /** The verdicts of each ungraded program, by item id. Complete stored verdicts are reused. */
@@ -60,7 +66,9 @@ async function judgeUngradedPrograms(
   attempt: Attempt,
   onProgress?: (fraction: number) => void
 ): Promise<Map<string, Verdict[]>> {
-  const programs = getUngradedEntries(attempt).filter(entry => entry.item.type === 'program');
+  const programs = getAttemptEntries(attempt).filter(
+    entry => entry.item.type === 'program' && isUngraded(entry)
+  );
   const verdictsByItemId = new Map<string, Verdict[]>();
   for (const [programIndex, { item, answer, verdicts }] of programs.entries()) {
     if (verdicts?.length === item.tests.length && !verdicts.includes('cancelled')) {
@@ -89,7 +97,7 @@ export async function finishAttempt(
   if (attempt?.state !== 'inProgress' || attempt.submittedAt === null) return;
 
   const entries = getAttemptEntries(attempt);
-  for (const entry of entries.filter(candidate => getOutcome(candidate) === 'answered')) {
+  for (const entry of entries.filter(isUngraded)) {
     const { item, answer } = entry;
     const verdicts = verdictsByItemId.get(item.id) ?? null;
     const isCorrect =

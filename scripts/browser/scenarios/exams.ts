@@ -19,6 +19,13 @@ async function scrollToText(app: AppDriver, text: string | RegExp): Promise<void
   await element.evaluate(node => node.scrollIntoView({ block: 'center' }));
 }
 
+async function swipeLeft({ page }: AppDriver): Promise<void> {
+  await page.mouse.move(300, 100);
+  await page.mouse.down();
+  await page.mouse.move(100, 100, { steps: 8 });
+  await page.mouse.up();
+}
+
 async function advanceClock(app: AppDriver, minutes: number): Promise<void> {
   await app.page.evaluate(
     durationMs => globalThis.previewServices.clock.advanceTime(durationMs),
@@ -31,9 +38,8 @@ async function studyNote(app: AppDriver): Promise<void> {
   await app.tap(/^Pointers.*questions answered, to do$/);
   await app.capture('note', 'reading');
   for (const [index, item] of readItems('notes/pointers').entries()) {
-    const group = app.page.getByRole('radiogroup').filter({ has: app.page.locator(':enabled') });
-    if (item.type === 'blank') await chooseAnswer(app, item, true);
-    else await group.first().getByRole('radio').first().click();
+    const openOption = app.page.getByRole('radio', { disabled: false }).first();
+    await (item.type === 'blank' ? chooseAnswer(app, item, true) : openOption.click());
     await app.tap(`Check question ${index + 1}`);
   }
   await scrollToText(app, 'Ticked off your checklist');
@@ -92,6 +98,8 @@ export const scenarios: Scenario[] = [
       await app.tap('Level 2');
       await app.tap('Papers');
       await app.tap('Practice: Sample paper A');
+      await swipeLeft(app);
+      await app.waitForText('Question 2 of 27');
       await openQuestion(app, imageIndex);
       await chooseAnswer(app, items[imageIndex], false);
       await app.capture('paper-player', 'practice');
@@ -127,7 +135,7 @@ export const scenarios: Scenario[] = [
         if (item.type === 'program') {
           await app.tap(/^Write your program/);
           await app.fill('Code', item.referenceCode);
-          await app.page.goBack();
+          await app.tap('Back');
           await app.waitForLabel(/^Open your program/);
         } else {
           await chooseAnswer(app, item, !wrongIndexes.includes(index));

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useGlobalSearchParams, usePathname, useRouter } from 'expo-router';
+import { useGlobalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useClockSelector, useIsAttemptOpen } from '@/components/exam/useAttemptClock';
@@ -7,8 +7,8 @@ import { playResultHaptic, useShowToast } from '@/components/ui';
 import { useRunningMock, useSyncMockClock, type RunningMock } from '@/database/runningMock';
 import { getRemainingSeconds, WARNING_SECONDS } from '@/domain/examTiming';
 import { formatCount } from '@/domain/formatting';
-import { useCurrentTime } from '@/services/useCurrentTime';
 import { useServices } from '@/services/services';
+import { useCurrentTime } from '@/services/useCurrentTime';
 
 const CLOCK_SYNC_INTERVAL_MS = 15_000;
 const KEEP_AWAKE_TAG = 'mock-exam';
@@ -46,8 +46,7 @@ function useTimeWarning(mock: RunningMock, isOpen: boolean) {
 
 function MockWatcher({ mock, isFromLaunch }: { mock: RunningMock; isFromLaunch: boolean }) {
   const router = useRouter();
-  const pathname = usePathname();
-  // Both the Paper Player and its solving route have this parameter.
+  // The solving route has this parameter too, and returns to the attempt's route by itself at zero.
   const isInMock = useGlobalSearchParams().attemptId === mock.id;
   const isOpen = useIsAttemptOpen(mock);
 
@@ -56,10 +55,7 @@ function MockWatcher({ mock, isFromLaunch }: { mock: RunningMock; isFromLaunch: 
   useKeepAwakeWhile(isInMock);
 
   const showAttempt = useEffectEvent(() => {
-    const href = `/attempts/${mock.id}`;
-    if (pathname === href || (isInMock && isOpen)) return;
-    if (isInMock) router.dismissTo(href);
-    else router.push(href);
+    if (!isInMock) router.push(`/attempts/${mock.id}`);
   });
   useEffect(() => {
     if (isFromLaunch || !isOpen) showAttempt();

@@ -12,6 +12,7 @@ const PAGE_SIZE = 10;
 
 const KIND_TITLES: Record<PastAttempt['kind'], string> = {
   practice: 'Practice',
+  mock: 'Mock exam',
   firstMock: 'First mock',
   repeatMock: 'Repeat mock',
 };

@@ -127,7 +127,7 @@ export function ResultView({ attempt, score, submittedAt }: Props) {
       </ScrollBody>
       <Footer>
         <Button
-          label={missed.length > 0 ? 'All' : 'Review all questions'}
+          label={missed.length > 0 ? `All ${entries.length}` : 'Review all questions'}
           accessibilityLabel="Review all questions"
           icon="list"
           variant={missed.length > 0 ? 'bar' : 'primary'}
