@@ -86,9 +86,12 @@ export function createFakeBilling({ clock, connectivity, isSubscriber, storage }
     storage?.setItem(STORAGE_KEY, JSON.stringify(subscription));
   }
 
-  const listPurchases = () => ({
-    value: subscription ? [createPurchase(subscription, clock.getTime())] : [],
-  });
+  /** As on iOS, a purchase that awaits approval is not listed. */
+  function listPurchases() {
+    if (!subscription || subscription.state === 'pending') return { value: [] };
+    return { value: [createPurchase(subscription, clock.getTime())] };
+  }
+
   const createFailure = (code: number | string, message = '') => ({ failure: { code, message } });
 
   /** Resolves to the failure of the store's sheet, if it has one. */

@@ -56,18 +56,22 @@ export function createStoreBilling(options: Options): Billing & StoreUpdates {
     return awaitQuery(store.getOffers());
   }
 
+  async function queryPurchases(): Promise<StorePurchase[]> {
+    const purchases = await awaitQuery(store.getPurchases());
+    return purchases.filter(purchase => productIds.includes(purchase.productId));
+  }
+
   function acceptPurchases(purchases: StorePurchase[]): Entitlement {
-    const ownPurchases = purchases.filter(purchase => productIds.includes(purchase.productId));
-    for (const purchase of ownPurchases.filter(isPurchaseEntitled)) {
+    for (const purchase of purchases.filter(isPurchaseEntitled)) {
       // Google refunds a purchase that is unacknowledged after three days. Access does not wait
       // for the acknowledgement, and each later check repeats one that failed.
       if (!purchase.isAcknowledged) store.acknowledgePurchase?.(purchase.token).catch(() => {});
     }
-    return mapEntitlement(ownPurchases, clock.getTime());
+    return mapEntitlement(purchases, clock.getTime());
   }
 
   async function readEntitlement(): Promise<Entitlement> {
-    return acceptPurchases(await awaitQuery(store.getPurchases()));
+    return acceptPurchases(await queryPurchases());
   }
 
   async function purchaseOffer(offer: StoreOffer): Promise<Entitlement | 'cancelled'> {
@@ -102,9 +106,10 @@ export function createStoreBilling(options: Options): Billing & StoreUpdates {
     async purchase(planId) {
       const offer = selectOffer(await fetchOffers(), planId);
       if (!offer) throw new BillingError('store', 'That plan is no longer on sale.');
-      // Google Play would bill a second plan alongside one that the account already has.
-      const current = await readEntitlement();
-      return current.productId === null ? purchaseOffer(offer) : current;
+      // Google Play would bill a second plan alongside one that is active, on hold or pending.
+      const purchases = await queryPurchases();
+      const hasPlan = purchases.some(purchase => purchase.isVerified);
+      return hasPlan ? acceptPurchases(purchases) : purchaseOffer(offer);
     },
 
     async restore() {

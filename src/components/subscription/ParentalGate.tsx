@@ -48,6 +48,7 @@ export function ParentalGate({ message, onPass, onDismiss }: Props) {
         error={error}
         autoFocus
         inputMode="numeric"
+        returnKeyType="done"
         maxLength={4}
         onChangeText={setAnswer}
         onSubmitEditing={checkAnswer}
