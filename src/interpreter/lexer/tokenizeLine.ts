@@ -34,7 +34,7 @@ function tokenizeDirective(text: string): LineToken[] {
     { kind: 'whitespace', text: match[3] },
     { kind: 'string', text: match[4] },
   ];
-  return tokens.filter((token) => token.text);
+  return tokens.filter(token => token.text);
 }
 
 /** Splits one line for colouring. Accepts any text; the tokens always concatenate to `text`. */

@@ -1,0 +1,106 @@
+/** Calls to functions that the learner declared. */
+import { messages } from '../../diagnostics/catalogue';
+import { reject } from '../../diagnostics/programError';
+import type { Access, TemplateArgumentNode } from '../../parser/ast';
+import { createExpression, type Expression } from '../../typedTree/expressions';
+import type { FunctionSymbol } from '../../typedTree/symbols';
+import { isDerivedFrom } from '../../typedTree/typeQueries';
+import { UNDEDUCED, type Checker, type FunctionContext } from '../checker';
+import { convertForStorage, toArgument, type Conversion } from '../conversions/implicit';
+import { checkExpression } from '../expressions/expressions';
+import type { FunctionSet, Overload, Scope } from '../scope';
+import { followReference, getStoredType } from '../values';
+import { findBestMatch, listCandidates, type Match, type UserCandidate } from './overloads';
+import { listTemplateCandidates, type InstantiableCandidate } from './templates';
+
+export type FunctionMatch = Match<UserCandidate | InstantiableCandidate>;
+
+/** Returns the context of the named function that contains the current lambda, if any. */
+export function getOutermostContext(context: FunctionContext): FunctionContext {
+  return context.lambda ? getOutermostContext(context.lambda.enclosing) : context;
+}
+
+/** `scope` is that of the class which declares the member `name`. */
+export function checkAccess(
+  checker: Checker,
+  scope: Scope,
+  access: Access,
+  name: string,
+  line: number
+) {
+  const owner = scope.ownerClass;
+  if (access === 'public' || !owner) return;
+  const { friendNames } = checker.getClassDetails(owner);
+  const { symbol } = getOutermostContext(checker.context);
+  if (friendNames.has(symbol.name)) return;
+  for (let current: Scope | undefined = checker.scope; current; current = current.parent) {
+    const accessor = current.ownerClass;
+    if (!accessor) continue;
+    if (accessor === owner || friendNames.has(accessor.name)) return;
+    if (access === 'protected' && isDerivedFrom(accessor, owner)) return;
+  }
+  reject(line, messages.inaccessibleMember(name, owner.name, access));
+}
+
+/** Requires that `symbol` has a body by the end of the program. */
+export function noteCall(checker: Checker, symbol: FunctionSymbol, line: number): void {
+  if (symbol.body) return;
+  checker.finalChecks.push(() => {
+    if (!symbol.body) reject(line, messages.missingBody(symbol.name));
+  });
+}
+
+/** Converts the arguments and appends the default values. */
+export function createArguments(checker: Checker, overload: Overload, conversions: Conversion[]) {
+  return overload.symbol.parameterTypes.map((parameter, index) => {
+    const defaultValue = overload.defaultValues[index];
+    if (index < conversions.length || !defaultValue) {
+      return toArgument(checker, conversions[index].apply(), parameter);
+    }
+    const value = checker.checkInScope(overload.scope, () =>
+      checkExpression(checker, defaultValue)
+    );
+    return convertForStorage(checker, value, parameter);
+  });
+}
+
+export function createCall(
+  callee: FunctionSymbol,
+  operands: Expression[],
+  line: number,
+  isVirtual = false
+) {
+  if (callee.result === UNDEDUCED) reject(line, messages.undeducedResult(callee.name));
+  const type = getStoredType(callee.result);
+  const call = createExpression({ kind: 'call', callee, isVirtual }, type, line, operands);
+  return followReference(call, callee.result);
+}
+
+export function listFunctionCandidates(
+  checker: Checker,
+  functions: FunctionSet,
+  values: Expression[],
+  templateArguments?: TemplateArgumentNode[]
+) {
+  return [
+    ...(templateArguments ? [] : listCandidates(functions.overloads)),
+    ...listTemplateCandidates(checker, functions.templates, values, templateArguments ?? []),
+  ];
+}
+
+export function matchFunction(
+  checker: Checker,
+  functions: FunctionSet,
+  values: Expression[],
+  line: number
+) {
+  return findBestMatch(checker, listFunctionCandidates(checker, functions, values), values, line);
+}
+
+/** Calls the function that `match` chose, which needs no object. */
+export function callFunction(checker: Checker, match: FunctionMatch, line: number): Expression {
+  const { candidate, conversions } = match;
+  const overload = 'overload' in candidate ? candidate.overload : candidate.instantiate(line);
+  noteCall(checker, overload.symbol, line);
+  return createCall(overload.symbol, createArguments(checker, overload, conversions), line);
+}

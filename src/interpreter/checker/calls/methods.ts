@@ -1,0 +1,121 @@
+/** Calls to member functions that the learner declared. */
+import { messages } from '../../diagnostics/catalogue';
+import { reject } from '../../diagnostics/programError';
+import type { Expression } from '../../typedTree/expressions';
+import type { Type } from '../../typedTree/types';
+import type { Checker } from '../checker';
+import { findConversion, Rank, type Conversion } from '../conversions/implicit';
+import { callLibraryMember, hasLibraryMember } from '../library/members';
+import type { FunctionSet, Overload, Scope } from '../scope';
+import { createDefault } from '../values';
+import { BOOL } from '../../typedTree/types';
+import { checkAccess, createArguments, createCall, noteCall } from './functionCalls';
+import {
+  findBestMatch,
+  listCandidates,
+  rejectCall,
+  type Match,
+  type UserCandidate,
+} from './overloads';
+
+export type Methods = { functions: FunctionSet; scope: Scope };
+
+export function findMethods(checker: Checker, type: Type, name: string): Methods | undefined {
+  const lookup =
+    type.kind === 'class' ? checker.getClassDetails(type).scope.findMember(name) : undefined;
+  if (name === 'operator=' && lookup?.scope.ownerClass !== type) return undefined;
+  return lookup?.entity.kind === 'functions'
+    ? { functions: lookup.entity, scope: lookup.scope }
+    : undefined;
+}
+
+/** The overload whose `const` agrees with the object's wins a tie. */
+function listMethodCandidates(overloads: Overload[], object: Expression | undefined) {
+  const isConst = object?.isConst ?? false;
+  return overloads.flatMap(overload =>
+    listCandidates([overload], Number(overload.symbol.isConst === isConst))
+  );
+}
+
+export function matchMethod(
+  checker: Checker,
+  methods: Methods,
+  object: Expression,
+  values: Expression[],
+  line: number
+) {
+  return findBestMatch(
+    checker,
+    listMethodCandidates(methods.functions.overloads, object),
+    values,
+    line
+  );
+}
+
+/** `isQualified` marks `Base::f()`, which bypasses virtual dispatch. */
+export function applyMethod(
+  checker: Checker,
+  { candidate: { overload }, conversions }: Match<UserCandidate>,
+  object: Expression | undefined,
+  line: number,
+  isQualified = false
+): Expression {
+  const { symbol } = overload;
+  checkAccess(checker, overload.scope, overload.access, symbol.name, line);
+  const isVirtual = symbol.virtualSlot !== undefined && !isQualified;
+  if (!isVirtual || !checker.pureFunctions.has(symbol)) noteCall(checker, symbol, line);
+  const operands = createArguments(checker, overload, conversions);
+  if (symbol.isStatic) return createCall(symbol, operands, line);
+  if (!object) reject(line, messages.memberWithoutObject(symbol.name));
+  if (object.isConst && !symbol.isConst) reject(line, messages.nonConstMethod(symbol.name));
+  return createCall(symbol, [object, ...operands], line, isVirtual);
+}
+
+export function callMethod(
+  checker: Checker,
+  { overloads }: FunctionSet,
+  object: Expression | undefined,
+  values: Expression[],
+  line: number,
+  isQualified = false
+): Expression {
+  const candidates = listMethodCandidates(overloads, object);
+  const match =
+    findBestMatch(checker, candidates, values, line) ??
+    rejectCall(checker, overloads[0].symbol.name, candidates, values, line);
+  return applyMethod(checker, match, object, line, isQualified);
+}
+
+/** Finds an `operator T()` whose result converts to `to`. */
+export function findConversionOperator(
+  checker: Checker,
+  object: Expression,
+  to: Type,
+  allowsExplicit: boolean
+): Conversion | undefined {
+  const { type, line } = object;
+  if (allowsExplicit && to === BOOL && hasLibraryMember(type, 'toBool')) {
+    return {
+      rank: Rank.userDefined,
+      apply: () => callLibraryMember(checker, object, 'toBool', [], line),
+    };
+  }
+  let best: { rank: number; overload: Overload } | undefined;
+  for (const overload of findMethods(checker, type, 'operator type')?.functions.overloads ?? []) {
+    if (overload.isExplicit && !allowsExplicit) continue;
+    const rank = findConversion(
+      checker,
+      createDefault(overload.symbol.result.type, line),
+      to,
+      false
+    )?.rank;
+    if (rank !== undefined && rank < (best?.rank ?? Infinity)) best = { rank, overload };
+  }
+  if (!best) return undefined;
+  const match = { candidate: listCandidates([best.overload])[0], conversions: [] };
+  const apply = () => {
+    const result = applyMethod(checker, match, object, line);
+    return findConversion(checker, result, to, false)?.apply() ?? result;
+  };
+  return { rank: Rank.userDefined, apply };
+}

@@ -1,0 +1,229 @@
+/** Function templates and `auto`: deduces type parameters, and checks one body per result. */
+import { rejectUnsupported } from '../../diagnostics/programError';
+import { MAX_INSTANTIATION_DEPTH } from '../../limits';
+import type { TemplateArgumentNode, TypeNode } from '../../parser/ast';
+import { createConstant, type Expression } from '../../typedTree/expressions';
+import {
+  byValue,
+  createPointerType,
+  INT,
+  type QualifiedType,
+  type Type,
+} from '../../typedTree/types';
+import type { Checker } from '../checker';
+import { checkFunctionBody } from '../declarations/functionBodies';
+import { createOverload, resolveParameterTypes } from '../declarations/functions';
+import { resolveType } from '../declarations/typeResolution';
+import { checkConstant } from '../expressions/expressions';
+import { relocateTemplate } from '../library/prelude';
+import { Scope, type FunctionTemplate, type Overload } from '../scope';
+import type { Candidate } from './overloads';
+
+export type InstantiableCandidate = Candidate & { instantiate: (line: number) => Overload };
+
+/** Each parameter's name maps to undefined until it is deduced. */
+type Bindings = Map<string, Type | number | undefined>;
+
+const AUTO = 'auto';
+
+function bindParameter(bindings: Bindings, name: string, value: Type | number): boolean {
+  if (!bindings.has(name)) return true;
+  const bound = bindings.get(name) ?? value;
+  bindings.set(name, bound);
+  return typeof bound === 'number' || typeof value === 'number'
+    ? bound === value
+    : bound.key === value.key;
+}
+
+function matchTemplateArguments(
+  nodes: TemplateArgumentNode[],
+  type: Type,
+  bindings: Bindings
+): boolean {
+  const tupleTypes = type.kind === 'class' ? type.fields.map(field => field.type) : [];
+  const types = type.kind === 'library' ? type.typeArguments : tupleTypes;
+  return nodes.every((node, index) => {
+    if ('type' in node) return !types[index] || matchPattern(node.type, types[index], bindings);
+    const count = type.kind === 'library' ? type.count : undefined;
+    return (
+      node.value.kind !== 'name' ||
+      count === undefined ||
+      bindParameter(bindings, node.value.name.identifier, count)
+    );
+  });
+}
+
+/** Returns false only on a conflict. Other mismatches fail later, when the argument is converted. */
+function matchPattern(pattern: TypeNode, type: Type, bindings: Bindings): boolean {
+  switch (pattern.kind) {
+    case 'auto':
+      return bindParameter(bindings, AUTO, type);
+    case 'const':
+      return matchPattern(pattern.target, type, bindings);
+    case 'pointer':
+      if (type.kind === 'function') return matchPattern(pattern.target, type, bindings);
+      return type.kind !== 'pointer' || matchPattern(pattern.target, type.target, bindings);
+    case 'array':
+      if (type.kind === 'pointer') return matchPattern(pattern.element, type.target, bindings);
+      if (type.kind !== 'array') return true;
+      if (pattern.length?.kind === 'name' && typeof type.length === 'number') {
+        bindParameter(bindings, pattern.length.name.identifier, type.length);
+      }
+      return matchPattern(pattern.element, type.element, bindings);
+    case 'named': {
+      const { identifier, templateArguments } = pattern.name;
+      if (templateArguments) return matchTemplateArguments(templateArguments, type, bindings);
+      return bindParameter(bindings, identifier, type);
+    }
+    default:
+      return true;
+  }
+}
+
+export function getDecayedType({ type, isConst }: Expression): Type {
+  return type.kind === 'array' ? createPointerType(type.element, isConst) : type;
+}
+
+function matchArgument(pattern: TypeNode, value: Expression, bindings: Bindings): boolean {
+  if (value.kind === 'list') {
+    const isListPattern =
+      pattern.kind === 'named' && pattern.name.identifier === 'initializer_list';
+    const [element] = (isListPattern && pattern.name.templateArguments) || [];
+    return (
+      !element ||
+      !('type' in element) ||
+      value.operands.every(item => matchArgument(element.type, item, bindings))
+    );
+  }
+  if (value.type.kind === 'void') return true;
+  if (pattern.kind === 'reference') return matchPattern(pattern.target, value.type, bindings);
+  return matchPattern(pattern, getDecayedType(value), bindings);
+}
+
+/** A deduced reference takes on its argument's `const`, and a deduced `&&` binds an lvalue too. */
+function adaptReference(declared: QualifiedType, value: Expression | undefined): QualifiedType {
+  if (!declared.isReference || !value) return declared;
+  const isRvalueReference = declared.isRvalueReference && !value.isLvalue;
+  return { ...declared, isConst: declared.isConst || value.isConst, isRvalueReference };
+}
+
+export function containsAuto(node: TypeNode): boolean {
+  return node.kind === 'auto' || ('target' in node && containsAuto(node.target));
+}
+
+/** Returns undefined when `value` does not have the shape of `pattern`. */
+export function deduceAuto(checker: Checker, pattern: TypeNode, value: Expression) {
+  const bindings: Bindings = new Map([[AUTO, undefined]]);
+  matchArgument(pattern, value, bindings);
+  const autoType = bindings.get(AUTO);
+  if (typeof autoType !== 'object') return undefined;
+  const declared = adaptReference(resolveType(checker, pattern, autoType), value);
+  const decayedType = getDecayedType(value);
+  const keepsConstTarget =
+    decayedType.kind === 'pointer' && decayedType.isConstTarget && !declared.isReference;
+  return keepsConstTarget ? { ...declared, type: decayedType } : declared;
+}
+
+function deduceBindings(
+  checker: Checker,
+  template: FunctionTemplate,
+  values: Expression[],
+  explicit: TemplateArgumentNode[]
+) {
+  const { parameters, function: node } = template.node;
+  if (values.length > node.type.parameters.length || explicit.length > parameters.length)
+    return undefined;
+  const bindings: Bindings = new Map(
+    parameters.slice(explicit.length).map(({ name }) => [name, undefined])
+  );
+  const isConsistent = values.every((value, index) =>
+    matchArgument(node.type.parameters[index].type, value, bindings)
+  );
+  explicit.forEach((argument, index) => {
+    const value =
+      'type' in argument
+        ? resolveType(checker, argument.type).type
+        : Number(checkConstant(checker, argument.value));
+    bindings.set(parameters[index].name, value);
+  });
+  return isConsistent && ![...bindings.values()].includes(undefined) ? bindings : undefined;
+}
+
+function createBindingScope(template: FunctionTemplate, bindings: Bindings): Scope {
+  const scope = new Scope(template.scope);
+  bindings.forEach((value, name) => {
+    if (typeof value === 'object') scope.entities.set(name, { kind: 'type', type: byValue(value) });
+    else
+      scope.entities.set(name, {
+        kind: 'constant',
+        value: createConstant(value ?? 0, INT, template.node.line),
+      });
+  });
+  return scope;
+}
+
+function instantiate(
+  checker: Checker,
+  template: FunctionTemplate,
+  scope: Scope,
+  parameterTypes: QualifiedType[],
+  key: string,
+  line: number
+) {
+  const instanceKey = template.isSynthetic ? `${key}@${line}` : key;
+  const existing = template.instances.get(instanceKey);
+  if (existing) return existing;
+  if (++checker.instantiationDepth > MAX_INSTANTIATION_DEPTH)
+    rejectUnsupported(line, 'deeply recursive templates');
+  const node = template.isSynthetic
+    ? relocateTemplate(template.node.function, line)
+    : template.node.function;
+  const overload = checker.checkInScope(scope, () => createOverload(checker, node, parameterTypes));
+  overload.symbol.isSynthetic = template.isSynthetic;
+  template.instances.set(instanceKey, overload);
+  if (node.body) checkFunctionBody(checker, overload.symbol, node, scope);
+  checker.instantiationDepth--;
+  return overload;
+}
+
+/** A template that names more than a bare `T` in its parameters is the more specialized. */
+function getPriority({ node }: FunctionTemplate): number {
+  const isBare = (type: TypeNode): boolean =>
+    type.kind === 'const' || type.kind === 'reference'
+      ? isBare(type.target)
+      : type.kind === 'named' && !type.name.templateArguments;
+  const bareCount = node.function.type.parameters.filter(({ type }) => isBare(type)).length;
+  return -1 - bareCount - node.parameters.length / 10;
+}
+
+export function listTemplateCandidates(
+  checker: Checker,
+  templates: FunctionTemplate[],
+  values: Expression[],
+  explicitArguments: TemplateArgumentNode[]
+): InstantiableCandidate[] {
+  return templates.flatMap(template => {
+    const bindings = deduceBindings(checker, template, values, explicitArguments);
+    if (!bindings) return [];
+    const { type, name } = template.node.function;
+    const scope = createBindingScope(template, bindings);
+    const parameterTypes = checker
+      .checkInScope(scope, () => resolveParameterTypes(checker, type))
+      .map((parameter, index) => adaptReference(parameter, values[index]));
+    const bindingKeys = [...bindings.values()].map(value =>
+      typeof value === 'object' ? value.key : value
+    );
+    const key = [
+      ...bindingKeys,
+      ...parameterTypes.map(({ isConst, isRvalueReference }) => [isConst, isRvalueReference]),
+    ].join();
+    return {
+      name: name.identifier,
+      parameterTypes,
+      requiredCount: type.parameters.filter(parameter => !parameter.defaultValue).length,
+      priority: getPriority(template),
+      instantiate: (line: number) =>
+        instantiate(checker, template, scope, parameterTypes, key, line),
+    };
+  });
+}

@@ -1,0 +1,246 @@
+import { messages } from '../../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import type {
+  Access,
+  ClassNode,
+  DeclarationNode,
+  FunctionNode,
+  VariablesNode,
+} from '../../parser/ast';
+import type { ClassType, Field, FunctionSymbol } from '../../typedTree/symbols';
+import { getAlignment, getSize, isDerivedFrom, listAllFields } from '../../typedTree/typeQueries';
+import { createPointerType } from '../../typedTree/types';
+import type { Checker } from '../checker';
+import { rejectIncompleteType } from '../conversions/construction';
+import { Scope } from '../scope';
+import { checkDeclaration, declareEntity, declareTag } from './declarations';
+import {
+  createOverload,
+  declareFunction,
+  defineFunction,
+  hasSameSignature,
+  listOverloads,
+  resolveParameterTypes,
+} from './functions';
+import { declareSpecialMembers } from './specialMembers';
+import { defineBaseType, resolveType, resolveTypeName } from './typeResolution';
+import { declareVariables, listInitializerNodes } from './variables';
+
+const VIRTUAL_TABLE_POINTER_SIZE = 8;
+
+export function createClass(checker: Checker, name: string, enclosingScope: Scope): ClassType {
+  const id = checker.createId();
+  const type: ClassType = {
+    kind: 'class',
+    name,
+    key: `class ${id}`,
+    id,
+    isComplete: false,
+    size: 0,
+    alignment: 1,
+    bases: [],
+    fields: [],
+    constructors: [],
+    virtualFunctions: new Map(),
+  };
+  const scope = new Scope(enclosingScope, type);
+  checker.classDetails.set(type, {
+    scope,
+    constructors: [],
+    friendNames: new Set(),
+    isAggregate: false,
+    isAbstract: false,
+  });
+  return type;
+}
+
+/** Computes `sizeof` by the x86-64 rules, and makes the type usable. */
+export function completeLayout(type: ClassType): void {
+  const isPolymorphic = (part: ClassType) => part.virtualFunctions.size > 0;
+  const alignUp = (offset: number, alignment: number) => Math.ceil(offset / alignment) * alignment;
+  let offset = isPolymorphic(type) ? VIRTUAL_TABLE_POINTER_SIZE : 0;
+  type.alignment = Math.max(offset, 1);
+  // Fields follow on directly from a base's fields, in its tail padding.
+  for (const field of type.tupleKind === 'tuple'
+    ? type.fields.slice().reverse()
+    : listAllFields(type)) {
+    const storedType = field.isReference ? createPointerType(field.type) : field.type;
+    offset = alignUp(offset, getAlignment(storedType)) + getSize(storedType);
+    type.alignment = Math.max(type.alignment, getAlignment(storedType));
+  }
+  type.size = Math.max(1, alignUp(offset, type.alignment));
+  type.isComplete = true;
+}
+
+function declareFields(
+  checker: Checker,
+  type: ClassType,
+  node: VariablesNode,
+  access: Access
+): void {
+  defineBaseType(checker, node.baseType);
+  if (node.declarators.length === 0 && node.baseType.kind === 'class' && !node.baseType.name) {
+    rejectUnsupported(node.line, 'a struct member without a name');
+  }
+  for (const { name, type: typeNode, initializer, line } of node.declarators) {
+    const declared = resolveType(checker, typeNode);
+    if (!declared.isReference) rejectIncompleteType(checker, declared.type, line);
+    if (declared.type.kind === 'array' && declared.type.length === undefined) {
+      rejectUnsupported(line, 'an array member without a size');
+    }
+    const field: Field = {
+      ...declared,
+      name: name.identifier,
+      property: `f${checker.createId()}_`,
+      access,
+      isMutable: node.specifiers.includes('mutable'),
+      defaultValues: initializer && listInitializerNodes(initializer),
+    };
+    type.fields.push(field);
+    declareEntity(checker, field.name, { kind: 'field', field }, line);
+  }
+}
+
+function assignVirtualSlot(
+  checker: Checker,
+  type: ClassType,
+  symbol: FunctionSymbol,
+  node: FunctionNode
+) {
+  const overridden = [...type.virtualFunctions].filter(([, inherited]) =>
+    hasSameSignature(inherited, symbol)
+  );
+  if (overridden.length === 0 && node.isOverride)
+    reject(node.line, messages.nothingToOverride(symbol.name));
+  const isNewSlot = overridden.length === 0 && node.specifiers.includes('virtual');
+  for (const slot of isNewSlot
+    ? [checker.createId()]
+    : overridden.map(([inheritedSlot]) => inheritedSlot)) {
+    symbol.virtualSlot = slot;
+    type.virtualFunctions.set(slot, symbol);
+  }
+}
+
+function declareMethod(
+  checker: Checker,
+  type: ClassType,
+  node: FunctionNode,
+  access: Access
+): void {
+  const { role, line, specifiers } = node;
+  const overload = createOverload(checker, node, resolveParameterTypes(checker, node.type), access);
+  const { symbol } = overload;
+  if (role === 'destructor' && symbol.name !== `~${type.name}`)
+    reject(line, messages.missingReturnType(symbol.name));
+  if (
+    symbol.parameterTypes.some(parameter => parameter.isRvalueReference && parameter.type === type)
+  ) {
+    rejectUnsupported(line, 'move constructors and move assignment');
+  }
+  symbol.ownerClass = type;
+  symbol.isStatic = specifiers.includes('static');
+  if (role !== 'destructor') assignVirtualSlot(checker, type, symbol, node);
+  const overloads = listOverloads(checker, checker.scope, node);
+  if (overloads.some(other => hasSameSignature(other.symbol, symbol)))
+    reject(line, messages.redefinition(symbol.name));
+  overloads.push(overload);
+  if (node.isPure && role !== 'destructor') checker.pureFunctions.add(symbol);
+  defineFunction(checker, symbol, node, checker.scope);
+}
+
+function declareFriend(
+  checker: Checker,
+  type: ClassType,
+  node: FunctionNode | VariablesNode
+): void {
+  const { friendNames } = checker.getClassDetails(type);
+  if (node.kind === 'function') {
+    friendNames.add(node.name.identifier);
+    if (node.name.qualifiers.length === 0) declareFunction(checker, node);
+  } else if (node.baseType.kind === 'class' || node.baseType.kind === 'named') {
+    const { name } = node.baseType;
+    friendNames.add(typeof name === 'object' ? name.identifier : (name ?? ''));
+  }
+}
+
+function declareMember(
+  checker: Checker,
+  type: ClassType,
+  node: DeclarationNode,
+  access: Access
+): void {
+  if (node.kind === 'group') {
+    for (const declaration of node.declarations) declareMember(checker, type, declaration, access);
+  } else if (node.kind !== 'function' && node.kind !== 'variables') {
+    checkDeclaration(checker, node);
+  } else if (node.specifiers.includes('friend')) {
+    declareFriend(checker, type, node);
+  } else if (node.kind === 'function') {
+    declareMethod(checker, type, node, access);
+  } else if (node.specifiers.includes('static') || node.specifiers.includes('typedef')) {
+    checker.staticMemberDeclarations.push(...declareVariables(checker, node, access));
+  } else {
+    declareFields(checker, type, node, access);
+  }
+}
+
+function inheritFrom(
+  checker: Checker,
+  type: ClassType,
+  { name }: ClassNode['bases'][number]
+): void {
+  const base = resolveTypeName(checker, name).type;
+  if (base.kind !== 'class' || base.tupleKind)
+    rejectUnsupported(name.line, `inheriting from \`${base.name}\``);
+  if (!base.isComplete) reject(name.line, messages.incompleteType(base.name));
+  const sharesAncestor = (ancestor: ClassType): boolean =>
+    isDerivedFrom(type, ancestor) || ancestor.bases.some(sharesAncestor);
+  if (sharesAncestor(base)) rejectUnsupported(name.line, 'inheriting from one class twice');
+  type.bases.push(base);
+  base.virtualFunctions.forEach((symbol, slot) => type.virtualFunctions.set(slot, symbol));
+  checker.getClassDetails(type).scope.importedScopes.push(checker.getClassDetails(base).scope);
+}
+
+/** `struct Node *next` inside a class declares `Node` in the scope around the class. */
+function findOrDeclareClass(checker: Checker, { name, members, line }: ClassNode): ClassType {
+  if (!name) return createClass(checker, 'struct', checker.scope);
+  const existing = (members ? checker.scope.tags.get(name) : checker.scope.findTag(name))?.type;
+  if (existing && (existing.kind !== 'class' || (members && existing.isComplete)))
+    reject(line, messages.redefinition(name));
+  if (existing) return existing;
+  let scope = checker.scope;
+  while (!members && scope.ownerClass && scope.parent) scope = scope.parent;
+  const type = createClass(checker, name, scope);
+  declareTag(checker, name, type, scope);
+  return type;
+}
+
+export function defineClass(checker: Checker, node: ClassNode): ClassType {
+  const type = findOrDeclareClass(checker, node);
+  const { members } = node;
+  if (!members) return type;
+  const details = checker.getClassDetails(type);
+  const { deferredBodies: enclosingBodies, lengthDeclarations } = checker;
+  const deferredBodies = enclosingBodies ?? [];
+  checker.deferredBodies = deferredBodies;
+  checker.lengthDeclarations = undefined;
+  for (const base of node.bases) inheritFrom(checker, type, base);
+  checker.checkInScope(details.scope, () => {
+    for (const { declaration, access } of members)
+      declareMember(checker, type, declaration, access);
+  });
+  declareSpecialMembers(checker, type, node);
+  completeLayout(type);
+  details.isAbstract = [...type.virtualFunctions.values()].some(symbol =>
+    checker.pureFunctions.has(symbol)
+  );
+  details.isAggregate =
+    type.constructors.length === 0 &&
+    type.bases.length === 0 &&
+    type.virtualFunctions.size === 0 &&
+    type.fields.every(field => field.access === 'public');
+  checker.deferredBodies = enclosingBodies;
+  checker.lengthDeclarations = lengthDeclarations;
+  if (!enclosingBodies) for (const checkBody of deferredBodies) checkBody();
+  return type;
+}

@@ -1,0 +1,182 @@
+import { messages } from '../../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import type {
+  Access,
+  FunctionNode,
+  FunctionTypeNode,
+  TemplateNode,
+  TypeNode,
+} from '../../parser/ast';
+import type { FunctionSymbol } from '../../typedTree/symbols';
+import {
+  byValue,
+  createPointerType,
+  getParameterKey,
+  type QualifiedType,
+} from '../../typedTree/types';
+import { UNDEDUCED, type Checker } from '../checker';
+import { findQualifierScope } from '../names';
+import type { FunctionSet, Overload, Scope } from '../scope';
+import { declareEntity } from './declarations';
+import { checkFunctionBody } from './functionBodies';
+import { resolveType } from './typeResolution';
+
+/** An array parameter is a pointer, and its first dimension means nothing. */
+export function resolveParameterType(checker: Checker, node: TypeNode): QualifiedType {
+  const declared = resolveType(
+    checker,
+    node.kind === 'array' ? { ...node, length: undefined } : node
+  );
+  const { type, isConst, isReference } = declared;
+  return type.kind === 'array' && !isReference
+    ? byValue(createPointerType(type.element, isConst))
+    : declared;
+}
+
+export function resolveParameterTypes(
+  checker: Checker,
+  { parameters }: FunctionTypeNode
+): QualifiedType[] {
+  return parameters.map(({ type, line }) => {
+    const declared = resolveParameterType(checker, type);
+    return declared.type.kind === 'void' ? reject(line, messages.voidVariable()) : declared;
+  });
+}
+
+export function resolveResultType(
+  checker: Checker,
+  { returnType }: FunctionTypeNode
+): QualifiedType {
+  if (returnType.kind === 'auto') return UNDEDUCED;
+  // `-> decltype(a + b)` may name the parameters, and the first `return` gives the same type.
+  if (returnType.kind === 'decltype') return UNDEDUCED;
+  return resolveType(checker, returnType);
+}
+
+export function createOverload(
+  checker: Checker,
+  node: FunctionNode,
+  parameterTypes: QualifiedType[],
+  access: Access = 'public'
+): Overload {
+  const { name, line, specifiers, type, role } = node;
+  const result = resolveResultType(checker, type);
+  if (result.type.kind === 'array' && !result.isReference) reject(line, messages.arrayResult());
+  const symbol = checker.createFunction(name.identifier, line, result, parameterTypes);
+  symbol.role = role === 'conversion' ? 'ordinary' : role;
+  symbol.isSynthetic = checker.scope.isInside(checker.libraryScope);
+  symbol.isConst = type.isConstMethod;
+  const defaultValues = type.parameters.map(parameter => parameter.defaultValue);
+  const firstDefaultIndex = defaultValues.findIndex(value => value !== undefined);
+  if (firstDefaultIndex >= 0 && defaultValues.includes(undefined, firstDefaultIndex)) {
+    reject(line, messages.defaultArgumentOrder());
+  }
+  return {
+    symbol,
+    access,
+    isExplicit: specifiers.includes('explicit'),
+    defaultValues,
+    scope: checker.scope,
+  };
+}
+
+export function getFunctionSet(
+  checker: Checker,
+  scope: Scope,
+  name: string,
+  line: number
+): FunctionSet {
+  const existing = scope.entities.get(name);
+  if (existing?.kind === 'functions') return existing;
+  const functions: FunctionSet = { kind: 'functions', overloads: [], templates: [] };
+  checker.checkInScope(scope, () => declareEntity(checker, name, functions, line));
+  return functions;
+}
+
+export function hasSameSignature(left: FunctionSymbol, right: FunctionSymbol): boolean {
+  const getKey = ({ name, parameterTypes, isConst, result }: FunctionSymbol) =>
+    [
+      name,
+      isConst,
+      name === 'operator type' ? result.type.key : '',
+      ...parameterTypes.map(getParameterKey),
+    ].join();
+  return getKey(left) === getKey(right);
+}
+
+/** Checks the body now or, inside a class, once the class is complete. */
+export function defineFunction(
+  checker: Checker,
+  symbol: FunctionSymbol,
+  node: FunctionNode,
+  scope: Scope
+): void {
+  if (!node.body) return;
+  if (symbol.body) reject(node.line, messages.redefinition(symbol.name));
+  const checkBody = () => checkFunctionBody(checker, symbol, node, scope);
+  if (checker.deferredBodies) checker.deferredBodies.push(checkBody);
+  else checkBody();
+}
+
+export function listOverloads(
+  checker: Checker,
+  scope: Scope,
+  { role, name, line }: FunctionNode
+): Overload[] {
+  if (role === 'constructor' && scope.ownerClass)
+    return checker.getClassDetails(scope.ownerClass).constructors;
+  return getFunctionSet(checker, scope, name.identifier, line).overloads;
+}
+
+/** Operators are found by their operands' types, and prototypes in a block name global functions. */
+function getDeclaringScope(checker: Checker, node: FunctionNode): Scope {
+  const isGlobal =
+    /^operator\W/.test(node.name.identifier) ||
+    node.specifiers.includes('friend') ||
+    checker.context.symbol !== checker.entry;
+  return isGlobal ? checker.globalScope : checker.scope;
+}
+
+/** Declares a function that is not a member, or defines a member outside its class. */
+export function declareFunction(checker: Checker, node: FunctionNode): void {
+  const { name, line } = node;
+  const qualifiedScope = findQualifierScope(checker, name.qualifiers, line);
+  const scope = qualifiedScope ?? checker.scope;
+  const declared = checker.checkInScope(scope, () =>
+    createOverload(checker, node, resolveParameterTypes(checker, node.type))
+  );
+  if (node.type.isConstMethod && !qualifiedScope?.ownerClass)
+    reject(line, messages.constOnFunction());
+  const overloads = listOverloads(
+    checker,
+    qualifiedScope ?? getDeclaringScope(checker, node),
+    node
+  );
+  const existing = overloads.find(({ symbol }) => hasSameSignature(symbol, declared.symbol));
+  if (!existing && qualifiedScope)
+    reject(line, messages.unknownMember(name.qualifiers[0].identifier, name.identifier));
+  if (existing && existing.symbol.result.type.key !== declared.symbol.result.type.key) {
+    reject(line, messages.conflictingResult(name.identifier));
+  }
+  if (!existing) overloads.push(declared);
+  else if (declared.defaultValues.some(Boolean)) existing.defaultValues = declared.defaultValues;
+  defineFunction(checker, (existing ?? declared).symbol, node, scope);
+}
+
+export function declareTemplate(checker: Checker, node: TemplateNode): void {
+  const { name, body, line } = node.function;
+  if (!body || name.qualifiers.length > 0)
+    rejectUnsupported(line, 'a template declared apart from its body');
+  const functions = getFunctionSet(
+    checker,
+    getDeclaringScope(checker, node.function),
+    name.identifier,
+    line
+  );
+  functions.templates.push({
+    node,
+    scope: checker.scope,
+    isSynthetic: false,
+    instances: new Map(),
+  });
+}

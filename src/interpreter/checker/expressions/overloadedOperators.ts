@@ -1,0 +1,40 @@
+import type { Expression } from '../../typedTree/expressions';
+import { callFunction, matchFunction } from '../calls/functionCalls';
+import { applyMethod, findMethods, matchMethod } from '../calls/methods';
+import type { Checker } from '../checker';
+import { Rank } from '../conversions/implicit';
+
+function isUserOperand({ type }: Expression): boolean {
+  return type.kind === 'class' || type.kind === 'library' || type.kind === 'enum';
+}
+
+/** Calls the learner's own operator for these operands, as a member or a free function. */
+export function findUserOperation(
+  checker: Checker,
+  operator: string,
+  operands: Expression[],
+  line: number
+) {
+  if (!operands.some(isUserOperand)) return undefined;
+  const name = `operator${operator}`;
+  const [object, ...values] = operands;
+  const methods = findMethods(checker, object.type, name);
+  const methodMatch = methods && matchMethod(checker, methods, object, values, line);
+  const entity = checker.globalScope.entities.get(name);
+  const match =
+    entity?.kind === 'functions' ? matchFunction(checker, entity, operands, line) : undefined;
+  const needsConstruction = (conversions: { rank: number }[]) =>
+    conversions.some(({ rank }) => rank >= Rank.userDefined);
+  const prefersFunction =
+    match &&
+    !needsConstruction(match.conversions) &&
+    methodMatch &&
+    needsConstruction(methodMatch.conversions);
+  if (methodMatch && !prefersFunction) return applyMethod(checker, methodMatch, object, line);
+  if (!match) return undefined;
+  // `cout << 1` must not construct a learner's class from the 1 to use its operator.
+  const hasOwnClass = operands.some(({ type }) => type.kind === 'class' && !type.tupleKind);
+  return needsConstruction(match.conversions) && !hasOwnClass
+    ? undefined
+    : callFunction(checker, match, line);
+}

@@ -1,0 +1,112 @@
+/** Library names used as values: `cout`, `INT_MAX`, `string::npos`, `numeric_limits<int>::max()`. */
+import { messages } from '../../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import { FLOAT_LIMITS, LIBRARY_CONSTANTS, STATIC_CONSTANTS } from '../../library/constants';
+import { getLibraryNameKind } from '../../library/names';
+import type { LibraryConstant } from '../../library/tableTypes';
+import type { NameNode } from '../../parser/ast';
+import { convertInteger } from '../../runtime/integerArithmetic';
+import {
+  createConstant,
+  createPureIntrinsic,
+  markLvalue,
+  type Expression,
+} from '../../typedTree/expressions';
+import { isObjectType } from '../../typedTree/typeQueries';
+import { FLOAT, NULL_POINTER, type Type } from '../../typedTree/types';
+import { createOverloadSet } from '../calls/callbacks';
+import type { Checker } from '../checker';
+import { resolveType } from '../declarations/typeResolution';
+import { requireLibraryName } from '../names';
+import { applyLibraryFunction } from './functions';
+import { callLibraryMember } from './members';
+import { hasTypeQualifier, resolveQualifierType } from './types';
+import { resolveTypeWord } from './typeWords';
+
+function createLibraryConstant(
+  checker: Checker,
+  { word, value }: LibraryConstant,
+  line: number
+): Expression {
+  const type = word === 'nullptr' ? NULL_POINTER : resolveTypeWord(checker, word, { line });
+  if (typeof value !== 'string') return createConstant(value, type, line);
+  const result = createPureIntrinsic(value, type, line, []);
+  return isObjectType(type) ? markLvalue(result, false) : result;
+}
+
+function findNumericLimit(type: Type, name: string) {
+  if (type.kind === 'float') return FLOAT_LIMITS[type === FLOAT ? 'float' : 'double'].get(name);
+  if (type.kind !== 'integer' || !/^(min|max|lowest)$/.test(name)) return undefined;
+  const bitCount = type.size * 8;
+  const minimum = type.isSigned ? -(1n << BigInt(bitCount - 1)) : 0n;
+  return convertInteger(
+    name === 'max' ? minimum - 1n : minimum,
+    type.name === 'bool' ? 1 : bitCount,
+    type.isSigned
+  );
+}
+
+export function callStaticMember(
+  checker: Checker,
+  name: NameNode,
+  values: Expression[],
+  line: number
+): Expression {
+  const { identifier, qualifiers } = name;
+  const owner = qualifiers[qualifiers.length - 1];
+  const [argument] = owner.templateArguments ?? [];
+  if (owner.identifier === 'numeric_limits' && argument && 'type' in argument) {
+    requireLibraryName(checker, { ...name, identifier: owner.identifier });
+    const { type } = resolveType(checker, argument.type);
+    const limit = findNumericLimit(type, identifier);
+    if (limit !== undefined) return createConstant(limit, type, line);
+  } else if (identifier === 'sync_with_stdio') {
+    resolveQualifierType(checker, name);
+    const stream = createLibraryConstant(
+      checker,
+      { word: 'ostream', value: 'cout', header: '' },
+      line
+    );
+    return callLibraryMember(checker, stream, identifier, values, line);
+  }
+  return rejectUnsupported(line, `\`${owner.identifier}::${identifier}\``);
+}
+
+/** Also serves `s.npos`. */
+export function findStaticConstant(
+  checker: Checker,
+  owner: Type,
+  identifier: string,
+  line: number
+) {
+  const isOwner =
+    owner.kind === 'library' &&
+    (identifier === 'npos' ? /^string$/ : /^ios|stream$/).test(owner.className);
+  const constant = isOwner ? STATIC_CONSTANTS.get(identifier) : undefined;
+  return constant && createLibraryConstant(checker, constant, line);
+}
+
+export function checkLibraryValue(checker: Checker, name: NameNode): Expression {
+  const { identifier, qualifiers, line } = name;
+  if (hasTypeQualifier(name)) {
+    const ownerName = qualifiers[qualifiers.length - 1].identifier;
+    const constant =
+      ownerName !== 'numeric_limits' &&
+      findStaticConstant(checker, resolveQualifierType(checker, name), identifier, line);
+    return constant || rejectUnsupported(line, `\`${ownerName}::${identifier}\``);
+  }
+  requireLibraryName(checker, name);
+  const constant = LIBRARY_CONSTANTS.get(identifier);
+  if (constant) return createLibraryConstant(checker, constant, line);
+  // An undeclared `count` or `max` is far more often a forgotten variable than a function value.
+  if (
+    getLibraryNameKind(identifier) !== 'function' ||
+    (/^(count|min|max|fill|find|next|prev|end|begin|size|time|remove|distance)$/.test(identifier) &&
+      !name.templateArguments)
+  ) {
+    reject(line, messages.undeclaredName(identifier));
+  }
+  return createOverloadSet(identifier, line, (values, callLine) =>
+    applyLibraryFunction(checker, name, values, callLine)
+  );
+}

@@ -1,0 +1,160 @@
+/** Calls to the library's free functions. */
+import { messages } from '../../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import { LIBRARY_FUNCTIONS } from '../../library/functions';
+import type { ExpressionNode, NameNode } from '../../parser/ast';
+import type { Expression } from '../../typedTree/expressions';
+import { isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
+import type { Type } from '../../typedTree/types';
+import { callFunction, listFunctionCandidates } from '../calls/functionCalls';
+import { findBestMatch, rejectCall } from '../calls/overloads';
+import { getDecayedType } from '../calls/templates';
+import type { Checker } from '../checker';
+import { checkExpressions } from '../expressions/expressions';
+import { isInStd, requireLibraryName } from '../names';
+import { callStaticMember } from './constants';
+import { findPreludeFunctions } from './prelude';
+import {
+  createCandidate,
+  getSignatures,
+  matchCandidates,
+  type LibraryCandidate,
+  type LibraryMatch,
+  type Signature,
+} from './signatures';
+import { findSpecialForm } from './specialForms';
+import { hasTypeQualifier } from './types';
+
+/** Deduces `T` from the first argument. Returns null if the signature has a `T` that it cannot be. */
+function deduceElementType(
+  { parameterWords }: Signature,
+  first: Expression | undefined
+): Type | null | undefined {
+  const word = parameterWords[0]?.replace('exact ', '');
+  if (!/^(T\*|Scalar&?|reverse_iterator)$/.test(word ?? '')) return undefined;
+  const type = first && getDecayedType(first);
+  if (word === 'T*')
+    return type?.kind === 'pointer' && type.target.kind !== 'array' && type.target.kind !== 'void'
+      ? type.target
+      : null;
+  if (word === 'reverse_iterator')
+    return type?.kind === 'library' ? (type.typeArguments[0] ?? null) : null;
+  const isScalar =
+    word === 'Scalar'
+      ? type && isArithmetic(type)
+      : first && !isObjectType(first.type) && first.type.kind !== 'array';
+  return isScalar && type ? type : null;
+}
+
+function listTableCandidates(
+  checker: Checker,
+  name: NameNode,
+  values: Expression[],
+  line: number
+): LibraryCandidate[] {
+  const signatures = name.templateArguments
+    ? []
+    : (getSignatures(LIBRARY_FUNCTIONS).get(name.identifier) ?? []);
+  // Outside `std`, C's `abs` takes only an `int`, unless `<math.h>` or `<stdlib.h>` exports the rest.
+  const hasOverloads =
+    isInStd(name) ||
+    checker.scope.isLibraryNameUsed(name.identifier) ||
+    checker.headers.has('global overloads');
+  return (name.identifier === 'abs' && !hasOverloads ? signatures.slice(0, 1) : signatures).flatMap(
+    (signature, index) => {
+      const deduced = deduceElementType(signature, values[0]);
+      return deduced === null ? [] : createCandidate(checker, signature, { deduced, line }, index);
+    }
+  );
+}
+
+function listPreludeCandidates(checker: Checker, name: NameNode, values: Expression[]) {
+  const functions = findPreludeFunctions(checker, name.identifier);
+  return functions
+    ? listFunctionCandidates(checker, functions, values, name.templateArguments)
+    : [];
+}
+
+/** Lowers `min({a, b, c})` on numbers to `min(min(a, b), c)`, which builds no list. */
+function matchExtremumOfList(
+  checker: Checker,
+  name: NameNode,
+  values: Expression[],
+  line: number
+): LibraryMatch | undefined {
+  const items = values.length === 1 && values[0].kind === 'list' ? values[0].operands : [];
+  const isUniform = items.every(
+    ({ type }) => isArithmetic(type) && isSameType(type, items[0].type)
+  );
+  if (!/^(min|max)$/.test(name.identifier) || items.length < 2 || items.length > 16 || !isUniform)
+    return undefined;
+  const apply = () =>
+    items.reduce((best, item) => applyLibraryFunction(checker, name, [best, item], line));
+  return { isExact: true, apply };
+}
+
+/** Tries the table's native code first, then the general C++ version. */
+export function matchLibraryFunction(
+  checker: Checker,
+  name: NameNode,
+  values: Expression[],
+  line: number
+): LibraryMatch | undefined {
+  const listMatch = matchExtremumOfList(checker, name, values, line);
+  if (listMatch) return listMatch;
+  const tableMatch = matchCandidates(
+    checker,
+    listTableCandidates(checker, name, values, line),
+    undefined,
+    values,
+    line
+  );
+  if (tableMatch) return tableMatch;
+  const match = findBestMatch(checker, listPreludeCandidates(checker, name, values), values, line);
+  return match && { isExact: true, apply: () => callFunction(checker, match, line) };
+}
+
+export function applyLibraryFunction(
+  checker: Checker,
+  name: NameNode,
+  values: Expression[],
+  line: number
+): Expression {
+  const { identifier } = name;
+  const specialForm = findSpecialForm(identifier);
+  if (specialForm) return specialForm(checker, values, line, name);
+  const match = matchLibraryFunction(checker, name, values, line);
+  if (match) return match.apply();
+  const [first, second] = values;
+  if (
+    /^(min|max|swap|__gcd)$/.test(identifier) &&
+    values.length === 2 &&
+    !isSameType(first.type, second.type)
+  ) {
+    reject(line, messages.mismatchedArguments(identifier, first.type.name, second.type.name));
+  }
+  const candidates = [
+    ...listTableCandidates(checker, name, values, line),
+    ...listPreludeCandidates(checker, name, values),
+  ];
+  if (
+    !getSignatures(LIBRARY_FUNCTIONS).has(identifier) &&
+    !findPreludeFunctions(checker, identifier)
+  ) {
+    if (/^(endl|flush|ws)$/.test(identifier)) rejectUnsupported(line, `calling \`${identifier}\``);
+    reject(line, messages.notCallable(identifier));
+  }
+  return rejectCall(checker, identifier, candidates, values, line);
+}
+
+export function callLibraryFunction(
+  checker: Checker,
+  name: NameNode,
+  nodes: ExpressionNode[],
+  line: number
+): Expression {
+  if (hasTypeQualifier(name))
+    return callStaticMember(checker, name, checkExpressions(checker, nodes), line);
+  requireLibraryName(checker, name);
+  return applyLibraryFunction(checker, name, checkExpressions(checker, nodes), line);
+}

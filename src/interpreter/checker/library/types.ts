@@ -1,0 +1,172 @@
+/** Library types named in the source, such as `vector<int>` and `map<int, int>::iterator`. */
+import { messages } from '../../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import { findLibraryClass, getLibraryClass } from '../../library/classes';
+import { MEMBER_TYPE_WORDS, TYPE_ALIASES } from '../../library/typeAliases';
+import type { NameNode, NameSegment } from '../../parser/ast';
+import { isUnobservable } from '../../typedTree/effects';
+import { containsType, getSize } from '../../typedTree/typeQueries';
+import {
+  createFunctionType,
+  getBuiltinType,
+  type LibraryType,
+  type Type,
+} from '../../typedTree/types';
+import type { Checker } from '../checker';
+import { resolveType, resolveTypeName } from '../declarations/typeResolution';
+import { checkConstant } from '../expressions/expressions';
+import { requireLibraryName } from '../names';
+import { createContainerOrdering } from './orderings';
+import { findPreludeClass } from './prelude';
+import { getTupleType } from './tuples';
+import { resolveTypeWord } from './typeWords';
+
+type Options = { count?: number; comparator?: Type };
+
+/** Containers copy and drop elements at other moments than libstdc++ does, so it must not show. */
+function rejectObservableElements(type: LibraryType, line: number): void {
+  const isObservable = (part: Type) =>
+    part.kind === 'class' &&
+    [part.copyConstructor, part.destructor].some(symbol => symbol && !isUnobservable(symbol));
+  if (type.typeArguments.some(argument => containsType(argument, isObservable))) {
+    rejectUnsupported(line, 'containers of a class with its own destructor or copy constructor');
+  }
+}
+
+export function getLibraryType(
+  checker: Checker,
+  className: string,
+  typeArguments: Type[],
+  line: number,
+  options: Options = {}
+): LibraryType {
+  const { count, comparator } = options;
+  const key = `${className}<${typeArguments.map(type => type.key).join()};${count};${comparator?.key}>`;
+  const interned = checker.internedTypes.get(key);
+  if (interned?.kind === 'library') return interned;
+  const description = getLibraryClass(className);
+  const argumentNames = [
+    ...typeArguments.map(type => type.name),
+    ...(count === undefined ? [] : [count]),
+  ];
+  const name =
+    description.displayName ??
+    (argumentNames.length > 0 ? `${className}<${argumentNames.join(', ')}>` : className);
+  const size =
+    typeof description.size === 'number'
+      ? description.size
+      : description.size(count ?? 0, getSize(typeArguments[0] ?? getBuiltinType('char')));
+  const type: LibraryType = {
+    kind: 'library',
+    name,
+    key,
+    className,
+    typeArguments,
+    count,
+    size,
+    isHandle: !description.create,
+  };
+  checker.internedTypes.set(key, type);
+  if (type.isHandle) return type;
+  if (typeArguments.some(({ kind }) => kind === 'array' || kind === 'void'))
+    rejectUnsupported(line, `\`${name}\``);
+  checker.finalChecks.push(() => {
+    rejectObservableElements(type, line);
+    // The element's `operator<` may be declared after the container.
+    if (description.create?.includes('$less'))
+      type.ordering = createContainerOrdering(checker, typeArguments[0], comparator, line);
+  });
+  return type;
+}
+
+function resolveTypeArguments(
+  checker: Checker,
+  { templateArguments = [] }: NameSegment,
+  line: number
+): Type[] {
+  return templateArguments.map(argument => {
+    if (!('type' in argument)) return reject(line, messages.expectedType('value'));
+    const { type, isReference } = resolveType(checker, argument.type);
+    return isReference ? rejectUnsupported(line, 'a reference inside `< >`') : type;
+  });
+}
+
+function instantiateClass(checker: Checker, segment: NameSegment, line: number): Type {
+  const { identifier, templateArguments = [] } = segment;
+  const { parameters = [], isHashed } = getLibraryClass(identifier);
+  const requiredCount = parameters.filter(parameter => !parameter.endsWith('?')).length;
+  if (templateArguments.length < requiredCount)
+    reject(line, messages.missingTemplateArguments(identifier));
+  if (templateArguments.length > parameters.length)
+    rejectUnsupported(line, `\`${identifier}\` with these arguments`);
+  const typeArguments: Type[] = [];
+  const options: Options = {};
+  templateArguments.forEach((argument, index) => {
+    const parameter = parameters[index];
+    if (parameter === 'N') {
+      options.count = Number(
+        checkConstant(
+          checker,
+          'value' in argument ? argument.value : reject(line, messages.notConstant())
+        )
+      );
+      if (options.count < 0) reject(line, messages.negativeArraySize(String(options.count)));
+      return;
+    }
+    const [type] = resolveTypeArguments(
+      checker,
+      { identifier, templateArguments: [argument] },
+      line
+    );
+    if (parameter === 'Compare?') options.comparator = type;
+    else if (parameter !== 'Container?') typeArguments.push(type);
+  });
+  const keyType = typeArguments[0];
+  if (
+    isHashed &&
+    (keyType.kind === 'class' || (keyType.kind === 'library' && keyType.className !== 'string'))
+  ) {
+    reject(line, messages.unhashableKey(identifier, keyType.name));
+  }
+  return getLibraryType(checker, identifier, typeArguments, line, options);
+}
+
+function resolveMemberType(checker: Checker, name: NameNode): Type {
+  const { identifier, qualifiers, line } = name;
+  const owner = resolveQualifierType(checker, name);
+  const word = MEMBER_TYPE_WORDS.get(identifier);
+  if (owner.kind !== 'library' || !word)
+    return rejectUnsupported(line, `\`${qualifiers[0].identifier}::${identifier}\``);
+  return resolveTypeWord(checker, word, { self: owner, line });
+}
+
+/** Returns the type that `T` names in `T::member`. */
+export function resolveQualifierType(checker: Checker, name: NameNode): Type {
+  const qualifiers = name.qualifiers.slice(0, -1);
+  const { identifier, templateArguments } = name.qualifiers[qualifiers.length];
+  return resolveTypeName(checker, { ...name, identifier, templateArguments, qualifiers }).type;
+}
+
+export function hasTypeQualifier({ qualifiers }: NameNode): boolean {
+  return qualifiers.length > 0 && qualifiers[qualifiers.length - 1].identifier !== 'std';
+}
+
+export function resolveLibraryType(checker: Checker, name: NameNode): Type {
+  const { identifier, line } = name;
+  if (hasTypeQualifier(name)) return resolveMemberType(checker, name);
+  requireLibraryName(checker, name);
+  const alias = TYPE_ALIASES.get(identifier);
+  if (alias) return resolveTypeWord(checker, alias.word, { line });
+  if (findLibraryClass(identifier)) return instantiateClass(checker, name, line);
+  const typeArguments = resolveTypeArguments(checker, name, line);
+  const [signature] = typeArguments;
+  if (identifier === 'tuple' || (identifier === 'pair' && typeArguments.length === 2)) {
+    return getTupleType(checker, identifier, typeArguments);
+  }
+  if (identifier === 'function' && signature?.kind === 'function') {
+    return createFunctionType(signature.result, signature.parameters, true);
+  }
+  if (identifier === 'pair' || identifier === 'function')
+    reject(line, messages.missingTemplateArguments(identifier));
+  return findPreludeClass(checker, identifier, line) ?? reject(line, messages.notType(identifier));
+}

@@ -1,0 +1,91 @@
+/** Name lookup, and the explanation when it fails. */
+import { messages } from '../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
+import { findNearestName } from '../diagnostics/spelling';
+import { KEYWORDS } from '../lexer/keywords';
+import { findLibraryName, listLibraryNames } from '../library/names';
+import { isUnsupportedName } from '../library/unsupportedNames';
+import type { NameNode, NameSegment } from '../parser/ast';
+import type { Checker } from './checker';
+import type { Lookup, Scope } from './scope';
+
+export function isInStd({ qualifiers }: NameNode): boolean {
+  return qualifiers[0]?.identifier === 'std';
+}
+
+/** Returns the scope that `A::B::` names, or undefined if it is the library's. */
+export function findQualifierScope(
+  checker: Checker,
+  qualifiers: NameSegment[],
+  line: number
+): Scope | undefined {
+  let scope: Scope | undefined;
+  for (const { identifier } of qualifiers) {
+    const entity = (scope ? scope.findMember(identifier) : checker.scope.find(identifier))?.entity;
+    const type =
+      entity?.kind === 'type' ? entity.type.type : checker.scope.findTag(identifier)?.type;
+    if (entity?.kind === 'namespace') scope = entity.scope;
+    else if (type?.kind === 'class') scope = checker.getClassDetails(type).scope;
+    else if (type?.kind === 'enum') scope = checker.enumScopes.get(type);
+    else if (identifier === 'std' || type || findLibraryName(identifier)) return undefined;
+    else rejectUnknownName(checker, identifier, line);
+  }
+  return scope;
+}
+
+/** Finds a name that the learner declared. Returns undefined when only the library could have it. */
+export function lookUpName(checker: Checker, name: NameNode): Lookup | undefined {
+  const { identifier, qualifiers, line } = name;
+  if (qualifiers.length === 0) {
+    return (name.isGlobal ? checker.globalScope : checker.scope).find(identifier);
+  }
+  const scope = findQualifierScope(checker, qualifiers, line);
+  if (!scope) return undefined;
+  const qualifier = qualifiers[qualifiers.length - 1].identifier;
+  const suggestion = () => findNearestName(identifier, scope.listMemberNames());
+  return (
+    scope.findMember(identifier) ??
+    reject(line, messages.unknownMember(qualifier, identifier, suggestion()))
+  );
+}
+
+export function isLibraryNameVisible(checker: Checker, name: NameNode): boolean {
+  const entry = findLibraryName(name.identifier);
+  if (entry && checker.scope.isInside(checker.libraryScope)) return true;
+  if (!entry || (entry.header !== '' && !checker.headers.has(entry.header))) return false;
+  return entry.isGlobal || isInStd(name) || checker.scope.isLibraryNameUsed(name.identifier);
+}
+
+export function rejectUnknownName(
+  checker: Checker,
+  identifier: string,
+  line: number,
+  isStd = false
+): never {
+  if (checker.expiredNames.has(identifier) && !isStd) reject(line, messages.outOfScope(identifier));
+  if (isUnsupportedName(identifier)) rejectUnsupported(line, `\`${identifier}\``);
+  const candidates = [...checker.scope.listVisibleNames(), ...KEYWORDS, ...listLibraryNames()];
+  const suggestion = findNearestName(identifier, candidates);
+  if (isStd && !suggestion) rejectUnsupported(line, `\`std::${identifier}\``);
+  return reject(line, messages.undeclaredName(identifier, suggestion));
+}
+
+/** Rejects `name` unless it is a library name whose header and namespace are in effect. */
+export function requireLibraryName(checker: Checker, name: NameNode): void {
+  const { identifier, line } = name;
+  if (isLibraryNameVisible(checker, name)) return;
+  const entry = findLibraryName(identifier);
+  if (!entry || checker.expiredNames.has(identifier))
+    rejectUnknownName(checker, identifier, line, isInStd(name));
+  if (!checker.headers.has(entry.header))
+    reject(line, messages.missingInclude(identifier, entry.include));
+  reject(line, messages.missingUsingNamespace(identifier));
+}
+
+/** g++ cannot choose between a global such as `int count` and the library's name. */
+export function rejectAmbiguousName(checker: Checker, name: NameNode, lookup: Lookup): void {
+  if (lookup.scope !== checker.globalScope || name.isGlobal || name.qualifiers.length > 0) return;
+  const canClash = findLibraryName(name.identifier)?.isInCpp11;
+  if (canClash && isLibraryNameVisible(checker, name))
+    reject(name.line, messages.libraryNameClash(name.identifier));
+}

@@ -1,0 +1,164 @@
+import { messages } from '../../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import type { ConditionNode, IfNode, LoopNode, StatementNode } from '../../parser/ast';
+import type { Expression } from '../../typedTree/expressions';
+import { createBlock, type Statement } from '../../typedTree/statements';
+import type { Checker } from '../checker';
+import { convertToCondition } from '../conversions/implicit';
+import { checkDeclaration } from '../declarations/declarations';
+import { checkCondition } from '../expressions/binary';
+import { checkExpression } from '../expressions/expressions';
+import { createNot } from '../expressions/operators';
+import { checkName } from '../expressions/variables';
+import { checkRangeFor } from './rangeFor';
+import { checkReturn } from './returns';
+import { checkSwitch } from './switch';
+import { checkTry } from './try';
+
+/** Checks the value in a statement's brackets, adding to `setup` the variable that it may declare. */
+export function checkHeaderValue(
+  checker: Checker,
+  node: ConditionNode,
+  setup: Statement[]
+): Expression {
+  if (node.kind !== 'variables') return checkExpression(checker, node);
+  setup.push(...checkDeclaration(checker, node));
+  return checkName(checker, node.declarators[0].name);
+}
+
+function checkHeaderCondition(
+  checker: Checker,
+  node: ConditionNode,
+  setup: Statement[]
+): Expression {
+  if (node.kind !== 'variables') return checkCondition(checker, node);
+  return convertToCondition(checker, checkHeaderValue(checker, node, setup));
+}
+
+/** The body of an `if` or a loop, which is a scope even without braces. */
+function checkSubstatement(checker: Checker, node: StatementNode): Statement {
+  if (node.kind === 'label') rejectUnsupported(node.line, 'a label directly after `if` or a loop');
+  const nodes = node.kind === 'block' ? node.body : [node];
+  return createBlock(
+    checker.checkInNewScope(() => checkStatements(checker, nodes)),
+    node.line
+  );
+}
+
+export function checkBranch(checker: Checker, node: StatementNode): Statement {
+  return checker.unassignedReads.checkBranch(() => checkSubstatement(checker, node));
+}
+
+export function checkInLoop<Result>(
+  checker: Checker,
+  check: (checkBody: (node: StatementNode) => Statement) => Result
+) {
+  checker.context.loopDepth++;
+  const result = check(node => checkSubstatement(checker, node));
+  checker.context.loopDepth--;
+  checker.unassignedReads.finishLoop();
+  return result;
+}
+
+export function withSetup(setup: Statement[], statement: Statement): Statement {
+  return setup.length > 0 ? createBlock([...setup, statement], statement.line) : statement;
+}
+
+function checkIf(checker: Checker, node: IfNode): Statement {
+  const setup = node.initializer ? checkStatement(checker, node.initializer) : [];
+  const condition = checkHeaderCondition(checker, node.condition, setup);
+  if (node.whenTrue.kind === 'empty' && !node.whenFalse)
+    checker.warn(node.whenTrue.line, messages.emptyBody('if'));
+  if (node.whenFalse?.kind === 'empty')
+    checker.warn(node.whenFalse.line, messages.emptyBody('else'));
+  const whenTrue = checkBranch(checker, node.whenTrue);
+  const whenFalse = node.whenFalse && checkBranch(checker, node.whenFalse);
+  return withSetup(setup, { kind: 'if', line: node.line, condition, whenTrue, whenFalse });
+}
+
+function checkLoop(checker: Checker, node: LoopNode): Statement {
+  const { line, keyword } = node;
+  const setup = node.initializer ? checkStatement(checker, node.initializer) : [];
+  const isDoWhile = keyword === 'do';
+  const loop = checkInLoop(checker, (checkBody): Statement => {
+    const conditionSetup: Statement[] = [];
+    const doBody = isDoWhile ? checkBody(node.body) : undefined;
+    const condition =
+      node.condition && checkHeaderCondition(checker, node.condition, conditionSetup);
+    const body = doBody ?? checkBody(node.body);
+    const step = node.step && checkExpression(checker, node.step);
+    // `while (cin >> x);` does its work in the condition, so its empty body is deliberate.
+    const isDeliberate = keyword !== 'for' && condition?.hasSideEffects;
+    if (node.body.kind === 'empty' && !isDeliberate)
+      checker.warn(node.body.line, messages.emptyBody(keyword));
+    if (!condition || conditionSetup.length === 0)
+      return { kind: 'loop', line, condition, step, body, isDoWhile };
+    const exit: Statement = {
+      kind: 'if',
+      line,
+      condition: createNot(condition),
+      whenTrue: { kind: 'break', line, isSynthetic: true },
+    };
+    return {
+      kind: 'loop',
+      line,
+      step,
+      body: createBlock([...conditionSetup, exit, body], line),
+      isDoWhile,
+    };
+  });
+  return withSetup(setup, loop);
+}
+
+function checkExpressionStatement(
+  checker: Checker,
+  node: StatementNode & { kind: 'expression' }
+): Statement {
+  const value = checkExpression(checker, node.expression);
+  if (value.type.kind === 'overloadSet' || value.kind === 'list')
+    reject(node.line, messages.methodNotCalled(value.type.name.replace('()', '')));
+  return { kind: 'expression', line: node.line, value };
+}
+
+export function checkStatement(checker: Checker, node: StatementNode): Statement[] {
+  const { line } = node;
+  const { loopDepth, switchDepth } = checker.context;
+  checker.deadline.spend(20, line);
+  switch (node.kind) {
+    case 'empty':
+      return [];
+    case 'expression':
+      return [checkExpressionStatement(checker, node)];
+    case 'declaration':
+      return checkDeclaration(checker, node.declaration);
+    case 'block':
+      return [checkSubstatement(checker, node)];
+    case 'if':
+      return [checker.checkInNewScope(() => checkIf(checker, node))];
+    case 'loop':
+      return [checker.checkInNewScope(() => checkLoop(checker, node))];
+    case 'rangeFor':
+      return [checker.checkInNewScope(() => checkRangeFor(checker, node))];
+    case 'switch':
+      return [checker.checkInNewScope(() => checkSwitch(checker, node))];
+    case 'try':
+      return checkTry(checker, node);
+    case 'return':
+      return [checkReturn(checker, node.value && checkExpression(checker, node.value), line)];
+    case 'case':
+      if (switchDepth > 0) rejectUnsupported(line, 'a `case` inside another statement');
+      return reject(line, messages.caseOutsideSwitch());
+    case 'break':
+    case 'continue':
+      if (loopDepth === 0 && (node.kind === 'continue' || switchDepth === 0))
+        reject(line, messages.jumpOutsideLoop(node.kind));
+      return [{ kind: node.kind, line }];
+    case 'goto':
+    case 'label':
+      return [{ kind: node.kind, line, label: node.label }];
+  }
+}
+
+export function checkStatements(checker: Checker, nodes: StatementNode[]): Statement[] {
+  return nodes.flatMap(node => checkStatement(checker, node));
+}

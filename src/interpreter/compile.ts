@@ -1,0 +1,18 @@
+import { Checker } from './checker/checker';
+import { checkProgram } from './checker/checkProgram';
+import { messages } from './diagnostics/catalogue';
+import { reject } from './diagnostics/programError';
+import { tokenize } from './lexer/tokenize';
+import { MAX_SOURCE_LENGTH } from './limits';
+import { parseProgram } from './parser/declarations';
+import { preprocess } from './preprocessor/preprocess';
+import type { Deadline } from './runtime/deadline';
+import type { Program } from './typedTree/symbols';
+import type { Diagnostic } from './types';
+
+/** Runs every stage up to the typed tree, adding to `warnings`. Throws a ProgramError. */
+export function compile(source: string, deadline: Deadline, warnings: Diagnostic[]): Program {
+  if (source.length > MAX_SOURCE_LENGTH) reject(1, messages.sourceTooLong(MAX_SOURCE_LENGTH));
+  const { tokens, headers } = preprocess(tokenize(source), deadline);
+  return checkProgram(new Checker(headers, deadline, warnings), parseProgram(tokens));
+}

@@ -1,0 +1,202 @@
+/** Built-in arrays. All dimensions share one flat storage, and each index is checked on its own. */
+import { rejectUnsupported } from '../diagnostics/programError';
+import type { Expression, ExpressionOf } from '../typedTree/expressions';
+import { getLeafCount, getLeafType, isObjectType } from '../typedTree/typeQueries';
+import type { ArrayType, Type } from '../typedTree/types';
+import { getRange } from './arithmetic';
+import { getVariableName, isAtomic, isRepeatable, joinCode, type Emitter } from './emitter';
+import { emitEffect, emitOwned, emitValue } from './expressions';
+import { emitPointer, emitPointerLocation, emitPointerRead, type Location } from './locations';
+import { emitUnassignedMarker } from './objects';
+import { isSafe } from './optimizations/valueRanges';
+import { emitTraits } from './traits';
+
+/** `offset` counts leaves from the start of `base`, which is a storage or, with `isPointer`, a pointer. */
+type ArrayPosition = { base: string; isPointer: boolean; offset: string };
+
+function emitLength({ length = 0 }: ArrayType): string {
+  return typeof length === 'number' ? String(length) : getVariableName(length);
+}
+
+export function emitLeafCount(type: Type): string {
+  const count = getLeafCount(type);
+  if (count !== undefined || type.kind !== 'array') return String(count);
+  return type.element.kind === 'array'
+    ? `(${emitLength(type)}*${emitLeafCount(type.element)})`
+    : emitLength(type);
+}
+
+function addOffset(offset: string, index: string, element: Type): string {
+  const scaled = element.kind === 'array' ? `${index}*${emitLeafCount(element)}` : index;
+  return offset === '0' ? scaled : `${offset}+${scaled}`;
+}
+
+/** Emits the index of `element`, with whichever bounds checks its range leaves necessary. */
+function emitCheckedIndex(
+  emitter: Emitter,
+  element: ExpressionOf<'element'>,
+  code: string
+): string {
+  const [{ type }, index] = element.operands;
+  if (type.kind !== 'array' || emitter.frame.provenElements.has(element)) return code;
+  const [min, max] = getRange(emitter, index);
+  const length = emitLength(type);
+  const limits = [
+    ...(min < 0 ? ['>=0'] : []),
+    ...(typeof type.length === 'number' && max < type.length ? [] : [`<${length}`]),
+  ];
+  if (limits.length === 0) return code;
+  const value = isAtomic(code) ? code : emitter.createTemporary();
+  const tests = limits.map(
+    (limit, position) => (position === 0 && value !== code ? `(${value}=${code})` : value) + limit
+  );
+  return `(${tests.join('&&')}?${value}:fail.index(${value},${length},${element.line},${emitter.addConstant(element.arrayName)}))`;
+}
+
+/** Locates an array, or the element of one. The last index is left unchecked unless `isChecked`. */
+function emitPosition(
+  emitter: Emitter,
+  lvalue: Expression,
+  setup: string[],
+  isChecked = true
+): ArrayPosition {
+  const { operands, type } = lvalue;
+  if (lvalue.kind === 'sequence') {
+    setup.push(...operands.slice(0, -1).map(operand => emitEffect(emitter, operand)));
+    return emitPosition(emitter, operands[operands.length - 1], setup, isChecked);
+  }
+  if (lvalue.kind === 'dereference') {
+    const base = emitter.reuse(emitValue(emitter, operands[0]), setup);
+    return {
+      base,
+      isPointer: true,
+      offset: operands[1] ? addOffset('0', emitValue(emitter, operands[1]), type) : '0',
+    };
+  }
+  if (lvalue.kind !== 'element') {
+    const storage = emitValue(emitter, lvalue);
+    return {
+      base: isRepeatable(storage, lvalue) ? storage : emitter.store(storage, setup),
+      isPointer: false,
+      offset: '0',
+    };
+  }
+  const position = emitPosition(emitter, operands[0], setup);
+  const hoistedOffset = emitter.frame.hoistedRows.get(lvalue);
+  if (hoistedOffset) return { ...position, offset: hoistedOffset };
+  const code = emitValue(emitter, operands[1]);
+  const isNumber = isSafe(getRange(emitter, operands[1]));
+  const index = isChecked
+    ? emitCheckedIndex(emitter, lvalue, code)
+    : isNumber
+      ? code
+      : `integers.convertToOffset(${code})`;
+  return { ...position, offset: addOffset(position.offset, index, type) };
+}
+
+export function emitRowOffset(emitter: Emitter, row: Expression): string {
+  return emitPosition(emitter, row, []).offset;
+}
+
+export function emitElementRead(emitter: Emitter, element: ExpressionOf<'element'>): string {
+  const { operands, type, line } = element;
+  if (type.kind === 'array') rejectUnsupported(line, 'using a row of an array as a value');
+  const setup: string[] = [];
+  const name = () => emitter.addConstant(element.arrayName);
+  const isWholeArray = operands[0].kind === 'variable' || operands[0].kind === 'field';
+  if (isWholeArray && (isObjectType(type) || !emitter.frame.provenElements.has(element))) {
+    // A read out of bounds gives `undefined`, which is cheaper to test than the index.
+    const { base } = emitPosition(emitter, operands[0], setup);
+    const code = emitValue(emitter, operands[1]);
+    if (!isObjectType(type) && emitCheckedIndex(emitter, element, code) === code)
+      return joinCode(setup, `${base}[${code}]`);
+    const index = isRepeatable(code, operands[1]) ? code : emitter.createTemporary();
+    return joinCode(
+      setup,
+      `(${base}[${index === code ? code : `${index}=${code}`}]??fail.element(${base},${index},${line},${name()}))`
+    );
+  }
+  const { base, isPointer, offset } = emitPosition(emitter, element, setup);
+  if (!isPointer && !isObjectType(type)) return joinCode(setup, `${base}[${offset}]`);
+  const index = emitter.reuse(offset, setup);
+  return joinCode(
+    setup,
+    isPointer
+      ? emitPointerRead(base, index, line)
+      : `(${base}[${index}]??fail.element(${base},${index},${line},${name()}))`
+  );
+}
+
+export function emitElementLocation(
+  emitter: Emitter,
+  element: Expression,
+  setup: string[],
+  isReused: boolean
+): Location {
+  const { base, isPointer, offset } = emitPosition(emitter, element, setup);
+  const index = isReused || isPointer ? emitter.reuse(offset, setup) : offset;
+  if (isPointer) return emitPointerLocation(emitter, base, index, element.line);
+  return { write: `${base}[${index}]`, read: `${base}[${index}]` };
+}
+
+/** `&a[n]` is a valid pointer, so the last index is checked only when the pointer is used. */
+export function emitElementAddress(emitter: Emitter, lvalue: Expression): string {
+  const setup: string[] = [];
+  const { base, isPointer, offset } = emitPosition(emitter, lvalue, setup, false);
+  return joinCode(
+    setup,
+    isPointer
+      ? emitPointer(`${base}.storage`, `${base}.index+${offset}`)
+      : emitPointer(base, offset)
+  );
+}
+
+export function emitPointerOffset(
+  emitter: Emitter,
+  { operands: [pointer, count] }: Expression
+): string {
+  const setup: string[] = [];
+  const target = pointer.type.kind === 'pointer' ? pointer.type.target : pointer.type;
+  // `a + n` needs no pointer object for `a` itself.
+  const isArray = pointer.kind === 'address' && pointer.operands[0].type.kind === 'array';
+  const { base, isPointer, offset } = isArray
+    ? emitPosition(emitter, pointer.operands[0], setup)
+    : { base: emitter.reuse(emitValue(emitter, pointer), setup), isPointer: true, offset: '0' };
+  const index = addOffset(offset, emitValue(emitter, count), target);
+  return joinCode(
+    setup,
+    isPointer ? emitPointer(`${base}.storage`, `${base}.index+${index}`) : emitPointer(base, index)
+  );
+}
+
+export function emitNewArray(
+  emitter: Emitter,
+  type: ArrayType,
+  line: number,
+  isZeroed: boolean
+): string {
+  const leafType = getLeafType(type);
+  const operands = `${emitTraits(emitter, leafType)},${emitLeafCount(type)}`;
+  const marker = isZeroed ? undefined : emitUnassignedMarker(emitter, leafType);
+  emitter.frame.callsRuntime = true;
+  return marker
+    ? `memory.allocateUnassigned(${operands},${marker},${line})`
+    : `memory.allocate(${operands},${line})`;
+}
+
+export function emitArrayValue(
+  emitter: Emitter,
+  { type, operands, leafIndices, line }: ExpressionOf<'arrayValue'>
+): string {
+  const values = `[${operands.map(operand => emitOwned(emitter, operand)).join()}]`;
+  if (leafIndices.length === getLeafCount(type)) return values;
+  emitter.frame.callsRuntime = true;
+  const traits = emitTraits(emitter, getLeafType(type));
+  return `memory.initialize(${traits},${emitLeafCount(type)},${emitter.addConstant(leafIndices)},${values},${line})`;
+}
+
+export function emitArrayCopy(emitter: Emitter, array: Expression): string {
+  if (array.kind !== 'variable' && array.kind !== 'field')
+    rejectUnsupported(array.line, 'copying part of an array');
+  return `memory.copyArray(${emitValue(emitter, array)},${emitTraits(emitter, getLeafType(array.type))})`;
+}

@@ -1,0 +1,154 @@
+import type { Constant, Expression } from '../typedTree/expressions';
+import type { FunctionSymbol, Program, Variable } from '../typedTree/symbols';
+import { isObjectType } from '../typedTree/typeQueries';
+import { Recursion } from './optimizations/recursion';
+import { ValueRanges } from './optimizations/valueRanges';
+import type { TraceMap } from '../tracing/traceMap';
+
+/** The JavaScript labels that `break` and `continue` go to. */
+export type JumpTargets = { breakLabel?: string; continueLabel?: string };
+
+/** The state of emitting one JavaScript function. */
+export class Frame {
+  /** Hermes closures share a `for (let …)` binding, so every local is a uniquely named `var`. */
+  readonly locals = new Set<string>();
+  /** Temporaries are reused from one statement to the next. */
+  temporaryCount = 0;
+  /** Set when the current full expression creates a temporary object with a destructor. */
+  hasTemporaryObject = false;
+  /** Set when the current statement calls library code that may hit a limit. */
+  callsRuntime = false;
+  /** The code for a `current` node, and the target that it reads. */
+  current?: { code: string; target: Expression };
+  jumpTargets: JumpTargets = {};
+  /** For each label in scope, the code that jumps to it. */
+  readonly gotos = new Map<string, string>();
+  /** Values that the enclosing loop computed in advance. */
+  readonly hoisted = new Map<Expression, string>();
+  /** The offsets of array rows that the enclosing loop computed in advance. */
+  readonly hoistedRows = new Map<Expression, string>();
+  /** Array elements whose index the enclosing loop's guard has already checked. */
+  readonly provenElements = new Set<Expression>();
+  /** The named variables in scope, and all that the function declares, for the trace. */
+  visibleVariables: Variable[] = [];
+  readonly tracedVariables: Variable[] = [];
+
+  /** `isResumable` marks the generator form of a recursive function. */
+  constructor(
+    readonly symbol: FunctionSymbol,
+    readonly isResumable: boolean
+  ) {}
+}
+
+/** The state that all emitting functions share. No text of the learner's enters the code. */
+export class Emitter {
+  readonly constants: unknown[] = [];
+  /** Top-level declarations, such as a struct's copy function, by name. */
+  readonly helpers = new Map<string, string>();
+  readonly ranges: ValueRanges;
+  readonly recursion: Recursion;
+  frame: Frame;
+  private readonly helperNames = new Map<string, string>();
+  private nameCount = 0;
+
+  constructor(
+    readonly program: Program,
+    readonly traceMap?: TraceMap
+  ) {
+    this.recursion = new Recursion(program);
+    this.ranges = new ValueRanges(this.recursion.functions);
+    this.frame = new Frame(program.entry, false);
+  }
+
+  createName(prefix: string): string {
+    return `${prefix}${++this.nameCount}_`;
+  }
+
+  /** A variable that keeps its value for the rest of the function. */
+  createLocal(): string {
+    const name = this.createName('h');
+    this.frame.locals.add(name);
+    return name;
+  }
+
+  /** A variable that keeps its value until the end of the statement. */
+  createTemporary(): string {
+    const name = `t${this.frame.temporaryCount++}`;
+    this.frame.locals.add(name);
+    return name;
+  }
+
+  /** Returns code that can be repeated, storing the value of `code` in `setup` if it cannot. */
+  reuse(code: string, setup: string[]): string {
+    return isAtomic(code) ? code : this.store(code, setup);
+  }
+
+  store(code: string, setup: string[]): string {
+    const name = this.createTemporary();
+    setup.push(`${name}=${code}`);
+    return name;
+  }
+
+  /** Declares a helper the first time that `key` is requested, and returns its name. */
+  defineHelper(key: string, emitDeclaration: (name: string) => string): string {
+    const existing = this.helperNames.get(key);
+    if (existing) return existing;
+    const name = this.createName('g');
+    this.helperNames.set(key, name);
+    this.helpers.set(name, emitDeclaration(name));
+    return name;
+  }
+
+  /** Returns code that reads `value` from the constant table. */
+  addConstant(value: unknown): string {
+    return `constants[${this.constants.push(value) - 1}]`;
+  }
+
+  /** Like `addConstant`, but read once at start-up, for values on the fast path. */
+  defineConstant(value: string | bigint): string {
+    return this.defineHelper(
+      `${typeof value} ${value}`,
+      name => `var ${name}=${this.addConstant(value)};`
+    );
+  }
+
+  emitNumber(value: Constant): string {
+    if (typeof value === 'bigint') return this.defineConstant(value);
+    if (Number.isNaN(value)) return '(0/0)';
+    if (!Number.isFinite(value)) return value > 0 ? '(1/0)' : '(-1/0)';
+    if (Object.is(value, -0)) return '(-0)';
+    return value < 0 ? `(${value})` : String(value);
+  }
+}
+
+export function isAtomic(code: string): boolean {
+  return /^(\w+|\(-\d+\))$/.test(code);
+}
+
+/** Short code without effects is repeated on an error path, where a temporary would slow the fast one. */
+export function isRepeatable(code: string, expression: Expression): boolean {
+  return !expression.hasSideEffects && code.length <= 60 && !code.includes('=');
+}
+
+/** Joins `setup` and `result` with the comma operator. */
+export function joinCode(setup: string[], result: string): string {
+  return setup.length === 0 ? result : `(${setup.join()},${result})`;
+}
+
+export function getVariableName(variable: Variable): string {
+  return `v${variable.id}`;
+}
+
+export function getFunctionName(symbol: FunctionSymbol, isResumable = false): string {
+  return `${isResumable ? 'r' : 'f'}${symbol.id}`;
+}
+
+/** A scalar whose address is taken lives in an array of one element. */
+export function isBoxed({ isAddressTaken, isReference, type }: Variable): boolean {
+  return isAddressTaken && !isReference && type.kind !== 'array' && !isObjectType(type);
+}
+
+/** True when only the statements of its own function can change the variable. */
+export function isPrivateVariable(variable: Variable): boolean {
+  return variable.owner !== undefined && !variable.isCaptured && !isBoxed(variable);
+}

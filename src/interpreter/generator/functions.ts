@@ -1,0 +1,94 @@
+import { getBody } from '../typedTree/statements';
+import type { ClosureType, FunctionSymbol, Variable } from '../typedTree/symbols';
+import { hasObservableCopy, isObjectType } from '../typedTree/typeQueries';
+import { Frame, getFunctionName, getVariableName, isBoxed, type Emitter } from './emitter';
+import { emitOwned } from './expressions';
+import { emitFuelCheck, estimateCost } from './loops';
+import { emitCopy } from './objects';
+import { canBorrowParameter } from './optimizations/borrowedParameters';
+import { DIRECT_DEPTH_LIMIT } from './optimizations/recursion';
+import { emitTracedFunction } from './probes';
+import { emitHold, emitRootScope, isHeld } from './scopes';
+import { emitStatement } from './statements';
+
+function isCopiedByCallee(symbol: FunctionSymbol, parameter: Variable): boolean {
+  const { type, isReference } = parameter;
+  return (
+    isObjectType(type) &&
+    !isReference &&
+    !hasObservableCopy(type) &&
+    !canBorrowParameter(symbol, parameter)
+  );
+}
+
+function emitBoxing(variable: Variable): string {
+  const name = getVariableName(variable);
+  return isBoxed(variable) ? `${name}=[${name}];` : '';
+}
+
+function emitBody(emitter: Emitter, symbol: FunctionSymbol): string {
+  const copied = symbol.parameters.filter(parameter => isCopiedByCallee(symbol, parameter));
+  const copies = copied.map(parameter => {
+    const name = getVariableName(parameter);
+    const copy = emitCopy(emitter, parameter.type, name);
+    return `${name}=${isHeld(parameter) ? emitHold(parameter, copy) : copy};`;
+  });
+  const body =
+    copies.join('') + emitTracedFunction(emitter, () => emitStatement(emitter, getBody(symbol)));
+  // Calls without any loop can still take exponential time.
+  const fuelCheck = emitter.recursion.makesCalls(symbol)
+    ? emitFuelCheck(String(estimateCost(getBody(symbol))), symbol.line)
+    : '';
+  return (
+    fuelCheck +
+    symbol.parameters.map(emitBoxing).join('') +
+    (copied.some(isHeld) ? emitRootScope(emitter, body) : body)
+  );
+}
+
+export function emitLocals({ locals }: Frame): string {
+  return locals.size > 0 ? `var ${[...locals].join()};` : '';
+}
+
+function emitForm(emitter: Emitter, symbol: FunctionSymbol, isResumable: boolean): string {
+  const enclosing = emitter.frame;
+  const frame = new Frame(symbol, isResumable);
+  emitter.frame = frame;
+  const body = emitBody(emitter, symbol);
+  emitter.frame = enclosing;
+  const parameters = [...(symbol.self ? [symbol.self] : []), ...symbol.parameters].map(
+    getVariableName
+  );
+  const name = getFunctionName(symbol, isResumable);
+  if (isResumable) return `function*${name}(${parameters.join()}){${emitLocals(frame)}${body}}`;
+  if (!emitter.recursion.isRecursive(symbol))
+    return `function ${name}(${parameters.join()}){${emitLocals(frame)}${body}}`;
+  // A library callback passes no depth, and so starts in the generator form.
+  const switchOver = `if(!(depth<${DIRECT_DEPTH_LIMIT}))return callStack.run(${getFunctionName(symbol, true)}(${parameters.join()}),${symbol.line});`;
+  return `function ${name}(${[...parameters, 'depth'].join()}){${emitLocals(frame)}${switchOver}${body}}`;
+}
+
+export function emitFunction(emitter: Emitter, symbol: FunctionSymbol): string {
+  const direct = emitForm(emitter, symbol, false);
+  if (!emitter.recursion.isRecursive(symbol)) return direct;
+  return `${direct}\n${emitForm(emitter, symbol, true)}${getFunctionName(symbol)}.resumable=${getFunctionName(symbol, true)};`;
+}
+
+/** A capture by reference is JavaScript's own. A capture by value is a parameter of a wrapper. */
+export function emitLambda(emitter: Emitter, { instances, captures }: ClosureType): string {
+  const values = captures.map(({ value }) => emitOwned(emitter, value));
+  const [first, ...others] = instances.map(instance => getFunctionName(instance));
+  if (!first) return '0';
+  const definitions = instances.map(instance => emitFunction(emitter, instance)).join('');
+  if (
+    captures.length === 0 &&
+    instances.length === 1 &&
+    !emitter.recursion.isRecursive(instances[0])
+  )
+    return `(${definitions})`;
+  const parameters = captures.map(({ variable }) => getVariableName(variable));
+  const setup =
+    captures.map(({ variable }) => emitBoxing(variable)).join('') +
+    others.map(name => `${first}.${name}=${name};`).join('');
+  return `(function(${parameters.join()}){${definitions}${setup}return ${first}})(${values.join()})`;
+}

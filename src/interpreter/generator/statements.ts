@@ -1,0 +1,156 @@
+import { rejectUnsupported } from '../diagnostics/programError';
+import type { Expression } from '../typedTree/expressions';
+import type { Statement, StatementOf } from '../typedTree/statements';
+import { needsDestructor } from '../typedTree/typeQueries';
+import type { Emitter, JumpTargets } from './emitter';
+import { emitCondition, emitEffect, emitFullExpression, emitOwned, emitValue } from './expressions';
+import { emitFuelCheck, emitLoop } from './loops';
+import { emitDestruction } from './objects';
+import { emitProbedValue, emitSimpleStatement } from './probes';
+import { emitDeclaration, emitScope, emitStatements, emitVariableInitialization } from './scopes';
+
+export function emitTest(emitter: Emitter, condition: Expression, isSynthetic?: boolean): string {
+  const code = emitFullExpression(emitter, () => emitCondition(emitter, condition));
+  return emitProbedValue(emitter, code, condition.line, isSynthetic);
+}
+
+export function emitWithJumpTargets(
+  { frame }: Emitter,
+  targets: JumpTargets,
+  emit: () => string
+): string {
+  const enclosing = frame.jumpTargets;
+  frame.jumpTargets = { ...enclosing, ...targets };
+  const code = emit();
+  frame.jumpTargets = enclosing;
+  return code;
+}
+
+/**
+ * Emits the inside of a JavaScript `switch`. A jump may pass a declaration without an initializer,
+ * so those come first, in the returned `prologue`.
+ */
+function emitCases(
+  emitter: Emitter,
+  body: Statement[],
+  emitLabel: (statement: Statement) => string | undefined
+) {
+  const isBare = (statement: Statement) =>
+    statement.kind === 'declaration' &&
+    statement.value.kind === 'default' &&
+    !statement.value.isZeroed &&
+    statement.value.type.kind !== 'library' &&
+    statement.value.type.kind !== 'array';
+  const destroyed = body.find(
+    statement => statement.kind === 'declaration' && needsDestructor(statement.variable.type)
+  );
+  if (destroyed) rejectUnsupported(destroyed.line, 'an object with a destructor next to a label');
+  const prologue = body
+    .filter(isBare)
+    .map(statement => emitStatement(emitter, { ...statement, isSynthetic: true }));
+  const cases = body.map(
+    statement =>
+      emitLabel(statement) ?? (isBare(statement) ? '' : emitStatement(emitter, statement))
+  );
+  return { prologue: prologue.join(''), cases: cases.join('') };
+}
+
+function emitSwitch(emitter: Emitter, { value, body, line }: StatementOf<'switch'>): string {
+  const code = emitProbedValue(
+    emitter,
+    emitFullExpression(emitter, () => emitValue(emitter, value)),
+    line
+  );
+  const breakLabel = emitter.createName('l');
+  const emitLabel = (statement: Statement) => {
+    if (statement.kind !== 'case') return undefined;
+    return statement.constant === undefined
+      ? 'default:'
+      : `case ${emitter.emitNumber(statement.constant)}:`;
+  };
+  const firstCaseIndex = body.findIndex(({ kind }) => kind === 'case');
+  return emitWithJumpTargets(emitter, { breakLabel }, () => {
+    const { prologue, cases } = emitCases(emitter, body, emitLabel);
+    // No integer equals `null`, so statements before the first label never run.
+    return `${prologue}${breakLabel}:switch(${code}){${firstCaseIndex === 0 ? '' : 'case null:'}${cases}}`;
+  });
+}
+
+/** A block with labels is a loop around a `switch`, and `goto` picks the case to continue at. */
+function emitLabelledBlock(emitter: Emitter, body: Statement[], line: number): string {
+  const position = emitter.createLocal();
+  const loopLabel = emitter.createName('l');
+  body.forEach((statement, index) => {
+    if (statement.kind === 'label')
+      emitter.frame.gotos.set(statement.label, `{${position}=${index + 1};continue ${loopLabel}}`);
+  });
+  const emitLabel = (statement: Statement) =>
+    statement.kind === 'label' ? `case ${body.indexOf(statement) + 1}:` : undefined;
+  const { prologue, cases } = emitCases(emitter, body, emitLabel);
+  return `${prologue}${position}=0;${loopLabel}:for(;;){${emitFuelCheck('1', line)}switch(${position}){case 0:${cases}}break}`;
+}
+
+function emitTry(emitter: Emitter, { body, handlers }: StatementOf<'try'>): string {
+  const caught = emitter.createLocal();
+  const branches = handlers.map(({ caughtType, thrown, body: handlerBody }) => {
+    const test = `exceptions.matches(${caught},${emitter.addConstant(caughtType?.key)})`;
+    const binding = emitVariableInitialization(emitter, thrown, `${caught}.value`);
+    const release =
+      caughtType && needsDestructor(caughtType)
+        ? emitDestruction(caughtType, `${caught}.value`)
+        : '';
+    return `if(${test}){${binding};${emitStatement(emitter, handlerBody)}${release}}else `;
+  });
+  return `try{${emitStatement(emitter, body)}}catch(error){${caught}=error;${branches.join('')}throw error}`;
+}
+
+function emitReturn(emitter: Emitter, statement: StatementOf<'return'>): string {
+  const { value, line, isSynthetic } = statement;
+  const emitCode = () => {
+    const code = value ? emitFullExpression(emitter, () => emitOwned(emitter, value)) : 'undefined';
+    return `return ${emitProbedValue(emitter, code, line, isSynthetic)}`;
+  };
+  return emitSimpleStatement(emitter, { ...statement, isSynthetic: true }, emitCode);
+}
+
+export function emitStatement(emitter: Emitter, statement: Statement): string {
+  const { frame } = emitter;
+  const emitJump = (code: string | undefined) =>
+    `${emitSimpleStatement(emitter, statement, () => '')}${code};`;
+  switch (statement.kind) {
+    case 'expression':
+      return emitSimpleStatement(emitter, statement, () =>
+        emitFullExpression(emitter, () => emitEffect(emitter, statement.value))
+      );
+    case 'declaration':
+      return emitDeclaration(emitter, statement);
+    case 'block': {
+      const { body, line } = statement;
+      const hasLabel = body.some(({ kind }) => kind === 'label');
+      return emitScope(emitter, body, () =>
+        hasLabel ? emitLabelledBlock(emitter, body, line) : emitStatements(emitter, body)
+      );
+    }
+    case 'if': {
+      const { condition, whenTrue, whenFalse } = statement;
+      const code = `if(${emitTest(emitter, condition)}){${emitStatement(emitter, whenTrue)}}`;
+      return whenFalse ? `${code}else{${emitStatement(emitter, whenFalse)}}` : code;
+    }
+    case 'loop':
+      return emitLoop(emitter, statement);
+    case 'switch':
+      return emitScope(emitter, statement.body, () => emitSwitch(emitter, statement));
+    case 'try':
+      return emitTry(emitter, statement);
+    case 'return':
+      return emitReturn(emitter, statement);
+    case 'break':
+      return emitJump(`break ${frame.jumpTargets.breakLabel}`);
+    case 'continue':
+      return emitJump(`continue ${frame.jumpTargets.continueLabel}`);
+    case 'goto':
+      return emitJump(frame.gotos.get(statement.label));
+    default:
+      return '';
+  }
+}

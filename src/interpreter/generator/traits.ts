@@ -1,0 +1,81 @@
+/** Emits the runtime's description of a type (`Traits` in runtime/storage.ts). */
+import { isUnobservable } from '../typedTree/effects';
+import type { ClassType, FunctionSymbol } from '../typedTree/symbols';
+import {
+  containsType,
+  getIntegerType,
+  getLeafType,
+  getSize,
+  isObjectType,
+  listAllFields,
+  needsDestructor,
+  ownsMemory,
+} from '../typedTree/typeQueries';
+import { BOOL, type Type } from '../typedTree/types';
+import type { Emitter } from './emitter';
+import { emitCopy, emitCreation, emitObjectAssignment } from './objects';
+
+/** A 64-bit integer may be a BigInt, so it needs a plain array. */
+function getTypedArrayName(type: Type): string | undefined {
+  if (type.kind === 'float') return 'Float64Array';
+  if (type.kind !== 'integer' && type.kind !== 'enum') return undefined;
+  const { size, isSigned } = getIntegerType(type);
+  return size > 4 ? undefined : `${isSigned ? 'Int' : 'Uint'}${size * 8}Array`;
+}
+
+function emitFieldFills(emitter: Emitter, type: ClassType): string {
+  const fills = listAllFields(type).map(({ property, type: fieldType }) => {
+    const traits = emitTraits(emitter, getLeafType(fieldType));
+    const code = `target.${property}`;
+    return fieldType.kind === 'array'
+      ? `bytes.fillArray(${code},byte,${traits})`
+      : `${code}=${traits}.fillBytes(${code},byte)`;
+  });
+  return `(${[...fills, 'target'].join()})`;
+}
+
+/** `memset` on a `bool` should give 0 or 1; any other byte counts as true. */
+function emitByteFill(emitter: Emitter, type: Type): string {
+  if (type === BOOL) return 'byte===0?0:1';
+  if (type.kind === 'float') return `bytes.toFloat(byte,${type.size})`;
+  if (type.kind === 'class') return ownsMemory(type) ? 'target' : emitFieldFills(emitter, type);
+  if (type.kind !== 'integer' && type.kind !== 'enum') return 'bytes.toPointer(byte)';
+  const { size, isSigned } = getIntegerType(type);
+  return `bytes.toInteger(byte,${size},${isSigned})`;
+}
+
+function listTypeKeys(type: Type): string[] {
+  return [type.key, ...(type.kind === 'class' ? type.bases.flatMap(listTypeKeys) : [])];
+}
+
+export function emitTraits(emitter: Emitter, type: Type): string {
+  return emitter.defineHelper(`traits ${type.key}`, name => {
+    const hasConstructor = (isCounted: (constructor: FunctionSymbol) => boolean) =>
+      containsType(
+        type,
+        part =>
+          part.kind === 'class' && !!part.defaultConstructor && isCounted(part.defaultConstructor)
+      );
+    const isObject = isObjectType(type);
+    const typedArrayName = getTypedArrayName(type);
+    const properties = {
+      memory: 'memory',
+      name: emitter.addConstant(type.name),
+      size: getSize(type),
+      typeKeys: emitter.addConstant(listTypeKeys(type)),
+      TypedArray: typedArrayName ? `typedArrays.${typedArrayName}` : 'undefined',
+      isObject,
+      isLazy:
+        !needsDestructor(type) && !hasConstructor(constructor => !isUnobservable(constructor)),
+      isZeroed: !hasConstructor(() => true),
+      ownsMemory: ownsMemory(type),
+      create: `function(){return ${emitCreation(emitter, type)}}`,
+      copy: `function(source){return ${emitCopy(emitter, type, 'source')}}`,
+      assign: `function(target,source){return ${isObject ? emitObjectAssignment(emitter, type, 'target', 'source', false) : 'source'}}`,
+      fillBytes: `function(target,byte){return ${emitByteFill(emitter, type)}}`,
+    };
+    return `var ${name}={${Object.entries(properties)
+      .map(([key, value]) => `${key}:${value}`)
+      .join()}};`;
+  });
+}

@@ -1,0 +1,210 @@
+import { messages } from '../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
+import type { Token } from '../lexer/tokenize';
+import type {
+  BindingNode,
+  DeclarationNode,
+  Specifier,
+  TemplateNode,
+  TypeNode,
+  VariablesNode,
+} from './ast';
+import { parseDeclarator, parseInitializer, parsePointerOperators } from './declarators';
+import { parseArguments, parseInitializerValue } from './expressions';
+import { parseFunctionTail, parseSpecialFunctionHead, type FunctionHead } from './functions';
+import { createName, isAtTypeName, parseName } from './names';
+import { Parser } from './parser';
+import {
+  acceptSpecifier,
+  isAtTypeKeyword,
+  parseTypeId,
+  parseTypeSpecifier,
+} from './typeSpecifiers';
+
+/** In a `header` (of `if`, `for` and the like), the caller consumes the terminator. */
+export type DeclarationContext = 'namespace' | 'class' | 'block' | 'header';
+
+const STATEMENT_KEYWORDS = /^(if|else|for|while|do|switch|return|break|continue)$/;
+
+/** using: 'using' ('namespace' name | identifier '=' type-id | name) ';' */
+function parseUsing(parser: Parser): DeclarationNode {
+  const { line } = parser.advance();
+  if (parser.isAtKind('identifier') && parser.peek(1).text === '=') {
+    const name = createName(parser.advance().text, line);
+    parser.advance();
+    const type = parseTypeId(parser);
+    parser.expect(';');
+    parser.declareName(name.identifier, 'type');
+    const declarators = [{ line, name, type }];
+    return { kind: 'variables', line, specifiers: ['typedef'], baseType: type, declarators };
+  }
+  const isNamespace = parser.accept('namespace');
+  const name = parseName(parser, true);
+  if (!isNamespace && name.qualifiers.length === 0) reject(line, messages.malformedUsing());
+  parser.expect(';');
+  return { kind: 'using', line, name, isNamespace };
+}
+
+/** namespace: 'namespace' identifier? '{' declaration* '}' */
+function parseNamespace(parser: Parser): DeclarationNode {
+  const { line } = parser.advance();
+  const name = parser.isAt('{') ? undefined : parser.expectIdentifier();
+  if (parser.isAt('=')) rejectUnsupported(line, 'namespace aliases');
+  if (name === 'std' && parser.isAt(';')) reject(line, messages.malformedUsing());
+  if (name) parser.declareName(name, 'namespace');
+  const opening = parser.expect('{');
+  const declarations = parser.parseNested(parseDeclarations);
+  parser.expectClosing(opening);
+  return { kind: 'namespace', line, name, declarations };
+}
+
+/** template: 'template' '<' (('typename' | 'class' | type) identifier),+ '>' function */
+function parseTemplate(parser: Parser, context: DeclarationContext): TemplateNode {
+  const { line } = parser.advance();
+  const parameters: TemplateNode['parameters'] = [];
+  parser.expect('<');
+  if (parser.isAt('>')) rejectUnsupported(line, 'template specializations');
+  const declaration = parser.parseInScope(() => {
+    do {
+      const isType = parser.accept('typename') || parser.accept('class');
+      const valueType = isType ? undefined : parseTypeSpecifier(parser);
+      const name = parser.expectIdentifier();
+      parser.declareName(name, isType ? 'type' : 'value');
+      parameters.push({ name, valueType });
+      if (parser.isAt('=')) rejectUnsupported(line, 'default template arguments');
+    } while (parser.accept(','));
+    parser.expect('>');
+    if (/^(struct|class|using)$/.test(parser.token.text))
+      rejectUnsupported(line, 'class templates');
+    if (context === 'class') rejectUnsupported(line, 'member templates');
+    return parser.parseNested(() => parseDeclaration(parser, context));
+  });
+  if (declaration.kind !== 'function') return rejectUnsupported(line, 'this kind of template');
+  parser.declareName(declaration.name.identifier, 'template');
+  return { kind: 'template', line, parameters, function: declaration };
+}
+
+/** binding: 'auto' '&'? '[' identifier,+ ']' ('=' initializer-value)? */
+function parseBinding(parser: Parser, baseType: TypeNode, line: number): BindingNode {
+  const type = parsePointerOperators(parser, baseType);
+  const names = parser.parseList(parser.advance(), () => parser.expectIdentifier());
+  for (const name of names) parser.declareName(name, 'value');
+  const value = parser.accept('=') ? parseInitializerValue(parser) : undefined;
+  return { kind: 'binding', line, names, type, value };
+}
+
+function isAtBinding(parser: Parser, baseType: TypeNode): boolean {
+  const isAuto = (baseType.kind === 'const' ? baseType.target : baseType).kind === 'auto';
+  return isAuto && parser.peek(/^&&?$/.test(parser.token.text) ? 1 : 0).text === '[';
+}
+
+function parseFunction(parser: Parser, head: FunctionHead, context: DeclarationContext) {
+  const { identifier, line } = head.name;
+  if (context !== 'class' && context !== 'namespace' && parser.isAt('{')) {
+    reject(line, messages.nestedFunction(identifier));
+  }
+  if (head.role === 'ordinary' && parser.findNameKind(identifier) !== 'template') {
+    parser.declareName(identifier, 'value');
+  }
+  const isTerminated = /^[{:=]$/.test(parser.token.text);
+  const node = parseFunctionTail(parser, head);
+  const declaration: DeclarationNode = node ?? { kind: 'group', line, declarations: [] };
+  return { declaration, isTerminated: isTerminated || !!node?.body || !!node?.isPure };
+}
+
+/** declarators: declarator (initializer | function-tail)? (',' …)* ';' */
+function parseDeclarators(parser: Parser, node: VariablesNode, context: DeclarationContext) {
+  const { specifiers, baseType, declarators, line } = node;
+  const declarations: DeclarationNode[] = [];
+  const isTypedef = specifiers.includes('typedef');
+  do {
+    const declarator = parseDeclarator(parser, baseType, 'named');
+    const { type, name = parser.rejectUnexpected() } = declarator;
+    if (type.kind === 'function' && !isTypedef) {
+      const parsed = parseFunction(parser, { name, role: 'ordinary', specifiers, type }, context);
+      if (parsed.isTerminated) return parsed.declaration;
+      declarations.push(parsed.declaration);
+    } else {
+      if (context === 'class' && parser.isAt(':')) rejectUnsupported(line, 'bit fields');
+      if (context === 'class' && parser.isAt('(')) reject(line, messages.memberParentheses());
+      parser.declareName(name.identifier, isTypedef ? 'type' : 'value');
+      declarators.push({ line: name.line, name, type, initializer: parseInitializer(parser) });
+    }
+  } while (parser.accept(','));
+  if (context !== 'header') parser.expect(';');
+  if (declarators.length > 0) declarations.push(node);
+  const group: DeclarationNode = { kind: 'group', line, declarations };
+  return declarations.length === 1 ? declarations[0] : group;
+}
+
+function rejectMisplacedStatement(parser: Parser): void {
+  const { text, line } = parser.token;
+  if (STATEMENT_KEYWORDS.test(text)) reject(line, messages.statementOutsideFunction());
+  if (parser.isAt('{')) reject(line, messages.blockOutsideFunction());
+  if (parser.isAt('include') || parser.isAt('define')) reject(line, messages.missingHash(text));
+  if (!parser.isAtKind('identifier') || isAtTypeKeyword(parser) || isAtTypeName(parser)) return;
+  const next = parser.peek(1);
+  if (next.text === 'namespace') reject(line, messages.malformedUsing());
+  if (next.text === '(' && !parser.findNameKind(text))
+    reject(line, messages.missingReturnType(text));
+  if (/^(=|<<|>>|\(|\[|\.|\+\+|--|\+=)$/.test(next.text)) {
+    reject(line, messages.statementOutsideFunction());
+  }
+}
+
+/**
+ * declaration: using | namespace | template | static-assert | special-function
+ *            | type-specifier (binding | declarators)? ';'
+ */
+export function parseDeclaration(
+  parser: Parser,
+  context: DeclarationContext,
+  className?: string
+): DeclarationNode {
+  const line = parser.token.line;
+  if (parser.isAt('using')) return parseUsing(parser);
+  if (parser.isAt('namespace')) return parseNamespace(parser);
+  if (parser.isAt('template')) return parseTemplate(parser, context);
+  if (parser.accept('static_assert')) {
+    const [condition = parser.rejectUnexpected()] = parseArguments(parser);
+    parser.expect(';');
+    return { kind: 'staticAssert', line, condition };
+  }
+  const specifiers: Specifier[] = [];
+  while (acceptSpecifier(parser, specifiers));
+  if (parser.isAtKind('string')) parser.rejectUnexpected();
+  if (context === 'class' || context === 'namespace') {
+    const head = parseSpecialFunctionHead(parser, specifiers, className);
+    if (head) {
+      const { declaration, isTerminated } = parseFunction(parser, head, context);
+      if (!isTerminated) parser.expect(';');
+      return declaration;
+    }
+    rejectMisplacedStatement(parser);
+  }
+  const baseType = parseTypeSpecifier(parser, specifiers);
+  if (isAtBinding(parser, baseType)) {
+    const binding = parseBinding(parser, baseType, line);
+    if (context !== 'header') parser.expect(';');
+    return binding;
+  }
+  const node: VariablesNode = { kind: 'variables', line, specifiers, baseType, declarators: [] };
+  const mayStandAlone = baseType.kind !== 'builtin' && context !== 'header';
+  return mayStandAlone && parser.accept(';') ? node : parseDeclarators(parser, node, context);
+}
+
+function parseDeclarations(parser: Parser): DeclarationNode[] {
+  const declarations: DeclarationNode[] = [];
+  while (!parser.isAtKind('end') && !parser.isAt('}')) {
+    if (!parser.accept(';')) declarations.push(parseDeclaration(parser, 'namespace'));
+  }
+  return declarations;
+}
+
+/** program: declaration* */
+export function parseProgram(tokens: Token[]): DeclarationNode[] {
+  const parser = new Parser(tokens);
+  const declarations = parseDeclarations(parser);
+  if (!parser.isAtKind('end')) parser.rejectUnexpected();
+  return declarations;
+}

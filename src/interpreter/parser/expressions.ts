@@ -1,0 +1,112 @@
+import { messages } from '../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
+import type { ExpressionNode } from './ast';
+import { parseUnary } from './operands';
+import type { Parser } from './parser';
+
+const PRECEDENCE_LEVELS = [
+  '||',
+  '&&',
+  '|',
+  '^',
+  '&',
+  '== !=',
+  '< > <= >=',
+  '<< >>',
+  '+ -',
+  '* / %',
+];
+
+const PRECEDENCES = new Map(
+  PRECEDENCE_LEVELS.flatMap((level, index) =>
+    level.split(' ').map(operator => [operator, index + 1] as const)
+  )
+);
+
+const ADDITIVE_PRECEDENCE = PRECEDENCE_LEVELS.indexOf('+ -') + 1;
+
+const ASSIGNMENT_OPERATORS = new Set('= += -= *= /= %= &= |= ^= <<= >>='.split(' '));
+
+/** A link in a chain such as `a + b + c` costs later stages less stack than a bracket does. */
+const CHAIN_LINK_DEPTH = 0.5;
+
+export function isAssignmentOperator(operator: string): boolean {
+  return ASSIGNMENT_OPERATORS.has(operator);
+}
+
+/** binary: unary (binary-operator unary)*, grouped by precedence and from the left */
+function parseBinary(parser: Parser, minPrecedence: number): ExpressionNode {
+  let left = parseUnary(parser);
+  for (;;) {
+    const precedence = PRECEDENCES.get(parser.token.text) ?? 0;
+    if (precedence < minPrecedence) return left;
+    const { text: operator, line } = parser.advance();
+    parser.deepen(CHAIN_LINK_DEPTH);
+    const right = parser.parseNested(() => parseBinary(parser, precedence + 1));
+    left = { kind: 'binary', line, operator, left, right };
+  }
+}
+
+/** A constant template argument, which ends at the first `>`. */
+export function parseTemplateValue(parser: Parser): ExpressionNode {
+  const left = parseBinary(parser, ADDITIVE_PRECEDENCE);
+  if (!parser.isAt('<<')) return left;
+  const { text: operator, line } = parser.advance();
+  return { kind: 'binary', line, operator, left, right: parseBinary(parser, ADDITIVE_PRECEDENCE) };
+}
+
+function parseAssignmentOperands(parser: Parser): ExpressionNode {
+  if (parser.isAt('throw')) {
+    const { line } = parser.advance();
+    return { kind: 'throw', line, operand: parser.isAt(';') ? undefined : parseAssignment(parser) };
+  }
+  const left = parseBinary(parser, 1);
+  const { text: operator, line } = parser.token;
+  if (parser.accept('?')) {
+    if (parser.isAt(':')) rejectUnsupported(line, '`?:` with nothing in the middle');
+    const whenTrue = parseExpression(parser);
+    parser.expect(':');
+    const whenFalse = parseAssignment(parser);
+    return { kind: 'conditional', line, condition: left, whenTrue, whenFalse };
+  }
+  if (!ASSIGNMENT_OPERATORS.has(operator)) return left;
+  parser.advance();
+  if (operator === '=' && (parser.isAt('<') || parser.isAt('>'))) {
+    reject(line, messages.reversedComparison(parser.token.text));
+  }
+  return { kind: 'binary', line, operator, left, right: parseInitializerValue(parser) };
+}
+
+/**
+ * assignment: binary ('?' expression ':' assignment | assignment-operator initializer-value)?
+ *           | 'throw' assignment?
+ */
+export function parseAssignment(parser: Parser): ExpressionNode {
+  return parser.parseNested(parseAssignmentOperands);
+}
+
+/** expression: assignment (',' assignment)* */
+export function parseExpression(parser: Parser): ExpressionNode {
+  const left = parseAssignment(parser);
+  if (!parser.isAt(',')) return left;
+  const { line } = parser.advance();
+  return { kind: 'binary', line, operator: ',', left, right: parser.parseNested(parseExpression) };
+}
+
+/** braced-list: '{' (initializer-value (',' initializer-value)* ','?)? '}' */
+export function parseBracedList(parser: Parser): ExpressionNode {
+  const opening = parser.expect('{');
+  if (parser.isAt('.')) rejectUnsupported(opening.line, 'named fields inside `{ }`');
+  const parseValues = () => parser.parseList(opening, () => parseInitializerValue(parser));
+  return { kind: 'list', line: opening.line, values: parser.parseNested(parseValues) };
+}
+
+/** initializer-value: braced-list | assignment */
+export function parseInitializerValue(parser: Parser): ExpressionNode {
+  return parser.isAt('{') ? parseBracedList(parser) : parseAssignment(parser);
+}
+
+/** arguments: '(' (initializer-value (',' initializer-value)*)? ')' */
+export function parseArguments(parser: Parser): ExpressionNode[] {
+  return parser.parseList(parser.expect('('), () => parseInitializerValue(parser));
+}

@@ -1,0 +1,154 @@
+import { messages } from '../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
+import type { ExpressionNode, NewNode, TypeNode } from './ast';
+import { parseDeclaratorSuffixes, parseInitializer } from './declarators';
+import { parseArguments, parseBracedList, parseExpression } from './expressions';
+import { parseLambda } from './functions';
+import { decodeQuotedText, parseCharacterLiteral, parseNumberLiteral } from './literals';
+import { isTypeName, parseName } from './names';
+import type { Parser } from './parser';
+import { isAtTypeId, isBuiltinWord, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
+
+const PREFIX_OPERATORS = new Set('+ - ! ~ * & ++ --'.split(' '));
+
+function isAtParenthesizedType(parser: Parser): boolean {
+  return parser.isAt('(') && parser.lookAhead(() => parser.advance() && isAtTypeId(parser));
+}
+
+function parseParenthesized<Result>(parser: Parser, parse: (parser: Parser) => Result): Result {
+  const opening = parser.expect('(');
+  const result = parse(parser);
+  parser.expectClosing(opening);
+  return result;
+}
+
+/** construction: type ('(' arguments ')' | braced-list) */
+function parseConstruction(parser: Parser, type: TypeNode, line: number): ExpressionNode {
+  if (!parser.isAt('{') && !parser.isAt('(')) reject(line, messages.typeAsValue());
+  const values = parser.isAt('{') ? [parseBracedList(parser)] : parseArguments(parser);
+  return { kind: 'construct', line, type, values };
+}
+
+function parseKeywordPrimary(parser: Parser): ExpressionNode | undefined {
+  const { text, line } = parser.token;
+  if (parser.accept('true') || parser.accept('false')) {
+    return { kind: 'number', line, value: Number(text === 'true'), typeName: 'bool' };
+  }
+  if (parser.accept('nullptr')) return { kind: 'nullptr', line };
+  if (parser.accept('this')) return { kind: 'this', line };
+  if (parser.accept('static_cast') || parser.accept('const_cast')) {
+    parser.expect('<');
+    const type = parseTypeId(parser);
+    parser.expectTemplateEnd();
+    return { kind: 'cast', line, type, operand: parseParenthesized(parser, parseExpression) };
+  }
+  return isBuiltinWord(text)
+    ? parseConstruction(parser, parseTypeSpecifier(parser), line)
+    : undefined;
+}
+
+/** primary: literal | name | construction | lambda | named-cast | '(' expression ')' */
+function parsePrimary(parser: Parser): ExpressionNode {
+  const { kind, text, line } = parser.token;
+  if (kind === 'number') return parseNumberLiteral(parser.advance());
+  if (kind === 'character') return parseCharacterLiteral(parser.advance());
+  if (kind === 'string') {
+    let bytes = '';
+    while (parser.isAtKind('string')) bytes += decodeQuotedText(parser.advance().text);
+    return { kind: 'string', line, bytes };
+  }
+  if (text === '[') return parseLambda(parser);
+  if (text === '(') {
+    if (parser.peek(1).text === '{') rejectUnsupported(line, 'a block inside an expression');
+    const inner = parseParenthesized(parser, parseExpression);
+    return inner.kind === 'binary' ? { ...inner, isParenthesized: true } : inner;
+  }
+  const primary =
+    kind === 'keyword' || text === '__int128' ? parseKeywordPrimary(parser) : undefined;
+  if (primary) return primary;
+  parser.rejectIfUnsupported();
+  if (kind === 'identifier' || text === '::' || text === 'operator') {
+    if (/^(L|u|U|u8)$/.test(text) && /^["']/.test(parser.peek(1).text)) {
+      rejectUnsupported(line, 'wide characters');
+    }
+    const name = parseName(parser);
+    const isConstruction = (parser.isAt('(') || parser.isAt('{')) && isTypeName(parser, name);
+    if (isConstruction) return parseConstruction(parser, { kind: 'named', name }, line);
+    return { kind: 'name', line, name };
+  }
+  const previous = parser.peek(-1);
+  if (/^[;{}]?$/.test(previous.text)) parser.rejectUnexpected();
+  return reject(previous.line, messages.expectedValue(previous.text));
+}
+
+/** postfix: primary ('[' expression ']' | arguments | ('.' | '->') name | '++' | '--')* */
+function parsePostfix(parser: Parser, primary: ExpressionNode): ExpressionNode {
+  let operand = primary;
+  for (;;) {
+    const { text, line } = parser.token;
+    if (text === '(') {
+      operand = { kind: 'call', line, callee: operand, values: parseArguments(parser) };
+    } else if (text === '[') {
+      const opening = parser.advance();
+      const index = parser.isAt('{') ? parseBracedList(parser) : parseExpression(parser);
+      parser.expectClosing(opening);
+      operand = { kind: 'subscript', line, object: operand, index };
+    } else if (text === '.' || text === '->') {
+      parser.advance();
+      const name = parseName(parser, true);
+      operand = { kind: 'member', line, object: operand, name, isArrow: text === '->' };
+    } else if (text === '++' || text === '--') {
+      parser.advance();
+      operand = { kind: 'postfix', line, operator: text, operand };
+    } else {
+      return operand;
+    }
+    parser.deepen();
+  }
+}
+
+/** new: 'new' type-specifier '*'* ('[' expression ']')* initializer? */
+function parseNew(parser: Parser): NewNode {
+  const { line } = parser.advance();
+  if (parser.isAt('(')) rejectUnsupported(line, '`new` followed by brackets');
+  let baseType = parseTypeSpecifier(parser);
+  while (parser.accept('*')) baseType = { kind: 'pointer', target: baseType };
+  const type = parser.isAt('[') ? parseDeclaratorSuffixes(parser, baseType, 'named') : baseType;
+  const initializer = parser.isAt('=') ? undefined : parseInitializer(parser);
+  if (type.kind !== 'array') return { kind: 'new', line, type, initializer };
+  const length = type.length ?? reject(line, messages.missingArraySize());
+  return { kind: 'new', line, type: type.element, length, initializer };
+}
+
+function parseOperand(parser: Parser): ExpressionNode {
+  return parser.parseNested(parseUnary);
+}
+
+/**
+ * unary: prefix-operator unary | '(' type-id ')' (unary | braced-list)
+ *      | 'sizeof' ('(' type-id ')' | unary) | new | 'delete' '[]'? unary | postfix
+ */
+export function parseUnary(parser: Parser): ExpressionNode {
+  const { kind, text, line } = parser.token;
+  if (PREFIX_OPERATORS.has(text)) {
+    parser.advance();
+    return { kind: 'unary', line, operator: text, operand: parseOperand(parser) };
+  }
+  if (isAtParenthesizedType(parser)) {
+    const type = parseParenthesized(parser, parseTypeId);
+    if (parser.isAt('{')) return parsePostfix(parser, parseConstruction(parser, type, line));
+    return { kind: 'cast', line, type, operand: parseOperand(parser) };
+  }
+  if (kind !== 'keyword') return parsePostfix(parser, parsePrimary(parser));
+  if (parser.accept('sizeof')) {
+    const operand = isAtParenthesizedType(parser)
+      ? { type: parseParenthesized(parser, parseTypeId) }
+      : { value: parseOperand(parser) };
+    return { kind: 'sizeof', line, operand };
+  }
+  if (parser.accept('delete')) {
+    if (parser.accept('[')) parser.expect(']');
+    return { kind: 'delete', line, operand: parseOperand(parser) };
+  }
+  return text === 'new' ? parseNew(parser) : parsePostfix(parser, parsePrimary(parser));
+}

@@ -1,0 +1,185 @@
+import { messages } from '../diagnostics/catalogue';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
+import type { Token } from '../lexer/tokenize';
+import { MAX_NESTING_DEPTH } from '../limits';
+import type { TemplateArgumentNode } from './ast';
+
+/** C++ cannot be parsed without knowing what each name denotes: `a * b` may declare `b`. */
+export type NameKind = 'type' | 'value' | 'template' | 'namespace';
+
+/** `token` differs from the token at `index` once half of a `>>` has been consumed. */
+type Position = { index: number; token: Token };
+
+const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
+
+const UNSUPPORTED_WORDS = new Set(
+  `alignas alignof asm char16_t char32_t dynamic_cast export reinterpret_cast thread_local typeid
+  union wchar_t __attribute__ __asm__ __float128`.split(/\s+/)
+);
+
+/** The token cursor and name table that all parse functions share. */
+export class Parser {
+  /** The current token. */
+  token: Token;
+  /** Every type name declared in any scope, for recognising `Outer::Inner`. */
+  readonly typeNames = new Set<string>();
+  private index = 0;
+  private readonly parsedArguments = new Map<number, [TemplateArgumentNode[], Position]>();
+  private nestingDepth = 0;
+  private readonly endToken: Token;
+  private readonly scopes = [new Map<string, NameKind>()];
+
+  constructor(private readonly tokens: Token[]) {
+    const line = tokens[tokens.length - 1]?.line ?? 1;
+    this.endToken = { kind: 'end', text: '', line, isLineStart: true, hasLeadingSpace: true };
+    this.token = this.peek(0);
+  }
+
+  peek(offset: number): Token {
+    return this.tokens[this.index + offset] ?? this.endToken;
+  }
+
+  advance(): Token {
+    const token = this.token;
+    this.token = this.tokens[++this.index] ?? this.endToken;
+    return token;
+  }
+
+  isAt(text: string): boolean {
+    return this.token.text === text;
+  }
+
+  isAtKind(kind: Token['kind']): boolean {
+    return this.token.kind === kind;
+  }
+
+  accept(text: string): boolean {
+    if (this.token.text !== text) return false;
+    this.advance();
+    return true;
+  }
+
+  expect(text: string): Token {
+    if (this.isAt(text)) return this.advance();
+    this.rejectIfUnsupported();
+    const previous = this.peek(-1);
+    if (text !== ';') reject(previous.line, messages.expectedToken(text, previous.text));
+    if (this.isAt(')') || this.isAt(']')) this.rejectUnexpected();
+    const isOperand = this.token.kind !== 'punctuation' && this.token.kind !== 'keyword';
+    if (isOperand && this.token.line === previous.line && !this.isAtKind('end')) {
+      reject(previous.line, messages.missingOperator(previous.text, this.token.text));
+    }
+    return reject(previous.line, messages.missingSemicolon());
+  }
+
+  /** Consumes the bracket that matches `opening`. */
+  expectClosing(opening: Token): Token {
+    const closing = CLOSING_BRACKETS[opening.text];
+    if (this.isAt(closing)) return this.advance();
+    this.rejectIfUnsupported();
+    const previous = this.peek(-1);
+    if (this.token.kind !== 'punctuation' && this.token.line === previous.line) {
+      reject(previous.line, messages.missingOperator(previous.text, this.token.text));
+    }
+    const line = this.isAtKind('end') ? opening.line : previous.line;
+    return reject(line, messages.unclosedBracket(opening.text, closing));
+  }
+
+  expectIdentifier(): string {
+    if (this.isAtKind('identifier')) return this.advance().text;
+    this.rejectIfUnsupported();
+    const { kind, text, line } = this.token;
+    if (kind === 'keyword') reject(line, messages.keywordAsName(text));
+    if (kind === 'number') reject(line, messages.nameStartsWithDigit(text));
+    return reject(this.peek(-1).line, messages.expectedName(this.peek(-1).text));
+  }
+
+  expectTemplateEnd(): void {
+    if (this.isAt('>>')) {
+      this.token = { ...this.token, text: '>' };
+    } else {
+      this.expect('>');
+    }
+  }
+
+  rejectIfUnsupported(): void {
+    const { text, line } = this.token;
+    if (UNSUPPORTED_WORDS.has(text) || text === '...') rejectUnsupported(line, `\`${text}\``);
+  }
+
+  rejectUnexpected(): never {
+    this.rejectIfUnsupported();
+    const { kind, text, line } = this.token;
+    if (kind === 'end') reject(line, messages.unexpectedEnd());
+    const isClosingBracket = text === ')' || text === ']' || text === '}';
+    return reject(line, isClosingBracket ? messages.extraBracket(text) : messages.unexpected(text));
+  }
+
+  /** Runs `inspect`, then returns the cursor to where it was. */
+  lookAhead<Result>(inspect: () => Result): Result {
+    const { index, token } = this;
+    const result = inspect();
+    this.index = index;
+    this.token = token;
+    return result;
+  }
+
+  /** Look-ahead reads a name several times, which would be exponential in nested templates. */
+  memoizeTemplateArguments(parse: (parser: Parser) => TemplateArgumentNode[]) {
+    const startIndex = this.index;
+    const [templateArguments, end] = this.parsedArguments.get(startIndex) ?? [
+      parse(this),
+      { index: this.index, token: this.token },
+    ];
+    this.parsedArguments.set(startIndex, [templateArguments, end]);
+    this.index = end.index;
+    this.token = end.token;
+    return templateArguments;
+  }
+
+  /** Parses `item (, item)*` up to the bracket that matches `opening`. */
+  parseList<Item>(opening: Token, parseItem: () => Item): Item[] {
+    const items: Item[] = [];
+    const closing = CLOSING_BRACKETS[opening.text];
+    if (!this.isAt(closing)) {
+      do items.push(parseItem());
+      while (this.accept(',') && !(closing === '}' && this.isAt('}')));
+    }
+    this.expectClosing(opening);
+    return items;
+  }
+
+  /** Counts one level of tree depth until the enclosing `parseNested` returns. */
+  deepen(levelCount = 1): void {
+    this.nestingDepth += levelCount;
+    if (this.nestingDepth > MAX_NESTING_DEPTH) reject(this.token.line, messages.tooDeep());
+  }
+
+  parseNested<Result>(parse: (parser: Parser) => Result): Result {
+    const depth = this.nestingDepth;
+    this.deepen();
+    const result = parse(this);
+    this.nestingDepth = depth;
+    return result;
+  }
+
+  parseInScope<Result>(parse: () => Result): Result {
+    this.scopes.push(new Map());
+    const result = parse();
+    this.scopes.pop();
+    return result;
+  }
+
+  declareName(name: string, kind: NameKind): void {
+    this.scopes[this.scopes.length - 1].set(name, kind);
+    if (kind === 'type') this.typeNames.add(name);
+  }
+
+  findNameKind(name: string): NameKind | undefined {
+    for (let index = this.scopes.length - 1; index >= 0; index--) {
+      const kind = this.scopes[index].get(name);
+      if (kind) return kind;
+    }
+    return this.typeNames.has(name) ? 'type' : undefined;
+  }
+}

@@ -1,0 +1,187 @@
+import { Container, HOST_SLOT_BYTES, type Census } from '../census';
+import { throwLibraryException } from '../exceptions';
+import { fail } from '../failures';
+import type { Memory } from '../memory';
+import { createFilledArray, type Pointer, type Value } from '../storage';
+import { checkPosition, convertToText } from '../strings';
+import { swapContents } from './sequence';
+
+/** Shared by every string that has only its text, so nothing is ever stored in it. */
+const NO_DATA: Value[] = [];
+
+/** libstdc++ keeps this many bytes inside the string object. */
+const INLINE_CAPACITY = 15;
+
+/**
+ * `std::string`, in two forms. `text`, a JavaScript byte string, is quick to copy, compare and
+ * print. `data`, an array of signed `char` values, is quick to index and change. Either is built
+ * from the other on demand; a change to `data` sets `text` to null.
+ */
+export class ByteString extends Container {
+  data = NO_DATA;
+  size: number;
+  /** The length of `data`. Its slots past `size` hold `undefined`. */
+  capacity = 0;
+  /** True once a pointer into `data` exists, which can change it at any time. */
+  private isPinned = false;
+  private slowReadCount = 0;
+
+  constructor(
+    private readonly memory: Memory,
+    public text: string | null
+  ) {
+    super();
+    this.size = text?.length ?? 0;
+  }
+
+  getText(): string {
+    if (this.text !== null) return this.text;
+    this.memory.reserve(0, this.size * HOST_SLOT_BYTES);
+    const text = convertToText(this.data, 0, this.size);
+    if (!this.isPinned) this.text = text;
+    return text;
+  }
+
+  setText(text: string): void {
+    if (text.length > INLINE_CAPACITY) this.memory.reserve(text.length, text.length);
+    this.text = text;
+    this.size = text.length;
+    this.data = NO_DATA;
+    this.capacity = this.slowReadCount = 0;
+    this.isPinned = false;
+  }
+
+  /** Reads a character that is not in `data`. Building `data` pays off only after several reads. */
+  read(index: number, line: number): Value {
+    if (!(index >= 0 && index < this.size))
+      return index === this.size ? 0 : fail.index(index, this.size, line);
+    if (this.text === null) return this.data[index];
+    if (++this.slowReadCount > this.size / 2 + 16) this.buildData();
+    return (this.text.charCodeAt(index) << 24) >> 24;
+  }
+
+  getWritableData(): Value[] {
+    this.buildData();
+    this.text = null;
+    return this.data;
+  }
+
+  pin(): Value[] {
+    this.isPinned = true;
+    return this.getWritableData();
+  }
+
+  pushBack(code: number): void {
+    // A short string that is built and then used whole, such as a word, is quicker as text.
+    if (this.data === NO_DATA && this.size < 2 * INLINE_CAPACITY)
+      return this.setText(this.text + String.fromCharCode(code & 0xff));
+    this.getWritableData();
+    this.ensureCapacity(this.size + 1);
+    this.data[this.size++] = code;
+  }
+
+  popBack(line: number): void {
+    if (this.size === 0) fail.emptyContainer('pop_back', line);
+    if (this.size > 2 * INLINE_CAPACITY) this.getWritableData();
+    this.splice(this.size - 1, 1, '');
+  }
+
+  append(text: string): void {
+    this.splice(this.size, 0, text);
+  }
+
+  substring(position = 0, count = -1, line = 0): string {
+    checkPosition(position, this.size, 'substr', line);
+    const end = count < 0 ? this.size : Math.min(this.size, position + count);
+    this.memory.reserve(end - position, end - position);
+    return this.text === null
+      ? convertToText(this.data, position, end)
+      : this.text.slice(position, end);
+  }
+
+  replace(position: number, count: number, text: string, line: number): void {
+    checkPosition(position, this.size, count === 0 ? 'insert' : 'erase', line);
+    const rest = this.size - position;
+    this.splice(position, count < 0 ? rest : Math.min(count, rest), text);
+  }
+
+  /** Replaces from `first` to `last`, or the one character at `first`. */
+  replaceRange(first: Pointer, last: Pointer | undefined, text: string, line: number): Pointer {
+    const { index } = first;
+    const end = last ? last.index : index + 1;
+    if (first.storage !== this.data || index < 0 || end < index || end > this.size)
+      fail.iterator(line);
+    this.splice(index, end - index, text);
+    return { storage: this.data, index };
+  }
+
+  resize(length: number, code = 0, line = 0): void {
+    if (length < 0)
+      throwLibraryException('length_error', 'basic_string::_M_replace_aux', line, { length });
+    if (length <= this.size) return this.splice(length, this.size - length, '');
+    this.memory.reserve(length, length);
+    this.append(String.fromCharCode(code & 0xff).repeat(length - this.size));
+  }
+
+  clone(): ByteString {
+    if (this.size > INLINE_CAPACITY) this.memory.reserve(this.size, 0);
+    return new ByteString(this.memory, this.getText());
+  }
+
+  assign(source: ByteString): this {
+    if (source !== this) this.setText(source.getText());
+    return this;
+  }
+
+  swap(other: this): void {
+    swapContents(this, other);
+  }
+
+  measure(census: Census): void {
+    if (this.size > INLINE_CAPACITY) census.bytes += this.size;
+    census.hostBytes += 32 + (this.text?.length ?? 0) + this.capacity * HOST_SLOT_BYTES;
+  }
+
+  private buildData(): void {
+    const { text, size } = this;
+    if (this.data !== NO_DATA || text === null) return;
+    this.ensureCapacity(size + 1);
+    const { data } = this;
+    for (let index = 0; index < size; index++) data[index] = (text.charCodeAt(index) << 24) >> 24;
+  }
+
+  private ensureCapacity(length: number): void {
+    if (length <= this.capacity) return;
+    const capacity = Math.max(length, this.capacity * 2, INLINE_CAPACITY);
+    this.memory.reserve(capacity - this.capacity, capacity * HOST_SLOT_BYTES);
+    this.data = this.data.concat(createFilledArray(capacity - this.data.length, undefined));
+    this.capacity = capacity;
+  }
+
+  /** Changes `data` in place if it exists, so that iterators before `position` stay valid. */
+  private splice(position: number, count: number, text: string): void {
+    const { size, text: oldText } = this;
+    const newSize = size - count + text.length;
+    if (oldText !== null && (this.data === NO_DATA || position + count < size)) {
+      const isAppend = position === size;
+      this.memory.reserve(text.length, isAppend ? text.length : size / 4);
+      this.text = isAppend
+        ? oldText + text
+        : oldText.slice(0, position) + text + oldText.slice(position + count);
+      this.data = NO_DATA;
+      this.capacity = 0;
+      this.size = newSize;
+      return;
+    }
+    this.text = null;
+    this.ensureCapacity(newSize);
+    this.memory.deadline.spend(newSize - position, 0);
+    const { data } = this;
+    if (position + count < size) data.copyWithin(position + text.length, position + count, size);
+    for (let index = 0; index < text.length; index++)
+      data[position + index] = (text.charCodeAt(index) << 24) >> 24;
+    for (let index = newSize; index <= size && index < this.capacity; index++)
+      data[index] = undefined;
+    this.size = newSize;
+  }
+}

@@ -1,0 +1,179 @@
+import { HOST_OBJECT_BYTES, HOST_SLOT_BYTES, type Census } from '../census';
+import { fail } from '../failures';
+import { checkSpan, subtract } from '../pointers';
+import {
+  createFilledArray,
+  isTypedStorage,
+  type Pointer,
+  type Storage,
+  type Value,
+} from '../storage';
+import { checkLength, Sequence } from './sequence';
+
+/** From this length, a vector that is created at its full size gets a typed array. */
+const MIN_TYPED_LENGTH = 256;
+
+/** Shared by every vector without capacity, so nothing is ever stored in it. */
+const NO_STORAGE: Storage = [];
+
+/**
+ * `vector`, and also `stack`, `array` and `initializer_list`. The capacity grows as libstdc++'s
+ * does, so iterators stay valid exactly as long. Slots past `size` hold `undefined`.
+ */
+export class Vector extends Sequence {
+  data = NO_STORAGE;
+  capacity = 0;
+
+  pushBack(value: Value): void {
+    if (this.size < this.capacity) this.data[this.size++] = value;
+    else this.growAndPush(value);
+  }
+
+  growAndPush(value: Value): void {
+    this.reallocate(this.size * 2 || 1);
+    this.data[this.size++] = value;
+  }
+
+  popBack(operation: string, line: number): void {
+    if (this.size === 0) fail.emptyContainer(operation, line);
+    this.data[--this.size] = undefined;
+  }
+
+  clear(): void {
+    if (this.size > 16) this.data = createFilledArray(this.capacity, undefined);
+    else while (this.size > 0) this.data[--this.size] = undefined;
+    this.traits.memory.deadline.spend(this.size, 0);
+    this.size = 0;
+  }
+
+  reserve(capacity: number, line: number): void {
+    checkLength(capacity, line);
+    if (capacity > this.capacity) this.reallocate(capacity);
+  }
+
+  shrinkToFit(): void {
+    if (this.size < this.capacity) this.reallocate(this.size);
+  }
+
+  override resize(count: number, value: Value, line: number): void {
+    checkLength(count, line);
+    const { traits, size, capacity } = this;
+    if (size > 0 || count <= capacity || traits.isObject) {
+      if (count > capacity) this.reallocate(Math.max(count, size * 2));
+      super.resize(count, value, line);
+      return;
+    }
+    const element = value ?? traits.create();
+    const isTyped = traits.TypedArray && count >= MIN_TYPED_LENGTH;
+    traits.memory.reserve(count * traits.size, count * (isTyped ? traits.size : HOST_SLOT_BYTES));
+    const storage =
+      isTyped && traits.TypedArray
+        ? new traits.TypedArray(count)
+        : createFilledArray(count, element);
+    if (isTypedStorage(storage) && !Object.is(element, 0)) storage.fill(Number(element));
+    this.adoptStorage(storage);
+  }
+
+  override assignCopies(count: number, value: Value, line: number): this {
+    // Refilling in bulk is much quicker than element by element, and no iterator survives it.
+    if (!this.traits.isObject && count >= this.capacity) this.adoptStorage(NO_STORAGE);
+    return super.assignCopies(count, value, line);
+  }
+
+  override assign(source: this): this {
+    if (source === this) return this;
+    const { traits, size, data } = this;
+    if (source.size === size) {
+      traits.memory.deadline.spend(size, 0);
+      if (isTypedStorage(data) && isTypedStorage(source.data))
+        data.set(source.data.subarray(0, size));
+      else
+        for (let index = 0; index < size; index++)
+          data[index] = traits.assign(data[index], source.data[index]);
+      return this;
+    }
+    const isFull = source.size === source.capacity;
+    return this.adoptStorage(
+      traits.memory.copyArray(isFull ? source.data : source.toArray(), traits)
+    );
+  }
+
+  override assignElements(elements: Vector): this {
+    return this.adoptStorage(
+      elements.size === elements.capacity ? elements.data : elements.toArray()
+    );
+  }
+
+  assignRange(first: Pointer, last: Pointer, line: number): this {
+    const count = subtract(last, first, line);
+    checkSpan(first, count, line);
+    const values = Array.prototype.slice.call(first.storage, first.index, last.index);
+    return this.adoptStorage(this.traits.memory.copyArray(values, this.traits));
+  }
+
+  adoptStorage(storage: Storage): this {
+    if (storage.lazyTraits) {
+      checkSpan({ storage, index: 0 }, storage.length, 0);
+      storage.lazyTraits = undefined;
+    }
+    this.data = storage;
+    this.size = this.capacity = storage.length;
+    return this;
+  }
+
+  insert(position: Pointer, values: Value[], line: number): Pointer {
+    const index = this.getIndex(position, line);
+    const { size } = this;
+    const count = values.length;
+    if (size + count > this.capacity) this.reallocate(size + Math.max(size, count));
+    const { data } = this;
+    this.traits.memory.deadline.spend(size - index + count, line);
+    for (let from = size - 1; from >= index; from--) data[from + count] = data[from];
+    for (let offset = 0; offset < count; offset++) data[index + offset] = values[offset];
+    this.size += count;
+    return { storage: data, index };
+  }
+
+  erase(first: Pointer, last: Pointer | undefined, line: number): Pointer {
+    const { data, size } = this;
+    const start = this.getIndex(first, line);
+    const end = last ? this.getIndex(last, line) : start + 1;
+    if (end > size || end < start) fail.iterator(line);
+    const count = end - start;
+    this.traits.memory.deadline.spend(size - start, line);
+    for (let from = end; from < size; from++) data[from - count] = data[from];
+    for (let index = size - count; index < size; index++) data[index] = undefined;
+    this.size -= count;
+    return first;
+  }
+
+  toArray(): Value[] {
+    this.traits.memory.deadline.spend(this.size, 0);
+    return Array.prototype.slice.call(this.data, 0, this.size);
+  }
+
+  measure(census: Census): void {
+    census.bytes += this.capacity * this.traits.size;
+    if (this.capacity > 0) census.hostBytes += HOST_OBJECT_BYTES;
+    census.visitStorage(this.data, this.size);
+  }
+
+  protected createEmpty(): this {
+    return new Vector(this.traits) as this;
+  }
+
+  private getIndex({ storage, index }: Pointer, line: number): number {
+    return storage === this.data && index >= 0 && index <= this.size ? index : fail.iterator(line);
+  }
+
+  private reallocate(capacity: number): void {
+    const { data, size } = this;
+    this.reserveSlots(capacity - this.capacity, capacity);
+    const values = Array.isArray(data) && size === this.capacity ? data : this.toArray();
+    this.data =
+      size === 0
+        ? createFilledArray(capacity, undefined)
+        : values.concat(createFilledArray(capacity - size, undefined));
+    this.capacity = capacity;
+  }
+}

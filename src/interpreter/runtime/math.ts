@@ -1,0 +1,91 @@
+/** `<cmath>`, where it differs from JavaScript's `Math`. */
+
+/** Halves round away from zero. */
+function round(value: number): number {
+  return value < 0 ? -Math.round(-value) : Math.round(value);
+}
+
+function roundToEven(value: number): number {
+  return Math.abs(value % 1) === 0.5 ? 2 * Math.round(value / 2) : Math.round(value);
+}
+
+/** glibc's `pow` is exact whenever the result is representable, and programs truncate it to `int`. */
+function pow(base: number, exponent: number): number {
+  if (base === 1) return 1;
+  const result = Math.pow(base, exponent);
+  const isIntegerPower =
+    exponent >= 0 && exponent % 1 === 0 && base % 1 === 0 && Math.abs(base) > 1;
+  if (!isIntegerPower || !(Math.abs(result) < 1e40)) return result;
+  if (Math.abs(result) < 2 ** 48) return Math.round(result);
+  let exact = 1n;
+  for (let count = 0; count < exponent; count++) exact *= BigInt(base);
+  return Number(exact.toString());
+}
+
+/** Makes `inverse` exact on the whole powers that `floor(log2(n))` and the like depend on. */
+function snapToInteger(inverse: (value: number) => number, power: (value: number) => number) {
+  return (value: number) => {
+    const result = inverse(value);
+    const nearest = Math.round(result);
+    return power(nearest) === value ? nearest : result;
+  };
+}
+
+const {
+  abs,
+  acos,
+  asin,
+  atan,
+  atan2,
+  cbrt,
+  ceil,
+  cos,
+  cosh,
+  exp,
+  expm1,
+  floor,
+  fround,
+  hypot,
+  imul,
+  log,
+  log1p,
+  sin,
+  sinh,
+  sqrt,
+  tan,
+  tanh,
+  trunc,
+} = Math;
+
+export const math = {
+  ...{
+    abs,
+    acos,
+    asin,
+    atan,
+    atan2,
+    cbrt,
+    ceil,
+    cos,
+    cosh,
+    exp,
+    expm1,
+    floor,
+    fround,
+    hypot,
+    imul,
+    log,
+    log1p,
+    sin,
+    sinh,
+    sqrt,
+    tan,
+    tanh,
+    trunc,
+  },
+  round,
+  roundToEven,
+  pow,
+  log2: snapToInteger(Math.log2, exponent => 2 ** exponent),
+  log10: snapToInteger(Math.log10, exponent => pow(10, exponent)),
+};

@@ -1,0 +1,80 @@
+import { rejectUnsupported, UNKNOWN_LINE } from '../diagnostics/programError';
+import { createStdinBuffer, InputBuffer, OutputBuffer } from './io';
+import { Stream } from './streams';
+
+/** The buffer sizes of glibc's stdout on a pipe, and of libstdc++'s own stream buffers. */
+const STDIO_BUFFER_LENGTH = 4096;
+const IOSTREAM_BUFFER_LENGTH = 8191;
+
+/** Holds the stream's bytes back until they fill `capacity` or it is flushed. */
+function bufferOutput(stream: Stream, capacity: number): void {
+  const target = stream.output.sink;
+  let pending = '';
+  stream.flush = () => {
+    target.write(pending);
+    pending = '';
+  };
+  stream.output.sink = { write: bytes => (pending += bytes).length > capacity && stream.flush() };
+}
+
+/** `cin` and `cout`, and C's `stdin` and `stdout`, which share their buffers until told not to. */
+export class StandardStreams {
+  readonly outputBuffer = new OutputBuffer();
+  readonly inputBuffer: InputBuffer;
+  readonly cin: Stream;
+  readonly cout = new Stream(new InputBuffer(''), this.outputBuffer);
+  readonly cerr = new Stream(new InputBuffer(''));
+  readonly stdin: Stream;
+  readonly stdout = new Stream(new InputBuffer(''), this.outputBuffer);
+  private isSynchronized = true;
+  private inputReader?: Stream;
+  /** True for a program that also uses `<cstdio>`; otherwise synchronization makes no difference. */
+  mixesStdio = false;
+
+  constructor(input: string) {
+    this.inputBuffer = createStdinBuffer(input);
+    this.cin = new Stream(this.inputBuffer);
+    this.stdin = new Stream(this.inputBuffer);
+  }
+
+  /**
+   * After `sync_with_stdio(false)`, `cout` and `printf` fill separate buffers, so their text comes
+   * out in the order in which the buffers are flushed. `cin` and `scanf` each read ahead, so only
+   * the first of them to read sees the input.
+   */
+  unsynchronize(): void {
+    if (!this.isSynchronized || !this.mixesStdio) return;
+    this.isSynchronized = false;
+    bufferOutput(this.cout, IOSTREAM_BUFFER_LENGTH);
+    bufferOutput(this.stdout, STDIO_BUFFER_LENGTH);
+    const { input } = this.cin;
+    const getInput = () => {
+      if (this.cin.isTied) this.cout.flush();
+      this.claimInput(this.cin, UNKNOWN_LINE);
+      return input;
+    };
+    Object.defineProperty(this.cin, 'input', { get: getInput });
+  }
+
+  noteStdioRead(line: number): void {
+    if (!this.isSynchronized) this.claimInput(this.stdin, line);
+  }
+
+  /** `fclose(stdout)` also loses whatever `cout` has not yet written. */
+  closeOutput(): void {
+    this.cout.close().flush = () => undefined;
+  }
+
+  /** At exit, `cout` is flushed before `stdout`. */
+  flushAll(): void {
+    this.cout.flush();
+    this.stdout.flush();
+  }
+
+  private claimInput(reader: Stream, line: number): void {
+    this.inputReader ??= reader;
+    if (this.inputReader !== reader) {
+      rejectUnsupported(line, 'reading with both `cin` and `scanf` after `sync_with_stdio(false)`');
+    }
+  }
+}
