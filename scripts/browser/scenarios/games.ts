@@ -67,6 +67,13 @@ async function tapAll(app: AppDriver, labels: (string | RegExp)[]) {
   for (const label of labels) await app.tap(label);
 }
 
+/** Returns to the game list. Only a board with progress asks first. */
+async function leaveLevel(app: AppDriver) {
+  await app.tap('Back');
+  if (await app.page.getByText('Leave this level?').isVisible()) await app.tap('Leave');
+  await app.tap('Back');
+}
+
 function createBoardScenario(difficulty: 'easy' | 'hard'): Scenario {
   const isHard = difficulty === 'hard';
   return {
@@ -80,7 +87,7 @@ function createBoardScenario(difficulty: 'easy' | 'hard'): Scenario {
         await tapAll(app, [`Level ${isHard ? HARD_LEVEL : EASY_LEVEL}, available`, 'Start']);
         await tapAll(app, isHard ? hardTaps : easyTaps);
         await app.capture(id, difficulty);
-        await tapAll(app, ['Back', 'Back']);
+        await leaveLevel(app);
       }
     },
   };
@@ -93,6 +100,7 @@ export const scenarios: Scenario[] = [
     setup: { hasSampleProfile: true },
     isMain: true,
     async run(app) {
+      await app.waitForText('Robot Route');
       await app.capture('games', 'list');
       await app.page.getByText('Number Grid').scrollIntoViewIfNeeded();
       await app.capture('games', 'list-end');
@@ -111,6 +119,7 @@ export const scenarios: Scenario[] = [
     name: 'games-first-visit',
     path: '/games/track-the-variable/9',
     async run(app) {
+      await app.waitForText('still locked');
       await app.capture('games', 'locked');
       await app.tap('Play level 1');
       await app.capture('games', 'first-visit');

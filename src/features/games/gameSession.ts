@@ -13,8 +13,9 @@ export type GameSession = {
   getElapsedSeconds(): number;
   markHintUsed(): void;
   showHowTo(): void;
-  /** Asks first when `hasProgress` is true. */
-  requestRestart(hasProgress: boolean): void;
+  /** While true, restarting or leaving asks first. */
+  setHasProgress(hasProgress: boolean): void;
+  requestRestart(): void;
   finishLevel(win: Win): void;
 };
 

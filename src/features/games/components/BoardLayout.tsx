@@ -40,7 +40,7 @@ type Props = {
   /** The cost so far, in the unit of the game's star rule. */
   cost: number;
   isWon: boolean;
-  /** Whether Restart would discard anything. Defaults to `cost > 0`. */
+  /** Whether restarting or leaving would discard anything. Defaults to `cost > 0`. */
   hasProgress?: boolean;
   /** What to do now, or what just happened. Defaults to the level's goal. */
   message?: string;
@@ -58,7 +58,7 @@ type Props = {
 /** The screen around every board: stars, timer, message and actions. It reports the win. */
 export function BoardLayout({ cost, isWon, canHint = true, undo, mainAction, ...props }: Props) {
   const session = useGameSession();
-  const { game, levelNumber } = session;
+  const { game, levelNumber, setHasProgress } = session;
   const starRule = game.getStarRule(levelNumber);
   const message = props.message ?? game.getGoal(levelNumber);
   const isHintDisabled = isWon || !canHint;
@@ -69,6 +69,9 @@ export function BoardLayout({ cost, isWon, canHint = true, undo, mainAction, ...
   useEffect(() => {
     if (isWon) reportWin();
   }, [isWon]);
+
+  const hasProgress = !isWon && (props.hasProgress ?? cost > 0);
+  useEffect(() => setHasProgress(hasProgress), [hasProgress, setHasProgress]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -111,7 +114,7 @@ export function BoardLayout({ cost, isWon, canHint = true, undo, mainAction, ...
             label="Restart"
             fill="barControl"
             isDisabled={isWon}
-            onPress={() => session.requestRestart(props.hasProgress ?? cost > 0)}
+            onPress={session.requestRestart}
           />
           {undo && (
             <IconButton

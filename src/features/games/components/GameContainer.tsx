@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
 import { Dialog, playResultHaptic } from '@/components/ui';
@@ -23,16 +24,23 @@ type Phase =
   | { name: 'playing'; seed: string }
   | { name: 'solved' | 'result'; seed: string; result: LevelResult };
 
+type Overlay = { name: 'howTo' | 'restart' } | { name: 'leave'; resumeNavigation: () => void };
+
 /** Runs one level of any game: its introduction, timing, stars, storage and win screen. */
 export function GameContainer({ game, status }: { game: GameDefinition; status: LevelStatus }) {
   const { levelNumber, best } = status;
   const { clock } = useServices();
   const recordWin = useRecordGameWin();
   const [phase, setPhase] = useState<Phase>({ name: 'introduction' });
-  const [overlay, setOverlay] = useState<'howTo' | 'restart'>();
+  const [overlay, setOverlay] = useState<Overlay>();
+  const [hasProgress, setHasProgress] = useState(false);
   const [isHintUsed, setIsHintUsed] = useState(false);
   const isPaused = !useIsAppActive() || overlay !== undefined;
   const { getElapsedSeconds, resetStopwatch } = useStopwatch(phase.name === 'playing' && !isPaused);
+
+  usePreventRemove(hasProgress, ({ repeat }) =>
+    setOverlay({ name: 'leave', resumeNavigation: repeat })
+  );
 
   useTimeout(
     () => phase.name === 'solved' && setPhase({ ...phase, name: 'result' }),
@@ -50,6 +58,12 @@ export function GameContainer({ game, status }: { game: GameDefinition; status: 
     });
     setOverlay(undefined);
     resetStopwatch();
+  }
+
+  function leaveLevel(resumeNavigation: () => void) {
+    setOverlay(undefined);
+    setHasProgress(false);
+    resumeNavigation();
   }
 
   function saveResult({ stars, timeSec }: LevelResult) {
@@ -76,8 +90,9 @@ export function GameContainer({ game, status }: { game: GameDefinition; status: 
     isHintUsed,
     getElapsedSeconds,
     markHintUsed: () => setIsHintUsed(true),
-    showHowTo: () => setOverlay('howTo'),
-    requestRestart: hasProgress => (hasProgress ? setOverlay('restart') : startAttempt()),
+    showHowTo: () => setOverlay({ name: 'howTo' }),
+    setHasProgress,
+    requestRestart: () => (hasProgress ? setOverlay({ name: 'restart' }) : startAttempt()),
     finishLevel,
   };
 
@@ -109,12 +124,23 @@ export function GameContainer({ game, status }: { game: GameDefinition; status: 
           onPlayAgain={startAttempt}
         />
       )}
-      {overlay === 'howTo' && <HowToSheet game={game} onDismiss={() => setOverlay(undefined)} />}
-      {overlay === 'restart' && (
+      {overlay?.name === 'howTo' && (
+        <HowToSheet game={game} onDismiss={() => setOverlay(undefined)} />
+      )}
+      {overlay?.name === 'restart' && (
         <Dialog
           title="Start this level again?"
           message="The board and the timer go back to the start."
           actions={[{ label: 'Start again', onPress: startAttempt }]}
+          dismissLabel="Keep playing"
+          onDismiss={() => setOverlay(undefined)}
+        />
+      )}
+      {overlay?.name === 'leave' && (
+        <Dialog
+          title="Leave this level?"
+          message="It starts from the beginning next time."
+          actions={[{ label: 'Leave', onPress: () => leaveLevel(overlay.resumeNavigation) }]}
           dismissLabel="Keep playing"
           onDismiss={() => setOverlay(undefined)}
         />

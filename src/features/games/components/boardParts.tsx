@@ -8,15 +8,20 @@ import { useGameSession } from '../gameSession';
 import { BOARD_PADDING } from '../hooks/useBoardSize';
 import { Pop } from './motion';
 
-type PanelProps = { style?: StyleProp<ViewStyle>; children: ReactNode };
+type PanelProps = {
+  /** Takes the free height of the screen. */
+  isFilling?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 /** The playing surface, in the current game's gradient. */
-export function BoardPanel({ style, children }: PanelProps) {
+export function BoardPanel({ isFilling, style, children }: PanelProps) {
   const styles = useStyles();
   const { game } = useGameSession();
   const { scheme } = useTheme();
   return (
-    <Gradient gradient={game.gradient} style={[styles.panel, style]}>
+    <Gradient gradient={game.gradient} style={[styles.panel, isFilling && styles.filling, style]}>
       {scheme === 'dark' && <View style={[StyleSheet.absoluteFill, styles.dimmer]} />}
       {children}
     </Gradient>
@@ -34,6 +39,9 @@ export function CellGrid({ columnCount, cellSize, gap, children }: GridProps) {
     </Row>
   );
 }
+
+/** The width of a character of the code font, as a fraction of the font size. */
+export const CHARACTER_WIDTH = 0.6;
 
 type BoardTextProps = { size: number; color?: ColorRole; children: ReactNode };
 
@@ -71,6 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  filling: { flexGrow: 1, justifyContent: 'center' },
   dimmer: { backgroundColor: colors.shadow, opacity: 0.25 },
   key: {
     flex: 1,

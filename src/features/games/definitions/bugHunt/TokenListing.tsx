@@ -1,26 +1,40 @@
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 
 import { CodeTokens } from '@/components/code/CodeTokens';
 import { HorizontalScroll } from '@/components/code/HorizontalScroll';
 import { Row, Text, Touchable } from '@/components/ui';
-import { createStyles, fonts, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
+import { createStyles, fonts, MIN_TARGET_SIZE, radius, spacing, useTheme } from '@/theme';
 
-import { ResultMark } from '../../components/boardParts';
+import { CHARACTER_WIDTH, ResultMark } from '../../components/boardParts';
 import { Shake } from '../../components/motion';
+import { useBoardSize } from '../../hooks/useBoardSize';
 import type { Token } from './rules';
 
-/** The width of one column of indentation, and of a space between two plain tokens. */
-const SPACE_WIDTH = 7;
+const MAX_FONT_SIZE = 18;
+const GUTTER_WIDTH = 32;
+/** What a chip adds to the width of its text. */
+const CHIP_MARGIN = 13;
+
+/** The largest font size at which every line fits `width`. */
+function getFittingFontSize(lines: Token[][], width: number): number {
+  const sizes = lines.map(tokens => {
+    const chipCount = tokens.filter(token => token.isSelectable).length;
+    const characterCount = tokens.map(token => token.text).join('').length;
+    return (width - GUTTER_WIDTH - chipCount * CHIP_MARGIN) / (characterCount * CHARACTER_WIDTH);
+  });
+  return Math.floor(Math.min(MAX_FONT_SIZE, ...sizes));
+}
 
 type ChipProps = {
   token: Token;
   lineNumber: number;
+  textStyle: TextStyle;
   fix?: string;
   isRuledOut: boolean;
   onPress: () => void;
 };
 
-function TokenChip({ token, lineNumber, fix, isRuledOut, onPress }: ChipProps) {
+function TokenChip({ token, lineNumber, textStyle, fix, isRuledOut, onPress }: ChipProps) {
   const styles = useStyles();
   const isFixed = token.isBug && fix !== undefined;
   return (
@@ -32,7 +46,11 @@ function TokenChip({ token, lineNumber, fix, isRuledOut, onPress }: ChipProps) {
         style={styles.target}
       >
         <View style={[styles.chip, isRuledOut && styles.ruledOut, isFixed && styles.fixed]}>
-          <Text variant="code" color={isFixed ? 'onFill' : 'text'} style={styles.chipText}>
+          <Text
+            variant="code"
+            color={isFixed ? 'onFill' : 'text'}
+            style={[styles.chipText, textStyle]}
+          >
             {isFixed ? fix : <CodeTokens tokens={[token]} />}
           </Text>
           {(isFixed || isRuledOut) && <ResultMark isCorrect={isFixed} />}
@@ -54,6 +72,10 @@ type Props = {
 /** A listing in which each selectable token is a button. */
 export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPressToken }: Props) {
   const styles = useStyles();
+  const { typography } = useTheme();
+  const { width } = useBoardSize();
+  const fontSize = Math.max(typography.code.fontSize, getFittingFontSize(lines, width));
+  const textStyle = { fontSize, lineHeight: Math.round(fontSize * 1.5) };
 
   function renderToken(token: Token, index: number, tokens: Token[], lineNumber: number) {
     if (token.isSelectable) {
@@ -62,6 +84,7 @@ export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPress
           key={token.id}
           token={token}
           lineNumber={lineNumber}
+          textStyle={textStyle}
           fix={fix}
           isRuledOut={ruledOutIds.includes(token.id)}
           onPress={() => onPressToken(token)}
@@ -72,11 +95,11 @@ export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPress
       const isBesideChip =
         index > 0 && (tokens[index - 1].isSelectable || tokens[index + 1].isSelectable);
       return isBesideChip ? null : (
-        <View key={token.id} style={{ width: token.text.length * SPACE_WIDTH }} />
+        <View key={token.id} style={{ width: token.text.length * fontSize * CHARACTER_WIDTH }} />
       );
     }
     return (
-      <Text key={token.id} variant="code">
+      <Text key={token.id} variant="code" style={textStyle}>
         <CodeTokens tokens={[token]} />
       </Text>
     );

@@ -18,8 +18,8 @@ const PROGRESS_BAR_HEIGHT = 20;
 const MIN_CARD_SIZE = 60;
 
 function getColumnCount(cardCount: number): number {
-  if (cardCount === 4) return 2;
-  return cardCount === 6 || cardCount === 12 ? 3 : 4;
+  if (cardCount <= 8) return 2;
+  return cardCount === 12 ? 3 : 4;
 }
 
 function getCardState({ matchedIndexes, faceUpIndexes }: State, cardIndex: number): CardState {
@@ -64,7 +64,7 @@ export function Board({ levelNumber, seed }: BoardProps) {
       message={getMessage()}
       onHint={() => setState(applyHint(state))}
     >
-      <BoardPanel>
+      <BoardPanel isFilling>
         <CellGrid columnCount={columnCount} cellSize={cellSize} gap={GAP}>
           {cards.map((card, index) => (
             <Pop key={index} delayMs={index * DEAL_INTERVAL_MS}>

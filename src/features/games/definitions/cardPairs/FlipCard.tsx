@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Gradient, Touchable } from '@/components/ui';
 import { createStyles, radius } from '@/theme';
 
-import { BoardText, ResultMark } from '../../components/boardParts';
+import { BoardText, CHARACTER_WIDTH, ResultMark } from '../../components/boardParts';
 import { useAnimatedNumber } from '../../components/motion';
 import type { Card } from './rules';
 
@@ -12,8 +12,6 @@ export type CardState = 'faceDown' | 'faceUp' | 'missed' | 'matched';
 
 const LABEL_SUFFIXES = { faceUp: '', missed: ', no match', matched: ', matched' };
 
-/** The width of a character of the code font, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.6;
 const TEXT_INSET = 10;
 
 /** The largest size, up to a cap, at which the longest word of the card fits one line. */

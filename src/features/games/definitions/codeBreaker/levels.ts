@@ -14,6 +14,6 @@ export const LEVELS: Level[] = [
   { codeLength: 4, shapeCount: 4, hasRepeats: true, guessLimit: 6 },
   { codeLength: 4, shapeCount: 6, hasRepeats: false, guessLimit: 6 },
   { codeLength: 4, shapeCount: 6, hasRepeats: true, guessLimit: 7 },
-  { codeLength: 5, shapeCount: 6, hasRepeats: false, guessLimit: 7 },
-  { codeLength: 5, shapeCount: 6, hasRepeats: true, guessLimit: 7 },
+  { codeLength: 5, shapeCount: 6, hasRepeats: false, guessLimit: 8 },
+  { codeLength: 5, shapeCount: 6, hasRepeats: true, guessLimit: 8 },
 ];

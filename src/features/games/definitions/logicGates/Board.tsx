@@ -56,7 +56,7 @@ export function Board({ levelNumber }: BoardProps) {
       canHint={hintIndex === undefined}
       onHint={() => setHintIndex(findHintSwitch(level, state))}
     >
-      <BoardPanel style={styles.panel}>
+      <BoardPanel isFilling style={styles.panel}>
         <Circuit
           level={level}
           signals={computeSignals(level, state.switches)}

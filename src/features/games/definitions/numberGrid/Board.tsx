@@ -112,7 +112,7 @@ export function Board({ levelNumber }: BoardProps) {
         />
       }
     >
-      <BoardPanel style={styles.panel}>
+      <BoardPanel isFilling style={styles.panel}>
         {createRange(size / BOX_HEIGHT).map(boxRow => (
           <Row key={boxRow} gap={BOX_GAP}>
             {createRange(BOX_HEIGHT).map(boxColumn => (

@@ -60,7 +60,7 @@ export function Board({ levelNumber, seed }: BoardProps) {
       canHint={!isHintShown && !isFound}
       onHint={() => setState({ ...state, isHintShown: true })}
     >
-      <BoardPanel>
+      <BoardPanel isFilling>
         <CellGrid key={roundIndex} columnCount={level.columnCount} cellSize={cellSize} gap={GAP}>
           {round.tiles.map((tile, index) => {
             const isWrong = wrongIndexes.includes(index);

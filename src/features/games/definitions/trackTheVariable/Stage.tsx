@@ -59,13 +59,13 @@ export function Stage({ caption, boxes, movement }: Props) {
   }
 
   return (
-    <BoardPanel>
+    <BoardPanel isFilling>
       <View style={styles.caption}>
         <BoardText size={20} color="onFill">
           {caption}
         </BoardText>
       </View>
-      <View style={{ width, paddingTop: arcHeight }}>
+      <View style={[styles.flightArea, { width, paddingTop: arcHeight }]}>
         <Row gap={0} style={styles.boxes}>
           {boxes.map((box, index) => (
             <VariableBox key={index} name={getBoxName(index)} size={boxSize} {...box} />
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: gradients.slate[0],
   },
+  flightArea: { marginVertical: 'auto' },
   boxes: { justifyContent: 'space-around' },
 });
