@@ -387,7 +387,7 @@ items:
     outputFormat: |-
       The least total fare, or -1 if island n cannot be reached.
     constraints: |-
-      2 ≤ n ≤ 2000, 0 ≤ m ≤ 4000, 1 ≤ c ≤ 10⁹
+      2 ≤ n ≤ 1200, 0 ≤ m ≤ 2400, 1 ≤ c ≤ 10⁹
     samples:
       - input: "3 2\n1 2 1\n1 3 20\n"
         expected: "2\n"
@@ -410,18 +410,18 @@ items:
         expected: "26\n"
       - generate: "700 699\n{tree 700 1 1000000000}\n"
         expected: "656675752\n"
-      - generate: "2000 4000\n{graph 2000 4000 1 999}\n"
-        expected: "1344\n"
+      - generate: "1200 2400\n{graph 1200 2400 1 999}\n"
+        expected: "562\n"
     referenceCode: |
       #include <bits/stdc++.h>
       using namespace std;
 
       typedef long long ll;
       const ll FAR = 1e15;
-      vector<pair<int, int>> adj[2001];
+      vector<pair<int, int>> adj[1201];
       // State 3 * u + s: at island u with s
       // stamps on the card.
-      vector<ll> dist(6003, FAR);
+      vector<ll> dist(3603, FAR);
       // Costs are negated, so that the
       // cheapest state is on top.
       priority_queue<pair<ll, int>> heap;
@@ -467,9 +467,9 @@ items:
 
       typedef long long ll;
       const ll FAR = 1e15;
-      vector<pair<int, int>> adj[2001];
-      vector<ll> dist(2001, FAR);
-      int rides[2001];
+      vector<pair<int, int>> adj[1201];
+      vector<ll> dist(1201, FAR);
+      int rides[1201];
 
       int main() {
         int n, m;
