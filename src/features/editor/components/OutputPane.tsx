@@ -55,7 +55,7 @@ export function OutputPane({ store, run, isExpanded, onToggleExpanded }: Props) 
 
   const { result, inputName } = state;
   const { stdout, error, warnings, isTruncated, isInputExhausted } = result;
-  const isErrorOnly = error !== undefined && stdout === '';
+  const isErrorOnly = error !== undefined && stdout === '' && !isExpanded;
   const editInput = inputName ? undefined : () => store.setState({ consoleTab: 'input' });
   const needsAttention = isTruncated || error !== undefined;
 
