@@ -1,11 +1,13 @@
 import { ANIMATION_TITLES } from '../../../src/catalog/animationTitles';
 import type { AppDriver, Scenario } from '../scenario';
 
+const MAX_SCROLL_COUNT = 60;
+
 /** The room renders only the cards near the viewport, so this scrolls down until one appears. */
 async function openAnimation(app: AppDriver, title: string) {
   const card = app.page.getByLabel(new RegExp(`^${title}, `)).filter({ visible: true });
   await app.page.mouse.move(160, 300);
-  while ((await card.count()) === 0) {
+  for (let count = 0; count < MAX_SCROLL_COUNT && (await card.count()) === 0; count++) {
     await app.page.mouse.wheel(0, 200);
     await app.page.waitForTimeout(100);
   }
@@ -36,7 +38,7 @@ export const scenarios: Scenario[] = [
       await app.fill('Numbers', '40，-12，99，7，-99，63，0，25，-45，7，81，18');
       await app.tap('Use this input');
       await app.tap('Play');
-      await app.waitForText('2/67');
+      await app.waitForText(/^([2-9]|\d\d)\/67$/);
       await scrubTo(app, 0.5);
       await app.capture('animations', 'twelve-values');
       await scrubTo(app, 1);

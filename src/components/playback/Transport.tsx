@@ -22,20 +22,14 @@ export function Transport({ playback, firstStepNumber }: Props) {
   const stepNumber = stepIndex + firstStepNumber;
   const lastNumber = lastIndex + firstStepNumber;
 
-  const speedControl = (
-    <Row gap={isCompact ? spacing.xs : spacing.sm} style={isCompact && styles.inlineSpeed}>
-      {!isCompact && <SliderName name="Speed" />}
-      <Slider
-        label="Speed"
-        valueText={`${speed} times`}
-        value={speed}
-        onChange={playback.setSpeed}
-        {...SPEED_RANGE}
-      />
-      <Text variant="captionStrong" style={isCompact ? styles.inlineValue : styles.value}>
-        {speed}×
-      </Text>
-    </Row>
+  const speedSlider = (
+    <Slider
+      label="Speed"
+      valueText={`${speed} times`}
+      value={speed}
+      onChange={playback.setSpeed}
+      {...SPEED_RANGE}
+    />
   );
 
   return (
@@ -86,9 +80,33 @@ export function Transport({ playback, firstStepNumber }: Props) {
             isDisabled={stepIndex === lastIndex}
             onPress={() => seek(stepIndex + 1)}
           />
-          {isCompact ? speedControl : <View style={styles.centringSpacer} />}
+          {isCompact ? (
+            <View style={styles.inlineSpeed}>
+              <Text
+                variant="caption"
+                color="secondaryText"
+                isCentered
+                maxFontSizeMultiplier={1}
+                aria-hidden
+                style={styles.inlineLabel}
+              >
+                Speed {speed}×
+              </Text>
+              {speedSlider}
+            </View>
+          ) : (
+            <View style={styles.centringSpacer} />
+          )}
         </Row>
-        {!isCompact && speedControl}
+        {!isCompact && (
+          <Row>
+            <SliderName name="Speed" />
+            {speedSlider}
+            <Text variant="captionStrong" style={styles.value}>
+              {speed}×
+            </Text>
+          </Row>
+        )}
       </View>
     </Footer>
   );
@@ -110,5 +128,5 @@ const styles = StyleSheet.create({
   name: { minWidth: 42 },
   value: { minWidth: 48, textAlign: 'right', fontVariant: ['tabular-nums'] },
   inlineSpeed: { flex: 1, marginLeft: spacing.xs },
-  inlineValue: { minWidth: 34, textAlign: 'right' },
+  inlineLabel: { position: 'absolute', top: -spacing.sm, left: 0, right: 0, fontSize: 12 },
 });

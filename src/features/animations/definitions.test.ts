@@ -1,5 +1,6 @@
 import { ANIMATION_TITLES } from '@/catalog/animationTitles';
 import { createRandom } from '@/domain/random';
+import { runProgram } from '@/interpreter';
 
 import { ANIMATIONS } from './groups';
 import { createRandomTexts } from './input/presets';
@@ -72,6 +73,19 @@ test('the room has one animation for each id that a lesson can link to', () => {
 describe.each(ANIMATIONS)('$id', animation => {
   const inputs = createInputs(animation);
   const createAllFrames = () => inputs.flatMap(texts => animation.createFrames(texts));
+
+  test('the listing prints the output of the last frame', () => {
+    for (const texts of inputs) {
+      const { stdout, error, warnings } = runProgram(animation.code, animation.formatStdin(texts));
+
+      const expectedOutput = String(animation.createFrames(texts).at(-1).output);
+      expect({ texts, output: stdout.trim(), error, warnings }).toEqual({
+        texts,
+        output: expectedOutput,
+        warnings: [],
+      });
+    }
+  });
 
   test('every caption is one short sentence', () => {
     const invalidCaptions = createAllFrames()

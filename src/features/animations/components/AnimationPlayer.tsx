@@ -19,6 +19,11 @@ import { VariablePanel } from './VariablePanel';
 /** The player does not scroll, so its caption grows less than other text. */
 const MAX_CAPTION_SCALE = 1.3;
 
+/** Makes the spaces around operators non-breaking, so that a sum stays on one line. */
+function keepArithmeticUnbroken(caption: string): string {
+  return caption.replace(/ ([+×÷=%/]) /g, '\u00A0$1\u00A0');
+}
+
 export function AnimationPlayer({ animation }: { animation: Animation }) {
   const styles = useStyles();
   const isCompact = useIsShortWindow();
@@ -62,7 +67,7 @@ export function AnimationPlayer({ animation }: { animation: Animation }) {
               maxFontSizeMultiplier={MAX_CAPTION_SCALE}
               style={!isCompact && styles.captionText}
             >
-              {caption}
+              {keepArithmeticUnbroken(caption)}
             </Text>
           </View>
         </Card>

@@ -24,7 +24,11 @@ export function createScenePalette(colors: Colors): Palette {
     visited: { fill: colors.correctTint, content: colors.correctText, ink: colors.progress },
     done: { fill: colors.correct, content: colors.onFill, ink: colors.correctText },
     rejected: { fill: colors.errorTint, content: errorText, ink: errorText },
-    muted: { fill: colors.bar, content: colors.secondaryText, ink: colors.secondaryText },
+    muted: {
+      fill: colors.codeBackground,
+      content: colors.secondaryText,
+      ink: colors.secondaryText,
+    },
     empty: { fill: 'none', content: colors.secondaryText, ink: border, outline: border },
     wall: { fill: colors.codeLineNumber, content: colors.card, ink: colors.codeLineNumber },
   };

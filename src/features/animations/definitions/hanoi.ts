@@ -70,7 +70,8 @@ function* generateSteps({ discCount }: { discCount: number }): Generator<Step> {
   function* moveTower(n: number, from: Peg, to: Peg, via: Peg): Generator<Step> {
     if (n === 0) return;
     if (n > 1) {
-      const caption = `To take disc ${n} to ${to}, first move the ${formatCount(n - 1, 'disc')} above it to ${via}.`;
+      const smallerDiscs = n === 2 ? 'disc' : `${n - 1} discs`;
+      const caption = `To take disc ${n} to ${to}, first move the ${smallerDiscs} above it to ${via}.`;
       yield createStep('clear', caption, n, from, to);
     }
     yield* moveTower(n - 1, from, via, to);

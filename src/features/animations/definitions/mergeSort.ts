@@ -138,6 +138,6 @@ export const mergeSort = defineAnimation({
   summary: 'Split in half, then zip together',
   listing,
   fields: { values: createListField([8, 3, 6, 1, 7, 2, 9, 4]) },
-  previewIndex: 35,
+  previewIndex: 40,
   generateSteps,
 });

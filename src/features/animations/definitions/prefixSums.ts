@@ -52,7 +52,7 @@ function* generateSteps({ values, l, r }: Input): Generator<Step> {
   yield {
     label: 'start',
     caption: 's[i] will hold the total of the first i values, so s[0] is 0.',
-    variables: { i: undefined },
+    variables: { i: undefined, 's[i]': undefined },
     shapes: drawRows(() => 'plain'),
   };
 
@@ -62,7 +62,7 @@ function* generateSteps({ values, l, r }: Input): Generator<Step> {
     yield {
       label: 'add',
       caption: `s[${i}] is the total so far plus one more value: ${sum}.`,
-      variables: { i },
+      variables: { i, 's[i]': sums[i] },
       shapes: [
         ...drawRows(index => (index === i ? 'source' : index < i ? 'visited' : 'plain'), i),
         drawSpan('included', valueRow, { first: 1, last: i, y: 41 }, 'primary'),
@@ -79,7 +79,7 @@ function* generateSteps({ values, l, r }: Input): Generator<Step> {
   yield {
     label: 'query',
     caption: `To total a[${l}] to a[${r}], start with s[${r}] = ${sums[r]}, which covers a[1] to a[${r}].`,
-    variables: { l, r, 's[r]': sums[r] },
+    variables: { l, r },
     shapes: [
       ...drawRows(index => (index <= r ? 'pending' : 'plain'), undefined, [r]),
       ...queryShapes,
@@ -90,7 +90,7 @@ function* generateSteps({ values, l, r }: Input): Generator<Step> {
   yield {
     label: 'print',
     caption: `Take away s[${l - 1}] = ${sums[l - 1]}, the part before a[${l}], to leave ${total}.`,
-    variables: { l, r, 's[r]': sums[r], 's[l-1]': sums[l - 1] },
+    variables: { l, r },
     shapes: [
       ...drawRows(index => (index < l ? 'rejected' : index <= r ? 'done' : 'plain'), undefined, [
         r,

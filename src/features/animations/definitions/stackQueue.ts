@@ -15,11 +15,15 @@ int main() {
     cin >> x;
     s.push(x); q.push(x); @push
   }
-  for (; !s.empty(); s.pop())
-    cout << s.top() << " "; @top
+  while (!s.empty()) {
+    cout << s.top() << " ";
+    s.pop(); @top
+  }
   cout << "| ";
-  for (; !q.empty(); q.pop())
-    cout << q.front() << " "; @front
+  while (!q.empty()) {
+    cout << q.front() << " ";
+    q.pop(); @front
+  }
   return 0; @end
 }`;
 
@@ -111,11 +115,11 @@ function* generateSteps({ values }: { values: number[] }): Generator<Step> {
   }
   for (let item = stack.pop(); item; item = stack.pop()) {
     stackOutput.push(item);
-    yield createStep('top', `${item.value} is the newest in the stack, so it leaves next.`);
+    yield createStep('top', `${item.value} is the newest in the stack, so it leaves now.`);
   }
   for (let item = queue.shift(); item; item = queue.shift()) {
     queueOutput.push(item);
-    yield createStep('front', `${item.value} has waited longest in the queue, so it leaves next.`);
+    yield createStep('front', `${item.value} has waited longest in the queue, so it leaves now.`);
   }
   yield {
     ...createStep('end', 'The stack reversed the order, and the queue kept it.'),
