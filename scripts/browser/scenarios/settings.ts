@@ -35,6 +35,7 @@ export const scenarios: Scenario[] = [
       );
       await app.launch('/');
       await app.tap('Open the dev panel');
+      await app.capture('dev-panel', 'open');
       await app.tap('Approve or renew');
       await app.tap('Replace progress with the sample');
       await app.waitForLabel(/^Course, 9 of /);

@@ -75,12 +75,8 @@ export const scenarios: Scenario[] = [
       await app.waitForText('Connect soon to keep Premium');
       await app.capture('home', 'confirmation-due');
       await advanceDaysOffline(app, 3);
-      await app.tap(/^Algorithms, /);
-      await app.page
-        .getByLabel(/premium/i)
-        .filter({ visible: true })
-        .last()
-        .click();
+      await app.tap(/^GESP, /);
+      await app.tap(/, Premium/);
       await app.waitForLabel('Check now');
       await app.capture('paywall', 'unconfirmed');
     },
@@ -90,7 +86,7 @@ export const scenarios: Scenario[] = [
     path: '/',
     setup: { hasSampleProfile: true },
     async run(app) {
-      const videoTitle = 'How fast is an algorithm?';
+      const videoTitle = 'How letters become numbers';
       await app.tap(/^Videos, /);
       await app.tap(`Download ${videoTitle}`);
       await subscribe(app, 'delay');
