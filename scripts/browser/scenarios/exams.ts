@@ -33,6 +33,14 @@ async function advanceClock(app: AppDriver, minutes: number): Promise<void> {
   );
 }
 
+/** The flag shows only once it is stored, and writes run in order, so none is still pending. */
+async function flagAndRelaunch(app: AppDriver): Promise<void> {
+  await app.tap('Flag this question');
+  await app.waitForLabel('Remove the flag');
+  await app.launch('/');
+  await app.waitForLabel('Remove the flag');
+}
+
 async function studyNote(app: AppDriver): Promise<void> {
   await app.tap('Level 4');
   await app.tap(/^Pointers.*questions answered, to do$/);
@@ -41,6 +49,7 @@ async function studyNote(app: AppDriver): Promise<void> {
     const openOption = app.page.getByRole('radio', { disabled: false }).first();
     await (item.type === 'blank' ? chooseAnswer(app, item, true) : openOption.click());
     await app.tap(`Check question ${index + 1}`);
+    await app.waitForLabel(`${index + 1} of 3 questions answered`);
   }
   await scrollToText(app, 'Ticked off your checklist');
   await app.capture('note', 'done');
@@ -130,7 +139,7 @@ export const scenarios: Scenario[] = [
 
       const items = readItems('papers/level-4-a');
       for (const [index, item] of items.entries()) {
-        if (index === 13) await app.launch('/');
+        if (index === 13) await flagAndRelaunch(app);
         await app.waitForText(`Question ${index + 1} of 27`);
         if (item.type === 'program') {
           await app.tap(/^Write your program/);
