@@ -21,7 +21,7 @@ const PINNED_GAMES = [
   { id: 'logic-gates', digest: '9f23c4bdeba9', levels: LOGIC_GATES_LEVELS },
   {
     id: 'bug-hunt',
-    digest: 'dfc264389b95',
+    digest: '06a6d2735b7a',
     levels: BUG_HUNT_LEVELS,
     getPuzzle: level => [level.lines, level.fix],
   },

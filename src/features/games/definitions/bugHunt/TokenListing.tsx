@@ -53,7 +53,11 @@ function TokenChip({ token, lineNumber, textStyle, fix, isRuledOut, onPress }: C
           >
             {isFixed ? fix : <CodeTokens tokens={[token]} />}
           </Text>
-          {(isFixed || isRuledOut) && <ResultMark isCorrect={isFixed} />}
+          {(isFixed || isRuledOut) && (
+            <View style={styles.markAnchor}>
+              <ResultMark isCorrect={isFixed} />
+            </View>
+          )}
         </View>
       </Touchable>
     </Shake>
@@ -117,7 +121,7 @@ export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPress
           ]}
         >
           <Text variant="code" color="codeLineNumber" aria-hidden style={styles.lineNumber}>
-            {lineIndex + 1}
+            {String(lineIndex + 1).padStart(2, '\u00A0')}
           </Text>
           {tokens.map((token, index) => renderToken(token, index, tokens, lineIndex + 1))}
         </Row>
@@ -128,12 +132,12 @@ export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPress
 
 const useStyles = createStyles(({ colors }) => ({
   listing: { paddingVertical: spacing.xs },
-  line: { minHeight: 28, paddingHorizontal: 6, borderLeftWidth: 3, borderLeftColor: 'transparent' },
+  line: { minHeight: 28, paddingHorizontal: 2, borderLeftWidth: 3, borderLeftColor: 'transparent' },
   marked: { backgroundColor: colors.warningTint, borderLeftColor: colors.incorrect },
-  lineNumber: { minWidth: 18, paddingRight: 2 },
+  lineNumber: { marginRight: 6 },
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: 2 },
   chip: {
-    minWidth: 26,
+    minWidth: 24,
     minHeight: 34,
     alignItems: 'center',
     justifyContent: 'center',
@@ -144,6 +148,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  markAnchor: { position: 'absolute', top: -5, right: -5 },
   chipText: { fontFamily: fonts.codeBold },
   ruledOut: { borderColor: colors.errorTint, backgroundColor: colors.errorTint },
   fixed: { borderColor: colors.correct, backgroundColor: colors.correct },

@@ -89,7 +89,12 @@ const useStyles = createStyles(({ colors }) => ({
   blocks: { rowGap: 4 },
   cell: { height: MIN_TARGET_SIZE + 2 * CELL_PADDING, padding: CELL_PADDING },
   band: { backgroundColor: colors.purpleTint },
-  innerBand: { backgroundColor: colors.purpleText },
+  innerBand: {
+    paddingVertical: 0,
+    borderTopWidth: CELL_PADDING,
+    borderBottomWidth: CELL_PADDING,
+    borderColor: colors.purpleText,
+  },
   start: { borderTopLeftRadius: radius.control, borderBottomLeftRadius: radius.control },
   end: {
     width: 12,
