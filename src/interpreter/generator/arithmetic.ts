@@ -14,6 +14,7 @@ import {
   SAFE_RANGE,
   type Range,
 } from './optimizations/valueRanges';
+import { emitWideSum } from './optimizations/wideSums';
 
 /** Operands and their ranges. `setup` runs before `left` and `right` are used. */
 type Operation = {
@@ -179,8 +180,8 @@ function emitOrderedOperands(
 export function emitArithmetic(emitter: Emitter, expression: ExpressionOf<'arithmetic'>): string {
   const { operator, operands, type, line } = expression;
   const isWide = type.kind !== 'float' && type !== OFFSET && getIntegerType(type).size > 4;
-  const fused =
-    isWide && operator === '%' ? emitModularMultiplication(emitter, expression) : undefined;
+  const emitFused = operator === '%' ? emitModularMultiplication : emitWideSum;
+  const fused = isWide ? emitFused(emitter, expression) : undefined;
   if (fused) return fused;
   const setup: string[] = [];
   const [left, right] = emitOrderedOperands(emitter, operator, operands, setup);

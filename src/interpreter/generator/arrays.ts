@@ -12,9 +12,9 @@ import { isSafe } from './optimizations/valueRanges';
 import { emitTraits } from './traits';
 
 /** `offset` counts leaves from the start of `base`, which is a storage or, with `isPointer`, a pointer. */
-type ArrayPosition = { base: string; isPointer: boolean; offset: string };
+export type ArrayPosition = { base: string; isPointer: boolean; offset: string };
 
-function emitLength({ length = 0 }: ArrayType): string {
+export function emitLength({ length = 0 }: ArrayType): string {
   return typeof length === 'number' ? String(length) : getVariableName(length);
 }
 
@@ -38,7 +38,7 @@ function emitCheckedIndex(
   code: string
 ): string {
   const [{ type }, index] = element.operands;
-  if (type.kind !== 'array' || emitter.frame.provenElements.has(element)) return code;
+  if (type.kind !== 'array') return code;
   const [min, max] = getRange(emitter, index);
   const length = emitLength(type);
   const limits = [
@@ -61,6 +61,8 @@ function emitPosition(
   isChecked = true
 ): ArrayPosition {
   const { operands, type } = lvalue;
+  const hoistedRow = emitter.frame.hoistedRows.get(lvalue);
+  if (hoistedRow) return hoistedRow;
   if (lvalue.kind === 'sequence') {
     setup.push(...operands.slice(0, -1).map(operand => emitEffect(emitter, operand)));
     return emitPosition(emitter, operands[operands.length - 1], setup, isChecked);
@@ -82,8 +84,6 @@ function emitPosition(
     };
   }
   const position = emitPosition(emitter, operands[0], setup);
-  const hoistedOffset = emitter.frame.hoistedRows.get(lvalue);
-  if (hoistedOffset) return { ...position, offset: hoistedOffset };
   const code = emitValue(emitter, operands[1]);
   const isNumber = isSafe(getRange(emitter, operands[1]));
   const index = isChecked
@@ -94,17 +94,13 @@ function emitPosition(
   return { ...position, offset: addOffset(position.offset, index, type) };
 }
 
-export function emitRowOffset(emitter: Emitter, row: Expression): string {
-  return emitPosition(emitter, row, []).offset;
-}
-
 export function emitElementRead(emitter: Emitter, element: ExpressionOf<'element'>): string {
   const { operands, type, line } = element;
   if (type.kind === 'array') rejectUnsupported(line, 'using a row of an array as a value');
   const setup: string[] = [];
   const name = () => emitter.addConstant(element.arrayName);
   const isWholeArray = operands[0].kind === 'variable' || operands[0].kind === 'field';
-  if (isWholeArray && (isObjectType(type) || !emitter.frame.provenElements.has(element))) {
+  if (isWholeArray) {
     // A read out of bounds gives `undefined`, which is cheaper to test than the index.
     const { base } = emitPosition(emitter, operands[0], setup);
     const code = emitValue(emitter, operands[1]);

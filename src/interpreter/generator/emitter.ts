@@ -1,6 +1,7 @@
 import type { Constant, Expression } from '../typedTree/expressions';
 import type { FunctionSymbol, Program, Variable } from '../typedTree/symbols';
 import { isObjectType } from '../typedTree/typeQueries';
+import type { ArrayPosition } from './arrays';
 import { Recursion } from './optimizations/recursion';
 import { ValueRanges } from './optimizations/valueRanges';
 import type { TraceMap } from '../tracing/traceMap';
@@ -23,12 +24,10 @@ export class Frame {
   jumpTargets: JumpTargets = {};
   /** For each label in scope, the code that jumps to it. */
   readonly gotos = new Map<string, string>();
-  /** Values that the enclosing loop computed in advance. */
-  readonly hoisted = new Map<Expression, string>();
-  /** The offsets of array rows that the enclosing loop computed in advance. */
-  readonly hoistedRows = new Map<Expression, string>();
-  /** Array elements whose index the enclosing loop's guard has already checked. */
-  readonly provenElements = new Set<Expression>();
+  /** Values and checked locations that the enclosing loop's guard computed in advance. */
+  hoisted = new Map<Expression, string>();
+  /** The array rows that the guard located in advance. */
+  hoistedRows = new Map<Expression, ArrayPosition>();
   /** The named variables in scope, and all that the function declares, for the trace. */
   visibleVariables: Variable[] = [];
   readonly tracedVariables: Variable[] = [];

@@ -63,6 +63,8 @@ export function emitLocation(
   isReused: boolean
 ): Location {
   const { operands, line } = lvalue;
+  const hoisted = emitter.frame.hoisted.get(lvalue);
+  if (hoisted) return createLocation(hoisted);
   switch (lvalue.kind) {
     case 'variable':
       return createLocation(emitValue(emitter, lvalue));

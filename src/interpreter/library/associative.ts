@@ -50,7 +50,7 @@ function describeContainer({ isMap, isMulti, isHashed }: Traits): LibraryClass {
     iteratorClass: isMap ? 'node_iterator' : 'const_node_iterator',
     isHashed,
     unsupportedMembers:
-      'max_size key_comp value_comp emplace_hint try_emplace insert_or_assign extract merge contains bucket_count load_factor',
+      'key_comp value_comp emplace_hint try_emplace insert_or_assign extract merge contains bucket_count load_factor',
     members: {
       ...KEYED,
       ...(isHashed ? HASHED : ORDERED),

@@ -57,10 +57,12 @@ export const LIBRARY_CONSTANTS: ReadonlyMap<string, LibraryConstant> = new Map([
   ...describeConstants('iostream', 'ostream', { cout: 'cout', cerr: 'cerr', clog: 'cerr' }),
   ...describeConstants('ios', 'manipulator', {
     ...FLAG_MANIPULATOR_CODE,
+    ws: 'manipulators.skipWhitespace',
+  }),
+  ...describeConstants('ios', 'output_manipulator', {
     endl: 'manipulators.endLine',
     ends: 'manipulators.endString',
     flush: 'manipulators.flush',
-    ws: 'manipulators.skipWhitespace',
   }),
   ...describeConstants('cstdio', 'int', { EOF: -1, BUFSIZ: 8192 }),
   ...describeConstants('cstdio', 'FILE*', {

@@ -42,6 +42,7 @@ const VECTOR_ACCESS: OperationTable = {
   ...describeEnd('front', '0'),
   ...describeEnd('back', '$0.size-1'),
   'T& operator[](index) const': {
+    isVectorSubscript: true,
     code: '($0.data[$1]??fail.index($1,$0.size,$line))',
     slot: ['$0.data', '($1>=0&&$1<$0.size?$1:fail.index($1,$0.size,$line))'],
   },
@@ -87,7 +88,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     parameters: ['T'],
     size: 24,
     create: 'new Vector($T)',
-    unsupportedMembers: 'max_size get_allocator flip',
+    unsupportedMembers: 'flip',
     members: {
       ...VECTOR_ACCESS,
       ...RESIZABLE,
@@ -102,7 +103,6 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     parameters: ['T', 'N'],
     size: (count, elementSize) => count * elementSize,
     create: 'new Vector($T).assignCopies($N,undefined,$line)',
-    unsupportedMembers: 'max_size',
     members: {
       ...VECTOR_ACCESS,
       'void fill(const T&)':
@@ -165,7 +165,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     parameters: ['T'],
     size: 80,
     create: 'new Deque($T)',
-    unsupportedMembers: 'max_size shrink_to_fit',
+    unsupportedMembers: 'shrink_to_fit',
     members: {
       ...COUNTED,
       ...COMPARABLE,
@@ -192,7 +192,6 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     size: 24,
     create: 'new LinkedList($T)',
     iteratorClass: 'node_iterator',
-    unsupportedMembers: 'max_size',
     members: {
       ...COUNTED,
       ...COMPARABLE,

@@ -29,6 +29,7 @@ const STATE: OperationTable = {
 const OUTPUT: OperationTable = {
   'Self& operator<<(text)': '$0.output.writeString($1)',
   'Self& operator<<(manipulator)': '$1($0)',
+  'Self& operator<<(output_manipulator)': '$1($0)',
   ...Object.fromEntries(
     INTEGER_TYPES.map(({ name, size, isSigned }) => [
       `Self& operator<<(${name})`,
@@ -128,5 +129,6 @@ export const STREAM_CLASSES: LibraryClasses = {
     ...describeFile('$2??24'),
   }),
   FILE: { header: 'cstdio', size: 216, create: 'streams.create()', members: {} },
-  manipulator: { displayName: 'endl', size: 8, members: {} },
+  manipulator: { size: 8, members: {} },
+  output_manipulator: { displayName: 'endl', size: 8, members: {} },
 };

@@ -119,7 +119,7 @@ export const STRING_CLASSES: LibraryClasses = {
     header: 'string',
     size: 32,
     create: 'new ByteString(memory,"")',
-    unsupportedMembers: 'capacity max_size copy starts_with ends_with',
+    unsupportedMembers: 'capacity copy starts_with ends_with',
     members: STRING_MEMBERS,
   },
 };

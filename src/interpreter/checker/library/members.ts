@@ -130,7 +130,7 @@ export function matchLibraryMember(
 
 export function rejectUnknownMember(type: LibraryType, name: string, line: number): never {
   const { members, unsupportedMembers = '' } = getLibraryClass(type.className);
-  if (unsupportedMembers.split(' ').includes(name))
+  if ([...unsupportedMembers.split(' '), 'max_size', 'get_allocator'].includes(name))
     rejectUnsupported(line, `\`${type.className}::${name}\``);
   const suggestion = findNearestName(name, [...getSignatures(members).keys()]);
   return reject(line, messages.unknownMember(type.name, name, suggestion));

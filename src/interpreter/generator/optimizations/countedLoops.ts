@@ -1,5 +1,5 @@
 /** Recognises `for (…; i < bound; i += step)`, which the other loop optimisations build on. */
-import { collectEffects, noteEffects, type Effects } from '../../typedTree/effects';
+import { collectEffects, holdsForCallTree, noteEffects, writesOnlyLocals, type Effects } from '../../typedTree/effects';
 import type { Expression } from '../../typedTree/expressions';
 import { visitOperands, type StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
@@ -19,10 +19,15 @@ export type CountedLoop = {
   effects: Effects;
 };
 
+/** True when the functions that are called change only their own variables. */
+export function makesOnlyHarmlessCalls({ callees, hasIndirectCall }: Effects): boolean {
+  return !hasIndirectCall && [...callees].every(callee => holdsForCallTree(callee, writesOnlyLocals));
+}
+
 /** True when nothing with these effects can change the variable. */
 export function isUnchangedBy(variable: Variable, effects: Effects): boolean {
   if (effects.writtenVariables.has(variable) || isBoxed(variable)) return false;
-  return isPrivateVariable(variable) || (effects.callees.size === 0 && !effects.hasIndirectCall);
+  return isPrivateVariable(variable) || makesOnlyHarmlessCalls(effects);
 }
 
 function analyzeLoop({ condition, step, body }: StatementOf<'loop'>): CountedLoop | undefined {

@@ -40,6 +40,10 @@ function getMagnitude([min, max]: Range): number {
   return Math.max(-min, max);
 }
 
+export function intersect(left: Range, right: Range): Range {
+  return [Math.max(left[0], right[0]), Math.min(left[1], right[1])];
+}
+
 function unite(ranges: Range[]): Range {
   return ranges.reduce(
     (union, [min, max]) => [Math.min(union[0], min), Math.max(union[1], max)],
