@@ -4,13 +4,19 @@ import type { AppDriver, Scenario } from '../scenario';
 const MAX_SCROLL_COUNT = 60;
 
 /** The room renders only the cards near the viewport, so this scrolls down until one appears. */
-async function openAnimation(app: AppDriver, title: string) {
+async function scrollToCard(app: AppDriver, title: string) {
   const card = app.page.getByLabel(new RegExp(`^${title}, `)).filter({ visible: true });
   await app.page.mouse.move(160, 300);
   for (let count = 0; count < MAX_SCROLL_COUNT && (await card.count()) === 0; count++) {
     await app.page.mouse.wheel(0, 200);
     await app.page.waitForTimeout(100);
   }
+  await card.scrollIntoViewIfNeeded();
+  return card;
+}
+
+async function openAnimation(app: AppDriver, title: string) {
+  const card = await scrollToCard(app, title);
   await card.click();
   await app.waitForLabel('Step forward');
 }
@@ -56,15 +62,15 @@ export const scenarios: Scenario[] = [
       await app.capture('animations', 'input-maze');
       await app.tap('Use this input');
       await app.tap('Back');
-      await app.capture('animations', 'room-middle');
+      for (const id of ['grid-paths', 'prefix-sums', 'dijkstra'] as const) {
+        await scrollToCard(app, ANIMATION_TITLES[id]);
+        await app.capture('animations', `room-${id}`);
+      }
       await openAnimation(app, 'Dijkstra');
       await app.tap('Edit input');
       await app.fill('Road B–D', 'far');
       await app.tap('Use this input');
       await app.capture('animations', 'input-roads');
-      await app.tap('Close Your input');
-      await app.tap('Back');
-      await app.capture('animations', 'room-end');
     },
   },
   {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Footer, IconButton, Row, Slider, Text } from '@/components/ui';
 import { MIN_TARGET_SIZE, spacing } from '@/theme';
 
-import { useIsShortWindow } from './useIsShortWindow';
 import type { Playback } from './usePlayback';
 
 const SPEED_RANGE = { minimum: 0.5, maximum: 3, step: 0.25 };
@@ -13,12 +12,13 @@ type Props = {
   playback: Playback;
   /** The number shown for the first step: 0 when it is the state before anything has run. */
   firstStepNumber: 0 | 1;
+  /** Puts the speed slider beside the buttons instead of beneath them. */
+  isCompact: boolean;
 };
 
 /** The footer of a player: scrubber, round buttons and speed slider. */
-export function Transport({ playback, firstStepNumber }: Props) {
+export function Transport({ playback, firstStepNumber, isCompact }: Props) {
   const { stepIndex, lastIndex, isPlaying, speed, seek } = playback;
-  const isCompact = useIsShortWindow();
   const stepNumber = stepIndex + firstStepNumber;
   const lastNumber = lastIndex + firstStepNumber;
 

@@ -39,7 +39,7 @@ export function ValueCell({ name, text, isChanged, label, style }: Props) {
 
 const useStyles = createStyles(({ colors }) => ({
   cell: {
-    minWidth: 38,
+    minWidth: 36,
     maxWidth: '100%',
     minHeight: 36,
     alignItems: 'center',

@@ -90,7 +90,7 @@ export function AnimationPlayer({ animation }: { animation: Animation }) {
           </CurrentLineWindow>
         </View>
       </View>
-      <Transport playback={playback} firstStepNumber={0} />
+      <Transport playback={playback} firstStepNumber={0} isCompact={isCompact} />
       {isEditing && (
         <InputSheet
           animation={animation}

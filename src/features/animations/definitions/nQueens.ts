@@ -144,6 +144,6 @@ export const nQueens = defineAnimation({
   summary: 'Try, get stuck, and backtrack',
   listing,
   fields: { n: createIntegerField('Queens', 4, { minimum: 1, maximum: 6 }) },
-  previewIndex: 26,
+  previewIndex: 31,
   generateSteps,
 });

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
-import { ConsoleText } from '@/components/code/ConsoleText';
 import { BacktickText } from '@/components/markdown/InlineCode';
 import { CurrentLineWindow } from '@/components/playback/CurrentLineWindow';
 import { Transport } from '@/components/playback/Transport';
+import { useIsShortWindow } from '@/components/playback/useIsShortWindow';
 import { usePlayback } from '@/components/playback/usePlayback';
 import { Button, Card, Notice, screenStyles, Text } from '@/components/ui';
 import type { TraceResult } from '@/interpreter/types';
@@ -14,16 +14,17 @@ import { createStepView } from '../stepView';
 import type { ValueView } from '../valueViews';
 import { CallStack } from './CallStack';
 import { EndNotices } from './EndNotices';
+import { OutputPanel } from './OutputPanel';
 import { ValueList } from './ValueList';
 
-function VariableCard({ title, views }: { title: string; views: ValueView[] }) {
+function VariableSection({ title, views }: { title: string; views: ValueView[] }) {
   return (
-    <Card>
+    <>
       <Text role="heading" variant="caption" color="secondaryText">
         {title}
       </Text>
       {views.length > 0 ? <ValueList views={views} /> : <Text color="secondaryText">None yet</Text>}
-    </Card>
+    </>
   );
 }
 
@@ -31,6 +32,7 @@ function VariableCard({ title, views }: { title: string; views: ValueView[] }) {
 export function TracePlayer({ code, trace }: { code: string; trace: TraceResult }) {
   const playback = usePlayback(trace.steps.length);
   const { stepIndex, lastIndex } = playback;
+  const isShortWindow = useIsShortWindow();
   const [selectedCallId, setSelectedCallId] = useState<number>();
   const details = useRef<ScrollViewInstance>(null);
   const overflowIndex = useMemo(() => trace.steps.findIndex(step => step.overflowNote), [trace]);
@@ -40,7 +42,7 @@ export function TracePlayer({ code, trace }: { code: string; trace: TraceResult 
     stepIndex,
     selectedCallId
   );
-  const functionLabel = frame ? `${frame.functionName}()` : 'before main()';
+  const outputPanel = <OutputPanel output={output} isCut={isOutputCut} />;
   const isLastStep = stepIndex === lastIndex;
   const hasFailed = isLastStep && trace.error !== undefined && !trace.isTraceCapped;
   const hasNotice = isLastStep || step.overflowNote !== undefined;
@@ -81,26 +83,28 @@ export function TracePlayer({ code, trace }: { code: string; trace: TraceResult 
               onPress={() => playback.seek(overflowIndex)}
             />
           )}
-          {(locals.length > 0 || globals.length === 0) && (
-            <VariableCard title={`Variables in ${functionLabel}`} views={locals} />
+          {frame && (
+            <CallStack step={step} selectedCallId={frame.callId} onSelect={setSelectedCallId} />
           )}
-          {step.callDepth > 1 && (
-            <CallStack step={step} selectedCallId={frame?.callId} onSelect={setSelectedCallId} />
-          )}
-          {globals.length > 0 && <VariableCard title="Global variables" views={globals} />}
-          <ConsoleText
-            label={isOutputCut ? 'End of the output so far' : 'Output so far'}
-            text={output}
-          />
+          <Card style={styles.variables}>
+            {frame && (
+              <VariableSection title={`Variables in ${frame.functionName}()`} views={locals} />
+            )}
+            {globals.length > 0 && <VariableSection title="Global variables" views={globals} />}
+          </Card>
+          {isShortWindow && outputPanel}
         </ScrollView>
+        {!isShortWindow && <View style={[screenStyles.content, styles.output]}>{outputPanel}</View>}
       </View>
-      <Transport playback={playback} firstStepNumber={1} />
+      <Transport playback={playback} firstStepNumber={1} isCompact />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  listing: { maxHeight: '44%', paddingTop: spacing.md, paddingBottom: spacing.sm },
-  details: { gap: spacing.sm, paddingTop: 0 },
+  listing: { maxHeight: '40%', paddingTop: spacing.md, paddingBottom: spacing.xs },
+  details: { gap: spacing.xs, paddingVertical: spacing.xs },
+  variables: { gap: spacing.sm, padding: spacing.md },
+  output: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });
