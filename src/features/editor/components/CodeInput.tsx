@@ -80,14 +80,15 @@ export function CodeInput({ store }: { store: EditorStore }) {
       ? undefined
       : { start: getLineTop(visibleLine) - PADDING, end: getLineTop(visibleLine + 2) }
   );
+  const visibleColumn = isEditing ? caret.column : 0;
   const horizontalScroll = useCaretScroll(
     'x',
-    hasCaret
-      ? {
-          start: (caret.column - CARET_MARGIN_COLUMN_COUNT) * characterWidth,
-          end: (caret.column + CARET_MARGIN_COLUMN_COUNT) * characterWidth,
+    isEditing && !hasCaret
+      ? undefined
+      : {
+          start: (visibleColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth,
+          end: (visibleColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth,
         }
-      : undefined
   );
 
   return (

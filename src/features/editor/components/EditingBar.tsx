@@ -40,7 +40,8 @@ export function EditingBar({ store, onRun }: Props) {
 
   return (
     <Row gap={KEY_GAP} style={styles.bar}>
-      <KeyRow>
+      {/* The key scrolls the row back to its start when completions appear. */}
+      <KeyRow key={completions.length > 0 ? 'completions' : 'keys'}>
         {completions.map(word => (
           <EditorKey
             key={word}

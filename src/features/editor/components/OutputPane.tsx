@@ -2,9 +2,9 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { CodeWindowAction, CopyAction } from '@/components/code/CodeWindow';
 import { hasSourceLine, RunErrorNotice, RunWarningNotice } from '@/components/code/RunErrorNotice';
-import { Button, Icon, Notice, Row, Text } from '@/components/ui';
+import { Button, Icon, Row, Text, type IconName } from '@/components/ui';
 import type { RunResult } from '@/interpreter/types';
-import { createStyles, radius, spacing, useTheme } from '@/theme';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing, useTheme, type ColorRole } from '@/theme';
 
 import type { EditorStore } from '../editorStore';
 import type { ProgramRun } from '../hooks/useProgramRun';
@@ -18,17 +18,27 @@ type Props = {
   onToggleExpanded: () => void;
 };
 
-function describeResult({ isTruncated, error }: RunResult, inputName?: string): string {
-  if (isTruncated) return 'output truncated';
-  return inputName ?? (error ? 'Stopped early' : 'Finished');
+type Status = { label: string; icon: IconName; color: ColorRole };
+
+function getStatus({ isTruncated, error }: RunResult, inputName?: string): Status {
+  if (isTruncated) return { label: 'output truncated', icon: 'alert-circle', color: 'warningText' };
+  // A tick beside a test's name would read as a pass.
+  if (inputName) return { label: `Run on ${inputName}`, icon: 'terminal', color: 'secondaryText' };
+  if (error) return { label: 'Stopped early', icon: 'alert-circle', color: 'warningText' };
+  return { label: 'Finished', icon: 'check-circle', color: 'correctText' };
 }
 
+/** One short row, so that the output below it stays in view. */
 function InputExhaustedNotice({ onEditInput }: { onEditInput?: () => void }) {
+  const styles = useStyles();
   return (
-    <Notice tone="warning" icon="inbox" title="The input ran out">
-      <Text>Your program tried to read more than the input holds.</Text>
-      {onEditInput && <Button label="Add input" isCompact onPress={onEditInput} />}
-    </Notice>
+    <Row aria-live="polite" style={styles.inputNotice}>
+      <Icon name="inbox" size={18} color="warningText" />
+      <Text variant="label" color="warningText" style={styles.statusText}>
+        The input ran out
+      </Text>
+      {onEditInput && <Button label="Add input" variant="link" isCompact onPress={onEditInput} />}
+    </Row>
   );
 }
 
@@ -54,27 +64,19 @@ export function OutputPane({ store, run, isExpanded, onToggleExpanded }: Props) 
   }
 
   const { result, inputName } = state;
-  const { stdout, error, warnings, isTruncated, isInputExhausted } = result;
+  const { stdout, error, warnings, isInputExhausted } = result;
   const isErrorOnly = error !== undefined && stdout === '' && !isExpanded;
   const editInput = inputName ? undefined : () => store.setState({ consoleTab: 'input' });
-  const needsAttention = isTruncated || error !== undefined;
+  const status = getStatus(result, inputName);
 
   return (
     <View style={[styles.pane, isErrorOnly && styles.bare]}>
       {!isErrorOnly && (
         <Row gap={spacing.md} style={styles.status}>
           <Row gap={6} aria-live="polite" style={styles.statusText}>
-            <Icon
-              name={needsAttention ? 'alert-circle' : 'check-circle'}
-              size={14}
-              color={needsAttention ? 'warningText' : 'correctText'}
-            />
-            <Text
-              variant="captionStrong"
-              color={needsAttention ? 'warningText' : 'correctText'}
-              style={styles.statusText}
-            >
-              {describeResult(result, inputName)}
+            <Icon name={status.icon} size={14} color={status.color} />
+            <Text variant="captionStrong" color={status.color} style={styles.statusText}>
+              {status.label}
             </Text>
           </Row>
           {stdout !== '' && <CopyAction text={stdout} />}
@@ -135,6 +137,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   status: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   statusText: { flex: 1 },
+  inputNotice: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingLeft: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.warningTint,
+  },
   notices: { gap: spacing.sm },
   inset: { paddingHorizontal: spacing.sm },
   spaced: { paddingBottom: spacing.sm },

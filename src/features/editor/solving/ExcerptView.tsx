@@ -10,7 +10,9 @@ import type { Excerpt } from './excerpts';
 export function ExcerptView({ label, excerpt }: { label: string; excerpt: Excerpt }) {
   const styles = useStyles();
   const { lines, omittedLineCount } = excerpt;
-  const digitCount = String(lines.at(-1)?.number).length;
+  const lastNumber = lines.at(-1)?.number ?? 0;
+  const hasLineNumbers = lastNumber > 1;
+  const digitCount = String(lastNumber).length;
   return (
     <View style={styles.panel}>
       <Text variant="caption" color="secondaryText" style={styles.inset}>
@@ -25,9 +27,13 @@ export function ExcerptView({ label, excerpt }: { label: string; excerpt: Excerp
       <HorizontalScroll>
         {lines.map(({ number, text, isDiffering }) => (
           <Row key={number} gap={spacing.md} style={[styles.line, isDiffering && styles.differing]}>
-            <Text variant="code" color="secondaryText" aria-hidden>
-              {String(number).padStart(digitCount, '\u00A0')}
-            </Text>
+            {hasLineNumbers && (
+              <View style={styles.gutter}>
+                <Text variant="code" color="secondaryText" aria-hidden>
+                  {String(number).padStart(digitCount, '\u00A0')}
+                </Text>
+              </View>
+            )}
             <Text variant="code">{text}</Text>
           </Row>
         ))}
@@ -48,6 +54,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.md,
     borderLeftWidth: 3,
     borderLeftColor: 'transparent',
+  },
+  gutter: {
+    paddingRight: spacing.sm,
+    borderRightWidth: 1,
+    borderRightColor: colors.codeLineNumber,
   },
   differing: { borderLeftColor: colors.incorrect, backgroundColor: colors.warningTint },
 }));
