@@ -177,7 +177,7 @@ describe('a mock', () => {
     await app.launch();
     await openQuestion(index + 1);
     await chooseAnswer(questions[index], false);
-    expect(screen.queryByLabelText(/^(Check|Reveal|Try it|Step through)$/)).toBeNull();
+    expect(screen.queryByLabelText(/^(Check|Reveal|Copy|Try it|Step through)$/)).toBeNull();
     expect(screen.queryByLabelText(/the right answer$/)).toBeNull();
   });
 

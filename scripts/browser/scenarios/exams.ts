@@ -20,9 +20,10 @@ async function scrollToText(app: AppDriver, text: string | RegExp): Promise<void
 }
 
 async function swipeLeft({ page }: AppDriver): Promise<void> {
-  await page.mouse.move(300, 100);
+  // Starts in the page's margin, where no text can be selected and no listing scrolls.
+  await page.mouse.move(382, 400);
   await page.mouse.down();
-  await page.mouse.move(100, 100, { steps: 8 });
+  await page.mouse.move(100, 400, { steps: 8 });
   await page.mouse.up();
 }
 
@@ -107,8 +108,6 @@ export const scenarios: Scenario[] = [
       await app.tap('Level 2');
       await app.tap('Papers');
       await app.tap('Practice: Sample paper A');
-      await swipeLeft(app);
-      await app.waitForText('Question 2 of 27');
       await openQuestion(app, imageIndex);
       await chooseAnswer(app, items[imageIndex], false);
       await app.capture('paper-player', 'practice');
@@ -120,6 +119,8 @@ export const scenarios: Scenario[] = [
       await app.tap('Reveal the solution');
       await scrollToText(app, 'Reference program');
       await app.capture('paper-player', 'revealed');
+      await swipeLeft(app);
+      await app.waitForText('Question 27 of 27');
       await app.tap('Answer sheet');
       await app.tap('Abandon this attempt');
       await app.capture('paper-player', 'abandon');

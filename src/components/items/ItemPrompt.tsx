@@ -4,14 +4,18 @@ import { ConsoleText } from '@/components/code/ConsoleText';
 import { Diagram } from '@/components/images/Diagram';
 import { Markdown } from '@/components/markdown/Markdown';
 
+type Props = { item: Item; isCopyHidden?: boolean };
+
 /** The layers above the answer controls: stem, code, the code's input, images. */
-export function ItemPrompt({ item }: { item: Item }) {
+export function ItemPrompt({ item, isCopyHidden }: Props) {
   return (
     <>
       <Markdown variant={item.type === 'program' ? 'reading' : 'readingStrong'}>
         {item.stem}
       </Markdown>
-      {item.code !== undefined && <CodeWindow code={item.code} />}
+      {item.code !== undefined && (
+        <CodeWindow code={item.code} action={isCopyHidden ? <></> : undefined} />
+      )}
       {item.input ? <ConsoleText label="Input" text={item.input} /> : null}
       {item.images.map((imageId, index) => (
         <Diagram key={imageId} imageId={imageId} description={item.imageDescriptions[index]} />

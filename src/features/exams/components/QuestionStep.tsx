@@ -18,7 +18,7 @@ export function QuestionStep({ attempt, entry, item, onReveal }: Props) {
 
   return (
     <>
-      <ItemPrompt item={item} />
+      <ItemPrompt item={item} isCopyHidden={attempt.mode === 'mock'} />
       <AnswerControls
         item={item}
         answer={answer}
