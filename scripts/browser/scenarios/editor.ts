@@ -9,6 +9,8 @@ function createProgram(...statements: string[]): string {
   return `#include <iostream>\nusing namespace std;\n\nint main() {\n${body}  return 0;\n}\n`;
 }
 
+const EXAMPLE = createProgram('int n;', 'cin >> n;', 'cout << n * 2 << endl;');
+
 async function enterProgram(app: AppDriver, ...statements: string[]) {
   await app.fill('Code', createProgram(...statements));
   await app.tap('Hide keyboard');
@@ -80,13 +82,31 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'editor-states',
-    path: '/programs',
-    setup: { statements: `UPDATE settings SET editor_theme = 'light';` },
+    path: '/try/example',
+    setup: {
+      statements: `
+        UPDATE settings SET editor_theme = 'light';
+        INSERT INTO drafts (key, title, code, stdin, original_code, original_stdin, updated_at)
+        VALUES ('example', 'Double it', '${EXAMPLE}', '21', '${EXAMPLE}', '21', 0);`,
+    },
     async run(app) {
+      await app.waitForText('Double it');
+      await app.capture('editor', 'example');
+      await app.fill('Code', createProgram(...Array<string>(80).fill('cout << "你好"; // hello')));
+      await app.page.keyboard.type('// end');
+      const lastLine = await app.page.getByText('// end', { exact: true }).boundingBox();
+      const keys = await app.page.getByLabel('Hide keyboard').boundingBox();
+      assert(
+        lastLine && keys && lastLine.y + lastLine.height <= keys.y,
+        'The caret line is hidden'
+      );
+      await app.capture('editor', 'long');
+      await app.tap('Back');
+      await app.tap('Editor');
+      await app.tap('My Programs');
       await app.waitForText('Saved programs appear here.');
       await app.capture('programs', 'empty');
       await app.tap('Back');
-      await app.tap('Editor');
       await runProgram(
         app,
         'The input ran out',
