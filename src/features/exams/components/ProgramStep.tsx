@@ -13,7 +13,7 @@ import { ProgramAnswer } from './ProgramAnswer';
 function describeProgress({ answer, verdicts, isRevealed, isCorrect }: AttemptEntry): string {
   if (isRevealed && !isCorrect) return 'Revealed, so it earns no points';
   if (verdicts) return formatPassedTests(verdicts);
-  return answer === '' ? 'Opens the Editor' : 'Saved. Your latest code is marked at the end.';
+  return answer === '' ? 'Opens the Editor' : 'Saved, and marked when you submit';
 }
 
 type Props = { attempt: Attempt; entry: AttemptEntry; item: ProgramItem; onReveal: () => void };
