@@ -39,7 +39,10 @@ function createSetup(code: string) {
 }
 
 async function scrollToText(app: AppDriver, text: string) {
-  await app.page.getByText(text).last().scrollIntoViewIfNeeded();
+  await app.page
+    .getByText(text)
+    .last()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
 export const scenarios: Scenario[] = [
@@ -64,10 +67,10 @@ export const scenarios: Scenario[] = [
     async run(app) {
       await app.tap(/^Go to the overflow/);
       await app.capture('step-through', 'overflow');
-      await scrollToText(app, 'ann');
+      await scrollToText(app, 'pet: Pet');
+      await app.capture('step-through', 'grid');
+      await scrollToText(app, 'big: int');
       await app.capture('step-through', 'containers');
-      await scrollToText(app, 'Output so far');
-      await app.capture('step-through', 'capped-array');
       await scrubTo(app, 1);
       await app.waitForText('Stopped on line 14');
       await app.capture('step-through', 'runtime-error');

@@ -170,6 +170,6 @@ export const dijkstra = defineAnimation<Weights>({
     Object.entries(weights)
       .map(([name, weight]) => `${name[0]} ${name[1]} ${weight}`)
       .join('\n'),
-  previewIndex: 9,
+  previewIndex: 16,
   generateSteps,
 });

@@ -99,6 +99,6 @@ export const hanoi = defineAnimation({
   summary: 'Move a tower by moving a smaller one',
   listing,
   fields: { discCount: createIntegerField('Discs', 4, { minimum: 1, maximum: 5 }) },
-  previewIndex: 8,
+  previewIndex: 23,
   generateSteps,
 });

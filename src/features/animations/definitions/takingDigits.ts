@@ -81,7 +81,7 @@ function* generateSteps(input: { n: number }): Generator<Step> {
 
 export const takingDigits = defineAnimation({
   id: 'taking-digits',
-  summary: 'Peel a number with % 10 and / 10',
+  summary: 'Peel off the last digit each time',
   listing,
   fields: { n: createIntegerField('Number', 40725, { minimum: 0, maximum: 99_999_999 }) },
   previewIndex: 4,

@@ -49,7 +49,7 @@ export function TracePlayer({ code, trace }: { code: string; trace: TraceResult 
 
   useEffect(() => {
     if (hasNotice) details.current?.scrollTo({ y: 0 });
-  }, [hasNotice]);
+  }, [hasNotice, stepIndex]);
 
   return (
     <>
