@@ -50,7 +50,7 @@ export function ProgramCard({ program, onOpen, onRename, onDelete }: Props) {
         </View>
         <Icon name="chevron-right" color="secondaryText" />
       </Touchable>
-      <Row isWrapping>
+      <Row>
         <Button
           label="Rename"
           accessibilityLabel={`Rename ${title}`}
@@ -60,15 +60,7 @@ export function ProgramCard({ program, onOpen, onRename, onDelete }: Props) {
           isFlexible
           onPress={onRename}
         />
-        <Button
-          label="Share"
-          accessibilityLabel={`Share ${title}`}
-          icon="share"
-          variant="secondary"
-          isCompact
-          isFlexible
-          onPress={shareProgram}
-        />
+        <IconButton icon="share" label={`Share ${title}`} fill="control" onPress={shareProgram} />
         <IconButton icon="trash-2" label={`Delete ${title}`} fill="control" onPress={onDelete} />
       </Row>
     </Card>
