@@ -98,7 +98,6 @@ export const scenarios: Scenario[] = [
     name: 'games-list',
     path: '/games',
     setup: { hasSampleProfile: true },
-    isMain: true,
     async run(app) {
       await app.waitForText('Robot Route');
       await app.capture('games', 'list');

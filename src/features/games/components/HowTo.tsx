@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, Card, GradientIcon, Icon, Row, Sheet, Text } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -7,6 +7,9 @@ import { formatLimit, type StarRule } from '../stars';
 import type { GameDefinition } from '../types';
 import { GameArtwork } from './GameArtwork';
 import { Stars } from './Stars';
+
+/** On a shorter screen the steps alone fill the sheet. */
+const MIN_HEIGHT_FOR_ARTWORK = 740;
 
 export function HowToSteps({ game }: { game: GameDefinition }) {
   return game.howToSteps.map(step => (
@@ -18,9 +21,10 @@ export function HowToSteps({ game }: { game: GameDefinition }) {
 }
 
 export function HowToSheet({ game, onDismiss }: { game: GameDefinition; onDismiss: () => void }) {
+  const { height } = useWindowDimensions();
   return (
     <Sheet title="How to play" onDismiss={onDismiss}>
-      <GameArtwork game={game} height={120} />
+      {height >= MIN_HEIGHT_FOR_ARTWORK && <GameArtwork game={game} height={120} />}
       <HowToSteps game={game} />
       <Button label="Got it" onPress={onDismiss} />
     </Sheet>

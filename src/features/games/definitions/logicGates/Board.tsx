@@ -69,6 +69,7 @@ export function Board({ levelNumber }: BoardProps) {
               key={index}
               name={getSwitchName(index)}
               isOn={isOn}
+              isHinted={index === hintIndex}
               isDisabled={isSolved}
               onPress={() => pressSwitch(index)}
             />

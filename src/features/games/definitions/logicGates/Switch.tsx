@@ -14,10 +14,16 @@ const KNOB_SIZE = 30;
 const KNOB_TRAVEL = 26;
 const TRACK_PADDING = 3;
 
-type Props = { name: string; isOn: boolean; isDisabled: boolean; onPress: () => void };
+type Props = {
+  name: string;
+  isOn: boolean;
+  isHinted: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+};
 
 /** An upright switch. The knob shows 1 at the top and 0 at the bottom. */
-export function Switch({ name, isOn, isDisabled, onPress }: Props) {
+export function Switch({ name, isOn, isHinted, isDisabled, onPress }: Props) {
   const offset = useAnimatedNumber(isOn ? 0 : KNOB_TRAVEL, durationMs.short);
   const knobStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return (
@@ -27,7 +33,7 @@ export function Switch({ name, isOn, isDisabled, onPress }: Props) {
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.switch}
+      style={[styles.switch, isHinted && styles.hinted]}
     >
       <View style={[styles.track, isOn && styles.trackOn]}>
         <Animated.View style={[styles.knob, knobStyle]}>
@@ -45,6 +51,7 @@ export function Switch({ name, isOn, isDisabled, onPress }: Props) {
 
 const styles = StyleSheet.create({
   switch: { flex: 1, height: SWITCH_HEIGHT, alignItems: 'center', justifyContent: 'space-between' },
+  hinted: { borderRadius: radius.control, backgroundColor: darkColors.accent },
   track: {
     height: KNOB_SIZE + KNOB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

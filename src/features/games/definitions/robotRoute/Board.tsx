@@ -40,7 +40,7 @@ function describeProgram(program: Program): string | undefined {
   if (countBlocks(program) >= MAX_BLOCK_COUNT)
     return 'The program is full. Use a repeat to shorten it.';
   if (getOpenDepth(program) === 0) return undefined;
-  return 'Add the moves to repeat, then tap End. Tap the purple block to change its count.';
+  return 'Add moves, then tap End. Tap the purple block to set the count.';
 }
 
 export function Board({ levelNumber, isPaused }: BoardProps) {
