@@ -82,6 +82,20 @@ export function requireLibraryName(checker: Checker, name: NameNode): void {
   reject(line, messages.missingUsingNamespace(identifier));
 }
 
+/** A global variable cannot share the name of a C function, such as `time` or the Bessel function `y1`. */
+export function rejectReservedName(checker: Checker, name: NameNode): void {
+  const { identifier, line } = name;
+  const entry = findLibraryName(identifier);
+  const isFunction =
+    entry?.isGlobal &&
+    entry.kind === 'function' &&
+    entry.header !== 'cassert' &&
+    checker.headers.has(entry.header);
+  const isBesselFunction = /^[jy][01n]$/.test(identifier) && checker.headers.has('cmath');
+  if (checker.scope === checker.globalScope && (isFunction || isBesselFunction))
+    reject(line, messages.libraryNameClash(identifier));
+}
+
 /** g++ cannot choose between a global such as `int count` and the library's name. */
 export function rejectAmbiguousName(checker: Checker, name: NameNode, lookup: Lookup): void {
   if (lookup.scope !== checker.globalScope || name.isGlobal || name.qualifiers.length > 0) return;

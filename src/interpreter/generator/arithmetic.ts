@@ -27,6 +27,8 @@ type Operation = {
   line: number;
 };
 
+const NON_COMMUTING_OPERATORS = new Set(['-', '/', '%', '<<', '>>']);
+
 const INT_RANGE = getTypeRange(INT);
 
 export function getRange(emitter: Emitter, expression: Expression): Range {
@@ -156,7 +158,7 @@ function emitWideOperation(emitter: Emitter, unshared: Operation, type: Type): s
 }
 
 /** In `total + f()`, g++ calls `f` before it reads a plain variable, if the operands commute. */
-function emitOrderedOperands(
+export function emitOrderedOperands(
   emitter: Emitter,
   operator: string,
   [left, right]: Expression[],
@@ -166,7 +168,12 @@ function emitOrderedOperands(
     left.kind === 'constant' || (left.kind === 'variable' && isPrivateVariable(left.variable));
   const leftCode = emitValue(emitter, left);
   const rightCode = emitValue(emitter, right);
-  if (left.kind === 'variable' && right.hasSideEffects && !isStable && '+*&|^'.includes(operator)) {
+  if (
+    left.kind === 'variable' &&
+    right.hasSideEffects &&
+    !isStable &&
+    !NON_COMMUTING_OPERATORS.has(operator)
+  ) {
     return [leftCode, emitter.store(rightCode, setup)];
   }
   // A division tests its divisor first, so the dividend must already be computed.

@@ -1,25 +1,39 @@
 import type { Expression } from '../typedTree/expressions';
 import { visitOperands } from '../typedTree/statements';
 import { isObjectType } from '../typedTree/typeQueries';
-import { joinCode, type Emitter } from './emitter';
+import { isPrivateVariable, joinCode, type Emitter } from './emitter';
 import { emitValue } from './expressions';
 import { emitLocation } from './locations';
 import { emitObjectAssignment } from './objects';
+
+function containsNode(root: Expression, matches: (expression: Expression) => boolean): boolean {
+  let isFound = false;
+  visitOperands(root, operand => (isFound ||= matches(operand)));
+  return isFound;
+}
 
 /**
  * JavaScript finds the target's storage before it evaluates the value. That is wrong when the value
  * can replace the storage, as a call can for a vector and any string operation can for a string.
  */
-function mustEvaluateValueFirst(target: Expression, value: Expression): boolean {
-  if (target.kind === 'variable') return false;
+function canMoveStorage(target: Expression, value: Expression): boolean {
   const isString = target.kind === 'intrinsic' && target.template.lastingSlot !== undefined;
-  let isRisky = false;
-  visitOperands(value, operand => {
-    const isLibraryCall =
-      operand.kind === 'intrinsic' && (!operand.isPure || (isString && !operand.isLvalue));
-    isRisky ||= isLibraryCall || operand.kind === 'call' || operand.kind === 'callValue';
-  });
-  return isRisky;
+  const isLibraryCall = (node: Expression) =>
+    node.kind === 'intrinsic' && (!node.isPure || (isString && !node.isLvalue));
+  return (
+    target.kind !== 'variable' &&
+    containsNode(value, node => isLibraryCall(node) || 'callee' in node)
+  );
+}
+
+/** In C++11, g++ evaluates the value first, as `id[s] = id.size()` expects, unless it is a bare call. */
+function isValueFirst(target: Expression, value: Expression): boolean {
+  const isBareCall = value.kind === 'call' || value.kind === 'callValue';
+  if (isBareCall) return target.kind === 'intrinsic' && !target.hasSideEffects;
+  const isStable =
+    value.kind === 'constant' || (value.kind === 'variable' && isPrivateVariable(value.variable));
+  if (isStable || target.kind === 'variable') return false;
+  return target.hasSideEffects || value.hasSideEffects || canMoveStorage(target, value);
 }
 
 export function emitAssignment(
@@ -28,7 +42,7 @@ export function emitAssignment(
 ): string {
   const setup: string[] = [];
   const code = emitValue(emitter, value);
-  const source = mustEvaluateValueFirst(target, value) ? emitter.store(code, setup) : code;
+  const source = isValueFirst(target, value) ? emitter.store(code, setup) : code;
   if (isObjectType(target.type)) {
     return joinCode(
       setup,
@@ -54,12 +68,12 @@ export function emitUpdate(
   const { frame } = emitter;
   const setup: string[] = [];
   const { write, read } = emitLocation(emitter, target, setup, true);
-  const isValueFirst = mustEvaluateValueFirst(target, value);
+  const isStorageAtRisk = canMoveStorage(target, value);
   const enclosing = frame.current;
-  const oldValue = yieldsOldValue || isValueFirst ? emitter.store(write, setup) : read;
+  const oldValue = yieldsOldValue || isStorageAtRisk ? emitter.store(write, setup) : read;
   frame.current = { code: oldValue, target };
   const code = emitValue(emitter, value);
   frame.current = enclosing;
-  const assignment = `(${write}=${isValueFirst ? emitter.store(code, setup) : code})`;
+  const assignment = `(${write}=${isStorageAtRisk ? emitter.store(code, setup) : code})`;
   return yieldsOldValue ? joinCode([...setup, assignment], oldValue) : joinCode(setup, assignment);
 }

@@ -4,7 +4,7 @@ import { reject } from '../diagnostics/programError';
 import type { Expression, ExpressionOf } from '../typedTree/expressions';
 import { getLeafType, isObjectType, needsDestructor } from '../typedTree/typeQueries';
 import { BOOL, TEXT } from '../typedTree/types';
-import { emitArithmetic } from './arithmetic';
+import { emitArithmetic, emitOrderedOperands } from './arithmetic';
 import {
   emitArrayCopy,
   emitArrayValue,
@@ -45,11 +45,24 @@ function isCondition({ kind, type, isLvalue }: Expression): boolean {
   );
 }
 
-function emitComparison(
+function emitComparison(emitter: Emitter, comparison: ExpressionOf<'comparison'>): string {
+  const setup: string[] = [];
+  const [left, right] = emitOrderedOperands(
+    emitter,
+    comparison.operator,
+    comparison.operands,
+    setup
+  );
+  const code = emitComparisonOf(emitter, comparison, left, right);
+  return joinCode(setup, code);
+}
+
+function emitComparisonOf(
   emitter: Emitter,
-  { operator, operands }: ExpressionOf<'comparison'>
+  { operator, operands }: ExpressionOf<'comparison'>,
+  left: string,
+  right: string
 ): string {
-  const [left, right] = emitOperands(emitter, operands);
   const { type } = operands[0];
   const isEquality = operator === '==' || operator === '!=';
   const hasNull = operands.some(({ kind }) => kind === 'constant');

@@ -1,10 +1,11 @@
-import { getBody } from '../typedTree/statements';
+import { getBody, type Statement } from '../typedTree/statements';
 import type { ClosureType, FunctionSymbol, Variable } from '../typedTree/symbols';
 import { hasObservableCopy, isObjectType } from '../typedTree/typeQueries';
 import { Frame, getFunctionName, getVariableName, isBoxed, type Emitter } from './emitter';
 import { emitOwned } from './expressions';
 import { emitFuelCheck, estimateCost } from './loops';
 import { emitCopy } from './objects';
+import { splitBaseCases } from './optimizations/baseCases';
 import { canBorrowParameter } from './optimizations/borrowedParameters';
 import { DIRECT_DEPTH_LIMIT } from './optimizations/recursion';
 import { emitTracedFunction } from './probes';
@@ -26,7 +27,7 @@ function emitBoxing(variable: Variable): string {
   return isBoxed(variable) ? `${name}=[${name}];` : '';
 }
 
-function emitBody(emitter: Emitter, symbol: FunctionSymbol): string {
+function emitBody(emitter: Emitter, symbol: FunctionSymbol, statement: Statement): string {
   const copied = symbol.parameters.filter(parameter => isCopiedByCallee(symbol, parameter));
   const copies = copied.map(parameter => {
     const name = getVariableName(parameter);
@@ -34,10 +35,10 @@ function emitBody(emitter: Emitter, symbol: FunctionSymbol): string {
     return `${name}=${isHeld(parameter) ? emitHold(parameter, copy) : copy};`;
   });
   const body =
-    copies.join('') + emitTracedFunction(emitter, () => emitStatement(emitter, getBody(symbol)));
+    copies.join('') + emitTracedFunction(emitter, () => emitStatement(emitter, statement));
   // Calls without any loop can still take exponential time.
   const fuelCheck = emitter.recursion.makesCalls(symbol)
-    ? emitFuelCheck(String(estimateCost(getBody(symbol))), symbol.line)
+    ? emitFuelCheck(String(estimateCost(statement)), symbol.line)
     : '';
   return (
     fuelCheck +
@@ -54,18 +55,22 @@ function emitForm(emitter: Emitter, symbol: FunctionSymbol, isResumable: boolean
   const enclosing = emitter.frame;
   const frame = new Frame(symbol, isResumable);
   emitter.frame = frame;
-  const body = emitBody(emitter, symbol);
+  const isSplit = emitter.recursion.isRecursive(symbol) && !emitter.traceMap;
+  const [baseCases, rest] = isSplit ? splitBaseCases(symbol) : [[], getBody(symbol)];
+  const opening = baseCases.map(statement => emitStatement(emitter, statement)).join('');
+  const body = emitBody(emitter, symbol, rest);
   emitter.frame = enclosing;
   const parameters = [...(symbol.self ? [symbol.self] : []), ...symbol.parameters].map(
     getVariableName
   );
   const name = getFunctionName(symbol, isResumable);
-  if (isResumable) return `function*${name}(${parameters.join()}){${emitLocals(frame)}${body}}`;
+  if (isResumable)
+    return `function*${name}(${parameters.join()}){${emitLocals(frame)}${opening}${body}}`;
   if (!emitter.recursion.isRecursive(symbol))
     return `function ${name}(${parameters.join()}){${emitLocals(frame)}${body}}`;
   // A library callback passes no depth, and so starts in the generator form.
   const switchOver = `if(!(depth<${DIRECT_DEPTH_LIMIT}))return callStack.run(${getFunctionName(symbol, true)}(${parameters.join()}),${symbol.line});`;
-  return `function ${name}(${[...parameters, 'depth'].join()}){${emitLocals(frame)}${switchOver}${body}}`;
+  return `function ${name}(${[...parameters, 'depth'].join()}){${emitLocals(frame)}${opening}${switchOver}${body}}`;
 }
 
 export function emitFunction(emitter: Emitter, symbol: FunctionSymbol): string {

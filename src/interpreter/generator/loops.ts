@@ -27,13 +27,22 @@ export function estimateCost(body: Statement): number {
 }
 
 /** Inside the body of a `counted` loop, the counter is within `counterRange` and short of its bound. */
-export function emitLoopBody(emitter: Emitter, body: Statement, targets: JumpTargets, counted?: CountedLoop, counterRange: Range = SAFE_RANGE): string {
+export function emitLoopBody(
+  emitter: Emitter,
+  body: Statement,
+  targets: JumpTargets,
+  counted?: CountedLoop,
+  counterRange: Range = SAFE_RANGE
+): string {
   const { assumptions } = emitter.ranges;
   if (counted) {
     const [min, max] = getRange(emitter, counted.bound);
     const gap = counted.isInclusive ? 0 : 1;
     const bounded: Range = counted.direction > 0 ? [-Infinity, max - gap] : [min + gap, Infinity];
-    const range = intersect(intersect(getRange(emitter, counted.update.operands[0]), bounded), counterRange);
+    const range = intersect(
+      intersect(getRange(emitter, counted.update.operands[0]), bounded),
+      counterRange
+    );
     if (range[0] <= range[1]) assumptions.set(counted.counter, range);
   }
   const code = emitWithJumpTargets(emitter, targets, () => emitStatement(emitter, body));
@@ -44,7 +53,11 @@ export function emitLoopBody(emitter: Emitter, body: Statement, targets: JumpTar
 /** Like g++, this takes a counter that moves towards its bound not to overflow. */
 function hasPlainCounter(emitter: Emitter, loop: CountedLoop): boolean {
   const { counter, update } = loop;
-  return !counter.isCaptured && emitter.ranges.isMonotonic(loop) && isSafe(getRange(emitter, update.operands[0]));
+  return (
+    !counter.isCaptured &&
+    emitter.ranges.isMonotonic(loop) &&
+    isSafe(getRange(emitter, update.operands[0]))
+  );
 }
 
 function emitStep(emitter: Emitter, step: Expression, plainLoop: CountedLoop | undefined): string {
@@ -63,12 +76,17 @@ export function emitLoop(emitter: Emitter, loop: StatementOf<'loop'>): string {
   const counted = findCountedLoop(loop);
   const plainLoop = counted && hasPlainCounter(emitter, counted) ? counted : undefined;
   const isUnchecked = plainLoop && isShort(emitter, plainLoop, body);
-  const fastForm = counted && !isUnchecked && !emitter.traceMap ? emitChunkedLoop(emitter, loop, counted) : '';
+  const fastForm =
+    counted && !isUnchecked && !emitter.traceMap ? emitChunkedLoop(emitter, loop, counted) : '';
   const label = emitter.createName('l');
-  const test = condition ? emitTest(emitter, condition, isSynthetic) : emitProbedValue(emitter, 'true', line);
+  const test = condition
+    ? emitTest(emitter, condition, isSynthetic)
+    : emitProbedValue(emitter, 'true', line);
   const stepCode = step && emitFullExpression(emitter, () => emitStep(emitter, step, plainLoop));
   const next = step && stepCode ? emitProbedValue(emitter, stepCode, step.line, isSynthetic) : '';
   const fuelCheck = isUnchecked ? '' : emitFuelCheck(String(estimateCost(body)), line);
   const iteration = `{${fuelCheck}${emitLoopBody(emitter, body, { breakLabel: label, continueLabel: label }, plainLoop)}}`;
-  return loop.isDoWhile ? `${label}:do${iteration}while(${test});` : `${fastForm}${label}:for(;${test};${next})${iteration}`;
+  return loop.isDoWhile
+    ? `${label}:do${iteration}while(${test});`
+    : `${fastForm}${label}:for(;${test};${next})${iteration}`;
 }

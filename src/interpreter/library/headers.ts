@@ -42,7 +42,7 @@ const INCLUDED_HEADERS: Record<string, string[]> = {
   memory: CONTAINER_BASICS,
   cmath: ['cstdlib'],
   cstdio: ['cstddef'],
-  cstdlib: ['cstddef'],
+  cstdlib: ['cstddef', 'cstdint'],
   cstring: ['cstddef'],
   ctime: ['cstddef'],
   cinttypes: ['cstdint'],

@@ -42,7 +42,7 @@ const VECTOR_ACCESS: OperationTable = {
   ...describeEnd('front', '0'),
   ...describeEnd('back', '$0.size-1'),
   'T& operator[](index) const': {
-    isVectorSubscript: true,
+    subscriptOf: 'vector',
     code: '($0.data[$1]??fail.index($1,$0.size,$line))',
     slot: ['$0.data', '($1>=0&&$1<$0.size?$1:fail.index($1,$0.size,$line))'],
   },

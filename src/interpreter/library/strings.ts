@@ -47,10 +47,13 @@ const STRING_MEMBERS: OperationTable = {
   'text create(text, index, index) const': 'strings.slice($1,$2,$3,$line)',
   'text create(Elements) const': 'strings.fromElements($1)',
   'size_t length() const': '$0.size',
-  'char& operator[](index) const': describeCharacter(
-    '($0.data[$1]??$0.read($1,$line))',
-    '($1>=0&&$1<=$0.size?$1:fail.index($1,$0.size,$line))'
-  ),
+  'char& operator[](index) const': {
+    ...describeCharacter(
+      '($0.data[$1]??$0.read($1,$line))',
+      '($1>=0&&$1<=$0.size?$1:fail.index($1,$0.size,$line))'
+    ),
+    subscriptOf: 'string',
+  },
   'char& at(index) const': describeCheckedCharacter('exceptions.checkIndex($1,$0.size,$line)'),
   'char& front() const': describeCheckedCharacter(
     '($0.size>0?0:fail.emptyContainer("front",$line))'

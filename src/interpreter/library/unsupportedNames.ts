@@ -18,7 +18,7 @@ const OTHER_NAMES = new Set(
   ferror find_end find_first_of fma forward frexp fseek ftell generate_n getenv gmtime ignore
   is_heap is_partitioned is_permutation is_sorted_until isascii ldiv lgamma localtime logb lrint
   llrint make_reverse_iterator memchr bzero mismatch mktime move_backward nan NAN nextafter
-  nothrow partial_sort_copy partition partition_point perror qsort quoted random rbegin realloc
+  nothrow partial_sort_copy partition partition_point perror quoted random rbegin realloc
   reduce ref remainder remove_copy remove_copy_if rename rend replace_copy rewind rotate_copy search
   search_n set_symmetric_difference setbuf setlocale setvbuf shuffle signbit sleep stable_partition
   strdup strerror strftime strncasecmp strnlen strpbrk strtof strtoul strtoull swab terminate tgamma

@@ -222,6 +222,8 @@ export type StatementNode =
   | TryNode
   | { kind: 'declaration'; line: number; declaration: DeclarationNode }
   | { kind: 'expression'; line: number; expression: ExpressionNode }
-  | { kind: 'return' | 'case'; line: number; value?: ExpressionNode }
+  | { kind: 'return'; line: number; value?: ExpressionNode }
+  /** `default` has no value, and g++'s `case 1 ... 5` has a `lastValue`. */
+  | { kind: 'case'; line: number; value?: ExpressionNode; lastValue?: ExpressionNode }
   | { kind: 'goto' | 'label'; line: number; label: string }
   | { kind: 'break' | 'continue' | 'empty'; line: number };

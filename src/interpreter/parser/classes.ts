@@ -16,7 +16,9 @@ function acceptAccess(parser: Parser): Access | undefined {
 function parseOptionalTypeName(parser: Parser): string | undefined {
   if (parser.isAt('{')) return undefined;
   const name = parser.expectIdentifier();
-  parser.declareName(name, 'type');
+  // `struct edge e;` must not hide a variable that is also called `edge`.
+  if (parser.isAt('{') || parser.isAt(':') || !parser.typeNames.has(name))
+    parser.declareName(name, 'type');
   return name;
 }
 

@@ -119,11 +119,12 @@ function parseSwitchStatement(parser: Parser, keyword: Token): StatementNode {
   return { kind: 'switch', line: keyword.line, value, body: parseBlock(parser) };
 }
 
-/** case: ('case' assignment | 'default') ':' */
+/** case: ('case' assignment ('...' assignment)? | 'default') ':' */
 function parseCaseLabel(parser: Parser, { text, line }: Token): StatementNode {
   const value = text === 'case' ? parseAssignment(parser) : undefined;
+  const lastValue = value && parser.accept('...') ? parseAssignment(parser) : undefined;
   parser.expect(':');
-  return { kind: 'case', line, value };
+  return { kind: 'case', line, value, lastValue };
 }
 
 /** try: 'try' block ('catch' '(' (parameter | '...') ')' block)+ */

@@ -8,8 +8,10 @@ export const HOST_SLOT_BYTES = 8;
 const MAX_SAMPLE_COUNT = 4096;
 
 /** A library object that owns memory beyond its `sizeof`. */
-export abstract class Container {
-  abstract measure(census: Census): void;
+export type Container = { measure: (census: Census) => void };
+
+function isContainer(value: object): value is Container {
+  return 'measure' in value;
 }
 
 /** Adds up the memory that values own, in C++ terms and in the host's. */
@@ -23,7 +25,7 @@ export class Census {
   visit(value: Value): void {
     if (typeof value !== 'object' || value === null) return;
     this.hostBytes += HOST_OBJECT_BYTES;
-    if (value instanceof Container) value.measure(this);
+    if (isContainer(value)) value.measure(this);
     else if (Array.isArray(value) || isTypedStorage(value)) this.visitStorage(value, value.length);
     else if (!('storage' in value) && !('owner' in value))
       for (const field of Object.values(value)) this.visit(field);

@@ -1,4 +1,4 @@
-import { Container, type Census } from './census';
+import { type Container, type Census } from './census';
 import type { Memory } from './memory';
 import {
   FAIL_BIT,
@@ -18,7 +18,7 @@ export const OpenMode = { append: 1, read: 8, write: 16, truncate: 32 } as const
 const DISCARD: ByteSink = { write: () => undefined };
 
 /** Every stream class, and `FILE`. The checker decides which directions a program may use. */
-export class Stream extends Container {
+export class Stream implements Container {
   readonly state = new StreamState();
   readonly input: InputStream;
   readonly output: OutputStream;
@@ -27,7 +27,6 @@ export class Stream extends Container {
   flush: () => void = () => undefined;
 
   constructor(buffer: InputBuffer, sink: ByteSink = DISCARD) {
-    super();
     this.input = new InputStream(buffer, this.state);
     this.output = new OutputStream(sink, this.state);
   }
@@ -40,7 +39,7 @@ export class Stream extends Container {
 
   tie(stream: Pointer): Pointer {
     this.isTied = stream !== NULL;
-    return NULL;
+    return { storage: [this], index: 0 };
   }
 
   close(): this {

@@ -1,7 +1,7 @@
 /** Copies live values into plain data. Nothing here may change the program's state. */
 import { Bitset } from '../runtime/containers/bitset';
 import { ByteString } from '../runtime/containers/byteString';
-import { ListNode } from '../runtime/containers/nodes';
+import type { ListNode } from '../runtime/containers/nodes';
 import { decodeUtf8 } from '../runtime/io';
 import { NULL, type Pointer, type Storage, type Value } from '../runtime/storage';
 import type { ClassType, Variable } from '../typedTree/symbols';
@@ -274,8 +274,8 @@ export class Snapshot {
     if (className.endsWith('iterator')) {
       const isReverse = className.startsWith('reverse');
       const { storage, index } = value as Pointer;
-      const target =
-        value instanceof ListNode ? (isReverse ? value.previous : value).value : storage[index - 1];
+      const node = value as ListNode;
+      const target = node.owner ? (isReverse ? node.previous : node).value : storage?.[index - 1];
       return this.captureTarget(target, elementType, undefined, previous, depth);
     }
     if (type.isHandle || !elementType) return captureText(type.name, previous);

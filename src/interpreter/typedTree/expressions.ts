@@ -19,8 +19,8 @@ export type CodeTemplate = {
   property?: string;
   /** True when the code takes over a new object, which is then no longer a temporary. */
   keepsOperands?: boolean;
-  /** True when the operation is `$0.data[$1]` with a bounds check, which a loop can hoist. */
-  isVectorSubscript?: boolean;
+  /** Set when the operation is `$0.data[$1]` with a bounds check, which a loop can hoist. */
+  subscriptOf?: 'vector' | 'string';
   /** The bounds of an integer result, where they are tighter than its type's. */
   range?: readonly [min: number, max: number];
 };

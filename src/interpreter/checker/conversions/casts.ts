@@ -29,8 +29,18 @@ function areRelated(left: Type, right: Type): boolean {
 function castPointer(checker: Checker, value: Expression, from: PointerType, to: PointerType) {
   const allocation = castAllocation(checker, value, to);
   if (allocation) return allocation;
-  if (!areRelated(getLeafType(from.target), getLeafType(to.target)) && to.target !== VOID) {
+  const target = getLeafType(to.target);
+  const rejectCast = () =>
     rejectUnsupported(value.line, `turning a \`${from.name}\` into a \`${to.name}\``);
+  if (from.target === VOID) {
+    // The cast certainly restores the original type only if no other type ever became a `void*`.
+    checker.finalChecks.push(
+      () => [...checker.erasedTypes].every(type => areRelated(type, target)) || rejectCast()
+    );
+  } else if (target === VOID) {
+    checker.erasedTypes.add(getLeafType(from.target));
+  } else if (!areRelated(getLeafType(from.target), target)) {
+    rejectCast();
   }
   return reinterpret(value, to);
 }

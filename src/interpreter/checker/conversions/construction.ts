@@ -1,7 +1,7 @@
 /** Builds a new value of a type from arguments in `( )` or `{ }`. */
 import { messages } from '../../diagnostics/catalogue';
 import { reject } from '../../diagnostics/programError';
-import { createExpression, type Expression } from '../../typedTree/expressions';
+import { createExpression, createSequence, type Expression } from '../../typedTree/expressions';
 import type { ClassType } from '../../typedTree/symbols';
 import {
   getLeafType,
@@ -16,7 +16,7 @@ import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
 import { findLibraryConstruction } from '../library/members';
 import { findTupleConstruction } from '../library/tuples';
-import { createDefault, toOwned } from '../values';
+import { bindOnce, createDefault, toOwned } from '../values';
 import { findAggregateInitialization } from './aggregates';
 import { findConversion, Rank, type Conversion } from './implicit';
 
@@ -123,19 +123,27 @@ export function findConstruction(
       : findConversion(checker, items[0], type);
   }
   if (!type.isComplete) return undefined;
-  if (type.tupleKind) return findTupleConstruction(checker, type, items, line);
+  if (type.tupleKind) return findTupleConstruction(checker, type, items, line, list !== undefined);
   const { isAggregate, isAbstract } = checker.getClassDetails(type);
   if (isAggregate) return list && findAggregateInitialization(checker, type, list);
   if (isAbstract) return undefined;
   const takesList = type.constructors.some(
     ({ parameterTypes: [first] }) => first && isLibraryClass(first.type, 'initializer_list')
   );
+  // Unlike arguments, the values in braces are evaluated from the left.
+  const findOrderedCall = () => {
+    const effects: Expression[] = [];
+    const isOrdered = list && items.filter(item => item.hasSideEffects).length > 1;
+    const bound = items.map(item =>
+      isOrdered && item.kind !== 'list' && item.hasSideEffects
+        ? bindOnce(checker, item, effects)
+        : item
+    );
+    const call = findConstructorCall(checker, type, bound, line, isConversion);
+    return call && { rank: call.rank, apply: () => createSequence(effects, call.apply()) };
+  };
   const findListCall = () => list && findConstructorCall(checker, type, [list], line, true);
-  return (
-    (takesList ? findListCall() : undefined) ??
-    findConstructorCall(checker, type, items, line, isConversion) ??
-    findListCall()
-  );
+  return (takesList ? findListCall() : undefined) ?? findOrderedCall() ?? findListCall();
 }
 
 /** Like `findConstruction`, for `T x(…)`, `T(…)` and `new T(…)`, where failure is an error. */

@@ -9,6 +9,7 @@ import {
   type Expression,
 } from '../../typedTree/expressions';
 import {
+  getLeafType,
   hasObservableCopy,
   isArithmetic,
   isDerivedFrom,
@@ -68,8 +69,22 @@ function rankPointerConversion(value: Expression, to: PointerType): number | und
   if (isConstTarget && !to.isConstTarget && value.kind !== 'bytes') return undefined;
   const tieBreak = isConstTarget === to.isConstTarget ? 0 : TIE_BREAK;
   if (isSameType(target, to.target)) return Rank.exact + tieBreak;
+  if (from.kind === 'pointer' && from.isIterator) return undefined;
   if (to.target === VOID) return Rank.standard + TIE_BREAK;
   return isDerivedFrom(target, to.target) ? Rank.standard : undefined;
+}
+
+function convertPointer(checker: Checker, pointer: Expression, to: Type): Expression {
+  const from = pointer.type;
+  if (
+    from.kind === 'pointer' &&
+    from.target !== VOID &&
+    to.kind === 'pointer' &&
+    to.target === VOID
+  ) {
+    checker.erasedTypes.add(getLeafType(from.target));
+  }
+  return reinterpret(pointer, to);
 }
 
 function isNullable(type: Type): boolean {
@@ -107,7 +122,7 @@ function findStandardConversion(
   }
   const pointerRank = to.kind === 'pointer' ? rankPointerConversion(value, to) : undefined;
   if (pointerRank !== undefined) {
-    return { rank: pointerRank, apply: () => reinterpret(toValue(checker, value), to) };
+    return { rank: pointerRank, apply: () => convertPointer(checker, toValue(checker, value), to) };
   }
   if (isObjectType(to) && isBaseOf(to, from)) {
     // As an lvalue, the object is copied by a receiver that keeps it, which slices it.

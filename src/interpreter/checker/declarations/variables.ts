@@ -18,7 +18,7 @@ import { isCharacterArrayLiteral } from '../conversions/aggregates';
 import { construct, constructDefault, rejectIncompleteType } from '../conversions/construction';
 import { convertForStorage } from '../conversions/implicit';
 import { checkExpression, checkExpressions, createList } from '../expressions/expressions';
-import { findQualifierScope } from '../names';
+import { findQualifierScope, rejectReservedName } from '../names';
 import { toOwned } from '../values';
 import { declareEntity } from './declarations';
 import { defineBaseType, resolveType } from './typeResolution';
@@ -84,6 +84,7 @@ function introduceVariable(
   }
   if (qualifiers.length > 0)
     reject(line, messages.unknownMember(qualifiers[0].identifier, identifier));
+  rejectReservedName(checker, name);
   const variable = checker.createVariable(identifier, declared);
   if (isStatic) {
     variable.owner = undefined;

@@ -31,7 +31,8 @@ export function rejectOperands(
   if (operator === '>>' && isOutput && !isInput) reject(line, messages.coutWithInputArrows());
   if (leftType === VOID || rightType === VOID) reject(line, messages.voidValue());
   if (operator === '<<' && isOutput) reject(line, messages.cannotPrint(rightType.name));
-  if (isInput && isLibraryClass(rightType, 'output_manipulator')) reject(line, messages.endlInInput());
+  if (isInput && isLibraryClass(rightType, 'output_manipulator'))
+    reject(line, messages.endlInInput());
   if (operator === '>>' && isInput) reject(line, messages.cannotRead(rightType.name));
   if (
     (isInput || isOutput || isLibraryClass(rightType, 'output_manipulator')) &&

@@ -8,6 +8,7 @@ import { isComparisonOperator } from '../constantFolding';
 import { createComparison, createNot } from '../expressions/operators';
 import { toValue } from '../values';
 import { callLibraryMember, matchLibraryMember } from './members';
+import { findFusedOutput } from './outputFusion';
 import { createCandidate, getSignatures, matchCandidates } from './signatures';
 import { compareTuples } from './tuples';
 
@@ -71,6 +72,8 @@ export function findLibraryOperation(
       line
     )?.apply();
   }
+  const fusedOutput = operator === '<<' ? findFusedOutput(left, right) : undefined;
+  if (fusedOutput) return fusedOutput;
   if (isComparisonOperator(operator)) return findComparison(checker, operator, left, right, line);
   return matchLibraryMember(checker, left, name, [right], line)?.apply();
 }

@@ -25,6 +25,7 @@ import { findBestMatch, type Candidate } from '../calls/overloads';
 import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { Rank, type Conversion } from '../conversions/implicit';
+import type { Scope } from '../scope';
 import { bindOnce, createTraits, requireModifiable, toOwned, toValue } from '../values';
 import { createString } from './conversions';
 import { createEquality, createOrdering } from './orderings';
@@ -135,6 +136,20 @@ function convertOperands(
   return locationIndices;
 }
 
+const REARRANGING_NAMES = /sort|^reverse$|permutation|heap|^nth_element$/;
+
+/** Rearranging moves objects between slots, and a reference here would follow its object. */
+function noteRearrangement(checker: Checker, element: Type): void {
+  const { parameters } = checker.context.symbol;
+  for (let scope: Scope | undefined = checker.scope; scope?.parent; scope = scope.parent) {
+    scope.entities.forEach(entity => {
+      const variable = entity.kind === 'variable' ? entity.variable : undefined;
+      if (variable?.isReference && variable.type === element && !parameters.includes(variable))
+        checker.staleReferences.add(variable);
+    });
+  }
+}
+
 function applyCandidate(
   checker: Checker,
   candidate: LibraryCandidate,
@@ -146,6 +161,9 @@ function applyCandidate(
   const { resultWord, isConst, template, name } = signature;
   const isContainer = receiver !== undefined && isObjectType(receiver.type);
   if (isContainer && receiver.isConst && !isConst) reject(line, messages.nonConstMethod(name));
+  const { deduced } = bindings;
+  if (deduced && isObjectType(deduced) && REARRANGING_NAMES.test(name))
+    noteRearrangement(checker, deduced);
   const effects: Expression[] = [];
   const operands = receiver ? [toValue(checker, receiver)] : [];
   const returnsFirstOperand = resultWord === 'Self&';

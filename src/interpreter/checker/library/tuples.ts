@@ -51,10 +51,30 @@ export function getTupleType(
   return type;
 }
 
-function createTuple(type: ClassType, values: Expression[], line: number): Expression {
-  if (values.some(value => needsDestructor(value.type)))
+/** g++ evaluates `{ }` from the left but arguments from the right, as `make_pair(read(), read())` shows. */
+function createTuple(
+  checker: Checker,
+  type: ClassType,
+  values: Expression[],
+  line: number,
+  isList: boolean
+): Expression {
+  if (values.some(value => needsDestructor(value.type))) {
     rejectUnsupported(line, `a \`${type.tupleKind}\` of a class with a destructor`);
-  return createExpression({ kind: 'aggregate' }, type, line, values.map(toOwned));
+  }
+  const effects: Expression[] = [];
+  const isReordered = !isList && values.filter(value => value.hasSideEffects).length > 1;
+  const fields = isReordered
+    ? values
+        .slice()
+        .reverse()
+        .map(value => bindOnce(checker, value, effects))
+        .reverse()
+    : values;
+  return createSequence(
+    effects,
+    createExpression({ kind: 'aggregate' }, type, line, fields.map(toOwned))
+  );
 }
 
 export function makeTuple(
@@ -68,20 +88,21 @@ export function makeTuple(
   if (values.some(({ type }) => type.kind === 'list' || type === VOID))
     reject(line, messages.cannotDeduce());
   const type = getTupleType(checker, tupleKind, values.map(getDecayedType));
-  // g++ evaluates arguments from the right, which shows in `make_pair(read(), read())`.
-  const effects: Expression[] = [];
-  const isOrderVisible = values.filter(value => value.hasSideEffects).length > 1;
-  const read = (value: Expression) =>
-    isOrderVisible ? bindOnce(checker, toValue(checker, value), effects) : toValue(checker, value);
-  const fields = values.slice().reverse().map(read).reverse();
-  return createSequence(effects, createTuple(type, fields, line));
+  return createTuple(
+    checker,
+    type,
+    values.map(value => toValue(checker, value)),
+    line,
+    false
+  );
 }
 
 export function findTupleConstruction(
   checker: Checker,
   type: ClassType,
   values: Expression[],
-  line: number
+  line: number,
+  isList = true
 ): Conversion | undefined {
   if (values.length !== type.fields.length)
     return values.length === 1 ? findTupleConversion(checker, values[0], type) : undefined;
@@ -93,9 +114,11 @@ export function findTupleConstruction(
     rank: Rank.userDefined,
     apply: () =>
       createTuple(
+        checker,
         type,
         conversions.map(({ apply }) => apply()),
-        line
+        line,
+        isList
       ),
   };
 }

@@ -2,7 +2,7 @@ import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { ConditionNode, IfNode, LoopNode, StatementNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
-import { createBlock, type Statement } from '../../typedTree/statements';
+import { createBlock, listChildStatements, type Statement } from '../../typedTree/statements';
 import type { Checker } from '../checker';
 import { convertToCondition } from '../conversions/implicit';
 import { checkDeclaration } from '../declarations/declarations';
@@ -45,6 +45,16 @@ function checkSubstatement(checker: Checker, node: StatementNode): Statement {
   );
 }
 
+/** The body shares the scope of the variables in the loop's brackets, so it cannot redeclare them. */
+function checkLoopBody(checker: Checker, node: StatementNode): Statement {
+  const body = checkSubstatement(checker, node);
+  for (const child of listChildStatements(body)) {
+    const name = child.kind === 'declaration' ? child.variable.name : '';
+    if (checker.scope.entities.has(name)) reject(child.line, messages.redeclaration(name));
+  }
+  return body;
+}
+
 export function checkBranch(checker: Checker, node: StatementNode): Statement {
   return checker.unassignedReads.checkBranch(() => checkSubstatement(checker, node));
 }
@@ -54,7 +64,7 @@ export function checkInLoop<Result>(
   check: (checkBody: (node: StatementNode) => Statement) => Result
 ) {
   checker.context.loopDepth++;
-  const result = check(node => checkSubstatement(checker, node));
+  const result = check(node => checkLoopBody(checker, node));
   checker.context.loopDepth--;
   checker.unassignedReads.finishLoop();
   return result;

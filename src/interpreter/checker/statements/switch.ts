@@ -1,8 +1,9 @@
 import { messages } from '../../diagnostics/catalogue';
-import { reject } from '../../diagnostics/programError';
-import type { SwitchNode } from '../../parser/ast';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import type { StatementNode, SwitchNode } from '../../parser/ast';
 import type { Constant } from '../../typedTree/expressions';
 import type { Statement } from '../../typedTree/statements';
+import type { Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
 import { convertArithmetic, promoteType } from '../conversions/arithmetic';
@@ -10,6 +11,23 @@ import { toBuiltinOperand } from '../expressions/binary';
 import { checkConstant } from '../expressions/expressions';
 import { rejectSkippedInitialization } from './controlFlow';
 import { checkHeaderValue, checkStatement, withSetup } from './statements';
+
+const MAX_CASE_RANGE_LENGTH = 1000;
+
+/** Undefined stands for `default`. */
+function listCaseConstants(
+  checker: Checker,
+  { value, lastValue, line }: StatementNode & { kind: 'case' },
+  type: Type
+): (Constant | undefined)[] {
+  if (!value) return [undefined];
+  const first = foldConversion(checkConstant(checker, value), type, type);
+  if (!lastValue) return [first];
+  const length = Number(checkConstant(checker, lastValue)) - Number(first) + 1;
+  if (length > MAX_CASE_RANGE_LENGTH || typeof first === 'bigint')
+    rejectUnsupported(line, 'a `case` with such a wide range');
+  return Array.from({ length }, (_, offset) => first + offset);
+}
 
 export function checkSwitch(checker: Checker, node: SwitchNode): Statement {
   const setup: Statement[] = [];
@@ -26,13 +44,13 @@ export function checkSwitch(checker: Checker, node: SwitchNode): Statement {
         body.push(...checkStatement(checker, child));
         continue;
       }
-      const constant =
-        child.value && foldConversion(checkConstant(checker, child.value), type, type);
-      if (constants.has(constant))
-        reject(child.line, messages.duplicateCase(String(constant ?? 'default')));
-      constants.add(constant);
       rejectSkippedInitialization(body, child.line);
-      body.push({ kind: 'case', line: child.line, constant });
+      for (const constant of listCaseConstants(checker, child, type)) {
+        if (constants.has(constant))
+          reject(child.line, messages.duplicateCase(String(constant ?? 'default')));
+        constants.add(constant);
+        body.push({ kind: 'case', line: child.line, constant });
+      }
     }
   });
   checker.context.switchDepth--;

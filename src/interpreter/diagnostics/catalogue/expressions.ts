@@ -5,7 +5,8 @@ export const EXPRESSION_MESSAGES = {
     say('`cin` uses `>>`, not `<<`.', 'Turn the arrows round: `cin >> x`.'),
   coutWithInputArrows: () =>
     say('`cout` uses `<<`, not `>>`.', 'Turn the arrows round: `cout << x`.'),
-  endlInInput: () => say('`endl` only works with `cout`.', 'Remove `>> endl`: `cin` skips line breaks by itself.'),
+  endlInInput: () =>
+    say('`endl` only works with `cout`.', 'Remove `>> endl`: `cin` skips line breaks by itself.'),
   cannotPrint: (type: string) =>
     say(`${code('cout')} cannot print a whole ${code(type)}.`, 'Print its parts one at a time.'),
   cannotRead: (type: string) =>

@@ -3,7 +3,12 @@
  * once for a chunk of iterations instead of in each. A guard decides on entry whether the fast form
  * applies; otherwise the ordinary loop runs.
  */
-import { visitExpressions, visitStatements, type Statement, type StatementOf } from '../../typedTree/statements';
+import {
+  visitExpressions,
+  visitStatements,
+  type Statement,
+  type StatementOf,
+} from '../../typedTree/statements';
 import { getIntegerType } from '../../typedTree/typeQueries';
 import { getRange } from '../arithmetic';
 import { getVariableName, type Emitter } from '../emitter';
@@ -27,7 +32,10 @@ const MAX_BODY_COST = 8;
 
 export function isInnermost(body: Statement): boolean {
   let isSimple = true;
-  visitStatements(body, ({ kind }) => (isSimple &&= kind !== 'loop' && kind !== 'label' && kind !== 'goto'));
+  visitStatements(
+    body,
+    ({ kind }) => (isSimple &&= kind !== 'loop' && kind !== 'label' && kind !== 'goto')
+  );
   visitExpressions(body, ({ kind }) => (isSimple &&= kind !== 'lambda'));
   return isSimple;
 }
@@ -45,18 +53,26 @@ function emitGuardedBody(emitter: Emitter, guard: LoopGuard, emit: () => string)
   const { frame } = emitter;
   frame.hoisted = guard.hoisted;
   frame.hoistedRows = guard.hoistedRows;
+  emitter.ranges.provenNumbers = guard.provenNumbers;
   const code = emit();
+  emitter.ranges.provenNumbers = new Set();
   frame.hoisted = new Map();
   frame.hoistedRows = new Map();
   return code;
 }
 
 /** Returns `if (guard) { fast loop } else `, or nothing if the loop does not qualify. */
-export function emitChunkedLoop(emitter: Emitter, { body, line }: StatementOf<'loop'>, loop: CountedLoop): string {
+export function emitChunkedLoop(
+  emitter: Emitter,
+  { body, line }: StatementOf<'loop'>,
+  loop: CountedLoop
+): string {
   const { direction, isInclusive, bound, stride, comparedCounter, update } = loop;
-  if (!isInnermost(body) || estimateCost(body) > MAX_BODY_COST || loop.counter.isCaptured) return '';
+  if (!isInnermost(body) || estimateCost(body) > MAX_BODY_COST || loop.counter.isCaptured)
+    return '';
   const invariants = new LoopInvariants(loop, body);
-  const isPlainStride = stride.kind === 'constant' || (stride.kind === 'variable' && invariants.isInvariant(stride));
+  const isPlainStride =
+    stride.kind === 'constant' || (stride.kind === 'variable' && invariants.isInvariant(stride));
   if (!invariants.isInvariant(bound) || !isPlainStride) return '';
 
   const counter = getVariableName(loop.counter);
@@ -66,7 +82,8 @@ export function emitChunkedLoop(emitter: Emitter, { body, line }: StatementOf<'l
   const counterRange = getRange(emitter, update.operands[0]);
   const isNonNegative = counterRange[0] >= 0 || !getIntegerType(comparedCounter.type).isSigned;
   const allowed: Range = [isNonNegative ? 0 : -MAX_COUNTER_MAGNITUDE, MAX_COUNTER_MAGNITUDE];
-  const getSide = (sign: number): Range => (sign > 0 ? [-Infinity, allowed[1]] : [allowed[0], Infinity]);
+  const getSide = (sign: number): Range =>
+    sign > 0 ? [-Infinity, allowed[1]] : [allowed[0], Infinity];
   const getDistance = (end: string) => (direction > 0 ? `${end}-${counter}` : `${counter}-${end}`);
   const guard = new LoopGuard(emitter, loop, invariants, last);
   const tests = [
@@ -79,7 +96,9 @@ export function emitChunkedLoop(emitter: Emitter, { body, line }: StatementOf<'l
   guard.visitStatement(body, true);
 
   const [breakLabel, continueLabel] = [emitter.createName('l'), emitter.createName('l')];
-  const bodyCode = emitGuardedBody(emitter, guard, () => emitLoopBody(emitter, body, { breakLabel, continueLabel }, loop, allowed));
+  const bodyCode = emitGuardedBody(emitter, guard, () =>
+    emitLoopBody(emitter, body, { breakLabel, continueLabel }, loop, allowed)
+  );
   const cost = estimateCost(body);
   const chunk = `${chunkLast}=${counter}${forward}${CHUNK_LENGTH}*${step};if(${last}${notPast}${chunkLast})${chunkLast}=${last};`;
   const fuelCheck = emitFuelCheck(`(${getDistance(chunkLast)})*(${cost}/${step})+1`, line);

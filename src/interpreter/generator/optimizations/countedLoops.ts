@@ -1,5 +1,11 @@
 /** Recognises `for (…; i < bound; i += step)`, which the other loop optimisations build on. */
-import { collectEffects, holdsForCallTree, noteEffects, writesOnlyLocals, type Effects } from '../../typedTree/effects';
+import {
+  collectEffects,
+  holdsForCallTree,
+  noteEffects,
+  writesOnlyLocals,
+  type Effects,
+} from '../../typedTree/effects';
 import type { Expression } from '../../typedTree/expressions';
 import { visitOperands, type StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
@@ -21,7 +27,9 @@ export type CountedLoop = {
 
 /** True when the functions that are called change only their own variables. */
 export function makesOnlyHarmlessCalls({ callees, hasIndirectCall }: Effects): boolean {
-  return !hasIndirectCall && [...callees].every(callee => holdsForCallTree(callee, writesOnlyLocals));
+  return (
+    !hasIndirectCall && [...callees].every(callee => holdsForCallTree(callee, writesOnlyLocals))
+  );
 }
 
 /** True when nothing with these effects can change the variable. */

@@ -11,7 +11,7 @@ import { emitLeafCount, emitLength, type ArrayPosition } from '../arrays';
 import { getVariableName, isAtomic, type Emitter } from '../emitter';
 import { emitValue } from '../expressions';
 import type { CountedLoop } from './countedLoops';
-import { isVectorSubscript, type LoopInvariants } from './loopInvariants';
+import { isStringSubscript, isVectorSubscript, type LoopInvariants } from './loopInvariants';
 import { isSafe } from './valueRanges';
 
 /** `factor * counter + offset`. Both are code, and `factor` is '0' for an invariant. */
@@ -31,12 +31,17 @@ function multiplyCode(left: string, right: string): string {
 
 function evaluateAt({ factor, offset }: LinearIndex, counter: string): string {
   if (factor === '0') return offset;
-  return factor === '(0-1)' ? addCode(offset, '-', counter) : addCode(multiplyCode(factor, counter), '+', offset);
+  return factor === '(0-1)'
+    ? addCode(offset, '-', counter)
+    : addCode(multiplyCode(factor, counter), '+', offset);
 }
 
 function containsJump(statement: Statement): boolean {
   let hasJump = false;
-  visitStatements(statement, ({ kind }) => (hasJump ||= kind === 'break' || kind === 'continue' || kind === 'return'));
+  visitStatements(
+    statement,
+    ({ kind }) => (hasJump ||= kind === 'break' || kind === 'continue' || kind === 'return')
+  );
   return hasJump;
 }
 
@@ -45,6 +50,7 @@ export class LoopGuard {
   readonly tests = new Set<string>();
   readonly hoisted = new Map<Expression, string>();
   readonly hoistedRows = new Map<Expression, ArrayPosition>();
+  readonly provenNumbers = new Set<Expression>();
   private readonly namesByCode = new Map<string, string>();
   private readonly counter: string;
 
@@ -75,7 +81,9 @@ export class LoopGuard {
     // An address needs the location itself, so only what leads to it is hoisted.
     const children = kind === 'address' ? operands[0].operands : operands;
     const isBranching = kind === 'logical' || kind === 'conditional';
-    children.forEach((child, index) => this.visitExpression(child, isCertain && !(isBranching && index > 0)));
+    children.forEach((child, index) =>
+      this.visitExpression(child, isCertain && !(isBranching && index > 0))
+    );
   }
 
   private hoist(expression: Expression, isCertain: boolean): boolean {
@@ -84,28 +92,54 @@ export class LoopGuard {
       if (code) this.hoisted.set(expression, code);
       return code !== undefined;
     }
-    const row = expression.kind === 'element' ? this.locateElement(expression, isCertain) : undefined;
-    if (row) this.hoistedRows.set(expression, { base: row.storage, isPointer: false, offset: this.emitIndex(row.index) });
+    const row =
+      expression.kind === 'element' ? this.locateElement(expression, isCertain) : undefined;
+    if (row)
+      this.hoistedRows.set(expression, {
+        base: row.storage,
+        isPointer: false,
+        offset: this.emitIndex(row.index),
+      });
     return row !== undefined;
   }
 
   private findHoistedCode(expression: Expression, isCertain: boolean): string | undefined {
     const { kind, type } = expression;
     if (kind === 'variable' || kind === 'constant') return undefined;
-    if (isObjectType(type) && this.invariants.isSameObject(expression)) return this.hoistObject(expression);
+    if (isObjectType(type) && this.invariants.isSameObject(expression))
+      return this.hoistObject(expression);
     if (this.isHoistable(expression)) return this.define(emitValue(this.emitter, expression));
     // Objects in a built-in array may not exist yet, so reading one keeps its check.
     if (isObjectType(type) && !isVectorSubscript(expression)) return undefined;
-    const location = kind === 'element' ? this.locateElement(expression, isCertain) : this.locateIndirectly(expression, isCertain);
-    return location && `${location.storage}[${this.emitIndex(location.index)}]`;
+    const location =
+      kind === 'element'
+        ? this.locateElement(expression, isCertain)
+        : this.locateIndirectly(expression, isCertain);
+    const code = location && `${location.storage}[${this.emitIndex(location.index)}]`;
+    return code && this.invariants.isUnchangedElement(expression)
+      ? this.hoistValue(expression, code)
+      : code;
+  }
+
+  /** The guard also shows that a 64-bit value is a number, which saves testing it in each iteration. */
+  private hoistValue(expression: Expression, code: string): string {
+    const name = this.define(code);
+    if (expression.type.kind === 'integer' && !isSafe(getRange(this.emitter, expression))) {
+      this.tests.add(`typeof ${name}==="number"`);
+      this.provenNumbers.add(expression);
+    }
+    return name;
   }
 
   /** True for invariant arithmetic that cannot fail. */
   private isHoistable(expression: Expression): boolean {
     const canFail = (node: Expression): boolean => {
-      const isDivision = node.kind === 'arithmetic' && '/%'.includes(node.operator) && node.type.kind !== 'float';
+      const isDivision =
+        node.kind === 'arithmetic' && '/%'.includes(node.operator) && node.type.kind !== 'float';
       if (isDivision && getRange(this.emitter, node.operands[1])[0] <= 0) return true;
-      return node.kind === 'intrinsic' ? node.operands[0].kind !== 'variable' : node.operands.some(canFail);
+      return node.kind === 'intrinsic'
+        ? node.operands[0].kind !== 'variable'
+        : node.operands.some(canFail);
     };
     return this.invariants.isInvariant(expression) && !canFail(expression);
   }
@@ -117,69 +151,114 @@ export class LoopGuard {
       const owner = this.hoistObject(operands[0]);
       return owner && this.define(`${owner}.${object.field.property}`);
     }
-    const location = object.kind === 'element' ? this.locateElement(object, true) : this.locateIndirectly(object, true);
+    const location =
+      object.kind === 'element'
+        ? this.locateElement(object, true)
+        : this.locateIndirectly(object, true);
     const name = location && this.define(`${location.storage}[${location.index.offset}]`);
     if (name) this.tests.add(`${name}!==undefined`);
     return name;
   }
 
   /** Locates an element or row of a built-in array, each of whose indices the guard can test. */
-  private locateElement(element: Expression, isCertain: boolean): { storage: string; index: LinearIndex } | undefined {
+  private locateElement(
+    element: Expression,
+    isCertain: boolean
+  ): { storage: string; index: LinearIndex } | undefined {
     const [array, indexExpression] = element.operands;
     if (array.type.kind !== 'array') return undefined;
-    const storage = array.kind !== 'element' && this.invariants.isSameObject(array) && this.hoistObject(array);
-    const row = array.kind === 'element' ? this.locateElement(array, isCertain) : storage && { storage, index: { factor: '0', offset: '0' } };
+    const storage =
+      array.kind !== 'element' && this.invariants.isSameObject(array) && this.hoistObject(array);
+    const row =
+      array.kind === 'element'
+        ? this.locateElement(array, isCertain)
+        : storage && { storage, index: { factor: '0', offset: '0' } };
     const index = row && this.findLinearIndex(indexExpression);
     if (!row || !index) return undefined;
     const length = emitLength(array.type);
-    if (!this.require(index, isCertain, position => `${position}>=0&&${position}<${length}`)) return undefined;
+    if (!this.require(index, isCertain, position => `${position}>=0&&${position}<${length}`))
+      return undefined;
     const stride = emitLeafCount(element.type);
-    const combine = (key: keyof LinearIndex) => addCode(row.index[key], '+', multiplyCode(index[key], stride));
-    return { storage: row.storage, index: { factor: combine('factor'), offset: combine('offset') } };
+    const combine = (key: keyof LinearIndex) =>
+      addCode(row.index[key], '+', multiplyCode(index[key], stride));
+    return {
+      storage: row.storage,
+      index: { factor: combine('factor'), offset: combine('offset') },
+    };
   }
 
-  /** Locates `vector[index]` or `pointer[index]`, whose storage reads as `undefined` outside its bounds. */
-  private locateIndirectly(expression: Expression, isCertain: boolean): { storage: string; index: LinearIndex } | undefined {
+  /** Locates `vector[index]`, `string[index]` or `pointer[index]`, whose storage reads as `undefined` outside its bounds. */
+  private locateIndirectly(
+    expression: Expression,
+    isCertain: boolean
+  ): { storage: string; index: LinearIndex } | undefined {
     const { invariants, emitter } = this;
     const [base, indexExpression] = expression.operands;
-    const isPointer = expression.kind === 'dereference' && indexExpression && base.kind === 'variable' && invariants.isInvariant(base);
-    const isVector = isVectorSubscript(expression) && invariants.isSameObject(base);
+    const isPointer =
+      expression.kind === 'dereference' &&
+      indexExpression &&
+      base.kind === 'variable' &&
+      invariants.isInvariant(base);
+    const dataCall =
+      isStringSubscript(expression) &&
+      invariants.stringDataMethod &&
+      `${invariants.stringDataMethod}()`;
+    const isVector = (dataCall || isVectorSubscript(expression)) && invariants.isSameObject(base);
     if (!invariants.keepsStorage || !(isPointer || isVector)) return undefined;
     const owner = isPointer ? emitValue(emitter, base) : this.hoistObject(base);
     const ownIndex = owner && this.findLinearIndex(indexExpression);
     if (!ownIndex) return undefined;
-    const storage = this.define(`${owner}.${isPointer ? 'storage' : 'data'}`);
-    const index = isPointer ? { ...ownIndex, offset: this.define(addCode(`${owner}.index`, '+', ownIndex.offset)) } : ownIndex;
+    const storage = this.define(`${owner}.${isPointer ? 'storage' : dataCall || 'data'}`);
+    const index = isPointer
+      ? { ...ownIndex, offset: this.define(addCode(`${owner}.index`, '+', ownIndex.offset)) }
+      : ownIndex;
     // A vector that has shrunk may still have values past its size.
-    const test = (position: string) => (isPointer ? `${storage}[${position}]!==undefined` : `${position}>=0&&${position}<${owner}.size`);
+    const test = (position: string) =>
+      isPointer
+        ? `${storage}[${position}]!==undefined`
+        : `${position}>=0&&${position}<${owner}.size`;
     return this.require(index, isCertain, test) ? { storage, index } : undefined;
   }
 
   /** Adds the tests for both ends of the index's range, unless the access may be skipped there. */
-  private require(index: LinearIndex, isCertain: boolean, test: (position: string) => string): boolean {
+  private require(
+    index: LinearIndex,
+    isCertain: boolean,
+    test: (position: string) => string
+  ): boolean {
     const tests = [this.counter, this.last].map(counter => test(evaluateAt(index, counter)));
-    if (!isCertain && index.factor !== '0' && !tests.every(code => this.tests.has(code))) return false;
+    if (!isCertain && index.factor !== '0' && !tests.every(code => this.tests.has(code)))
+      return false;
     for (const code of tests) this.tests.add(code);
     return true;
   }
 
   private findLinearIndex(expression: Expression): LinearIndex | undefined {
     const { operands, type } = expression;
-    if (expression.kind === 'variable' && expression.variable === this.loop.counter) return { factor: '1', offset: '0' };
+    if (expression.kind === 'variable' && expression.variable === this.loop.counter)
+      return { factor: '1', offset: '0' };
     if (this.isHoistable(expression)) {
       const offset = this.define(emitValue(this.emitter, expression));
-      if (!isSafe(getRange(this.emitter, expression))) this.tests.add(`typeof ${offset}==="number"`);
+      if (!isSafe(getRange(this.emitter, expression)))
+        this.tests.add(`typeof ${offset}==="number"`);
       return { factor: '0', offset };
     }
     // An index that lands in range is the same with or without wrapping, except through a narrow type.
     const { size, isSigned } = getIntegerType(type);
     if (type.kind !== 'integer' || size < 4 || (size === 4 && !isSigned)) return undefined;
-    if (expression.kind === 'convert') return operands[0].type.kind === 'integer' ? this.findLinearIndex(operands[0]) : undefined;
+    if (expression.kind === 'convert')
+      return operands[0].type.kind === 'integer' ? this.findLinearIndex(operands[0]) : undefined;
     if (expression.kind !== 'arithmetic' || !'+-'.includes(expression.operator)) return undefined;
     const left = this.findLinearIndex(operands[0]);
     const right = left && this.findLinearIndex(operands[1]);
     const { operator } = expression;
-    return left && right && { factor: addCode(left.factor, operator, right.factor), offset: addCode(left.offset, operator, right.offset) };
+    return (
+      left &&
+      right && {
+        factor: addCode(left.factor, operator, right.factor),
+        offset: addCode(left.offset, operator, right.offset),
+      }
+    );
   }
 
   private emitIndex({ factor, offset }: LinearIndex): string {

@@ -2,12 +2,43 @@
 import type { Expression } from '../../typedTree/expressions';
 import { visitExpressions, visitStatements, type Statement } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
-import { isObjectType } from '../../typedTree/typeQueries';
+import { isObjectType, ownsMemory } from '../../typedTree/typeQueries';
 import { BOOL } from '../../typedTree/types';
 import { isUnchangedBy, makesOnlyHarmlessCalls, type CountedLoop } from './countedLoops';
 
 export function isVectorSubscript(expression: Expression): boolean {
-  return expression.kind === 'intrinsic' && expression.template.isVectorSubscript === true;
+  return expression.kind === 'intrinsic' && expression.template.subscriptOf === 'vector';
+}
+
+export function isStringSubscript(expression: Expression): boolean {
+  return expression.kind === 'intrinsic' && expression.template.subscriptOf === 'string';
+}
+
+function writesCharacter(expression: Expression): boolean {
+  const { kind, operands } = expression;
+  if (kind === 'assign' || kind === 'update') return isStringSubscript(operands[0]);
+  return (
+    expression.kind === 'intrinsic' &&
+    !!expression.locationIndices?.some(index => isStringSubscript(operands[index]))
+  );
+}
+
+/** True when the expression may use a string's text, or change a character in some other way. */
+function usesWholeString(expression: Expression): boolean {
+  const { kind, operands } = expression;
+  if (
+    expression.kind === 'intrinsic' &&
+    (isStringSubscript(expression) || expression.template.code === '$0.size')
+  )
+    return false;
+  if (isVectorSubscript(expression) || kind === 'field' || kind === 'element') return false;
+  const passesCharacter =
+    (kind === 'address' || kind === 'sequence') && operands.some(isStringSubscript);
+  return (
+    passesCharacter ||
+    'callee' in expression ||
+    operands.some(({ type }) => ownsMemory(type) && !type.name.endsWith('stream'))
+  );
 }
 
 /** True when the expression may resize a container, replace an object or free memory. */
@@ -15,13 +46,17 @@ function changesStorage(expression: Expression): boolean {
   if (expression.kind === 'assign') return isObjectType(expression.type);
   if (expression.kind !== 'intrinsic' || expression.isPure) return false;
   return expression.operands.some(({ type }) =>
-    type.kind === 'library' ? !type.className.endsWith('stream') : type.kind === 'class' || type.kind === 'pointer'
+    type.kind === 'library'
+      ? !type.className.endsWith('stream')
+      : type.kind === 'class' || type.kind === 'pointer'
   );
 }
 
 export class LoopInvariants {
   /** True when every container keeps its size and storage throughout the loop. */
   readonly keepsStorage: boolean;
+  /** The method that gives a string's bytes for the whole loop, if the loop can use them directly. */
+  readonly stringDataMethod?: 'getReadableData' | 'getWritableData';
   private readonly declaredVariables = new Set<Variable>();
 
   constructor(
@@ -29,7 +64,11 @@ export class LoopInvariants {
     body: Statement
   ) {
     let keepsStorage = makesOnlyHarmlessCalls(loop.effects);
+    let writesCharacters = false;
+    let usesWholeStrings = false;
     visitExpressions(body, expression => {
+      writesCharacters ||= writesCharacter(expression);
+      usesWholeStrings ||= usesWholeString(expression);
       keepsStorage &&= !changesStorage(expression);
       if (expression.kind === 'initialize') this.declaredVariables.add(expression.variable);
     });
@@ -37,6 +76,8 @@ export class LoopInvariants {
       if (statement.kind === 'declaration') this.declaredVariables.add(statement.variable);
     });
     this.keepsStorage = keepsStorage;
+    if (!usesWholeStrings)
+      this.stringDataMethod = writesCharacters ? 'getWritableData' : 'getReadableData';
   }
 
   /** True for a number or pointer that is the same in every iteration. Evaluating it may fail. */
@@ -47,15 +88,38 @@ export class LoopInvariants {
       case 'constant':
         return true;
       case 'variable':
-        return expression.variable !== this.loop.counter && isUnchangedBy(expression.variable, this.loop.effects);
+        return (
+          expression.variable !== this.loop.counter &&
+          isUnchangedBy(expression.variable, this.loop.effects)
+        );
       case 'arithmetic':
       case 'convert':
         return type !== BOOL && operands.every(operand => this.isInvariant(operand));
       case 'intrinsic':
-        return expression.template.code === '$0.size' && this.keepsStorage && this.isSameObject(operands[0]);
+        return (
+          expression.template.code === '$0.size' &&
+          this.keepsStorage &&
+          this.isSameObject(operands[0])
+        );
       default:
         return false;
     }
+  }
+
+  /** True for an element at a fixed position of an array or vector that the loop only reads. */
+  isUnchangedElement(expression: Expression): boolean {
+    const { effects } = this.loop;
+    let owner = expression;
+    while (owner.kind === 'element' || isVectorSubscript(owner)) owner = owner.operands[0];
+    if (owner === expression || owner.kind !== 'variable' || !this.isSameObject(expression))
+      return false;
+    const { variable } = owner;
+    // A reference may be another name for any object.
+    const mayAlias = (written: Variable) =>
+      written === variable ||
+      (isObjectType(written.type) && written.isReference) ||
+      (variable.isReference && (isObjectType(written.type) || written.type.kind === 'array'));
+    return !effects.hasUnknownWrite && ![...effects.writtenVariables].some(mayAlias);
   }
 
   /** True for an array or object that is the same one in every iteration, whatever happens inside it. */

@@ -93,6 +93,7 @@ export class ValueRanges {
   private readonly variableRanges = new Map<Variable, Range>();
   /** Narrower ranges that hold in the code being emitted, because a guard has just tested them. */
   readonly assumptions = new Map<Variable, Range>();
+  provenNumbers = new Set<Expression>();
   private isInferring = false;
 
   constructor(functions: FunctionSymbol[]) {
@@ -103,6 +104,8 @@ export class ValueRanges {
   getRange(expression: Expression, current?: Expression): Range {
     const typeRange = getTypeRange(expression.type);
     if (typeRange === UNBOUNDED) return typeRange;
+    if (!this.isInferring && this.provenNumbers.has(expression))
+      return intersect(typeRange, SAFE_RANGE);
     const range = this.computeRange(expression, current);
     return isWithin(range, typeRange) && (isSafe(range) || expression.kind === 'constant')
       ? range

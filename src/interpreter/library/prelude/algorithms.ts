@@ -83,6 +83,9 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     O set_intersection(I a, I aLast, J b, J bLast, O out) { while (a != aLast && b != bLast) { if (*a < *b) ++a; else if (*b < *a) ++b; else { *out = *a++; ++out; ++b; } } return out; }
     O set_difference(I a, I aLast, J b, J bLast, O out) { while (a != aLast && b != bLast) { if (*a < *b) { *out = *a++; ++out; } else { if (!(*b < *a)) ++a; ++b; } } return copy(a, aLast, out); }`,
 
+  cstdlib: `
+    void qsort(T* first, long count, long size, F compare) { stable_sort(first, first + count, [&](T& a, T& b) { return compare(&a, &b) < 0; }); }`,
+
   numeric: `
     T accumulate(I first, I last, T total) { for (; first != last; ++first) total = total + *first; return total; }
     T accumulate(I first, I last, T total, F combine) { for (; first != last; ++first) total = combine(total, *first); return total; }

@@ -1,5 +1,5 @@
 import { countOnes } from '../bits';
-import { Container, type Census } from '../census';
+import { type Container, type Census } from '../census';
 import { throwLibraryException } from '../exceptions';
 import { fail } from '../failures';
 import { normalizeInteger, type IntegerValue } from '../io/integers';
@@ -22,14 +22,13 @@ class BitReference {
   }
 }
 
-export class Bitset extends Container {
+export class Bitset implements Container {
   private readonly words: Int32Array;
 
   constructor(
     private readonly memory: Memory,
     readonly size: number
   ) {
-    super();
     memory.reserve(size / 8, size / 8 + 128);
     this.words = new Int32Array(Math.ceil(size / 32));
   }

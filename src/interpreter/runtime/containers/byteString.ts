@@ -1,4 +1,4 @@
-import { Container, HOST_SLOT_BYTES, type Census } from '../census';
+import { type Container, HOST_SLOT_BYTES, type Census } from '../census';
 import { throwLibraryException } from '../exceptions';
 import { fail } from '../failures';
 import type { Memory } from '../memory';
@@ -17,7 +17,7 @@ const INLINE_CAPACITY = 15;
  * print. `data`, an array of signed `char` values, is quick to index and change. Either is built
  * from the other on demand; a change to `data` sets `text` to null.
  */
-export class ByteString extends Container {
+export class ByteString implements Container {
   data = NO_DATA;
   size: number;
   /** The length of `data`. Its slots past `size` hold `undefined`. */
@@ -30,7 +30,6 @@ export class ByteString extends Container {
     private readonly memory: Memory,
     public text: string | null
   ) {
-    super();
     this.size = text?.length ?? 0;
   }
 
@@ -58,6 +57,11 @@ export class ByteString extends Container {
     if (this.text === null) return this.data[index];
     if (++this.slowReadCount > this.size / 2 + 16) this.buildData();
     return (this.text.charCodeAt(index) << 24) >> 24;
+  }
+
+  getReadableData(): Value[] {
+    this.buildData();
+    return this.data;
   }
 
   getWritableData(): Value[] {

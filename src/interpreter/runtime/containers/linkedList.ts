@@ -2,13 +2,21 @@ import { mergeSort } from '../algorithms/mergeSort';
 import { HOST_OBJECT_BYTES, type Census } from '../census';
 import { fail } from '../failures';
 import type { Comparison, Value } from '../storage';
-import { adoptNodes, ListNode, listNodes, listRange } from './nodes';
+import {
+  adoptNodes,
+  createEndNode,
+  linkBefore,
+  listNodes,
+  listRange,
+  unlink,
+  type ListNode,
+} from './nodes';
 import { Sequence } from './sequence';
 
 const LINK_BYTES = 16;
 
 export class LinkedList extends Sequence {
-  readonly end: ListNode = new ListNode(this, undefined);
+  readonly end: ListNode = createEndNode(this);
 
   /** A list links its nodes at once. */
   settle(): void {}
@@ -59,8 +67,8 @@ export class LinkedList extends Sequence {
     this.checkPosition(position, line);
     for (const node of first ? listRange(source, first, last, line) : source.listNodes()) {
       if (node === position) continue;
-      node.unlink();
-      node.linkBefore(position);
+      unlink(node);
+      linkBefore(node, position);
       node.owner = this;
       source.size--;
       this.size++;
@@ -137,17 +145,17 @@ export class LinkedList extends Sequence {
 
   private relink(list: ListNode[]): void {
     this.end.next = this.end.previous = this.end;
-    for (const node of list) node.linkBefore(this.end);
+    for (const node of list) linkBefore(node, this.end);
   }
 
   private insertBefore(position: ListNode, value: Value): void {
     this.traits.memory.reserve(this.traits.size + LINK_BYTES, 2 * HOST_OBJECT_BYTES);
-    new ListNode(this, value).linkBefore(position);
+    linkBefore({ owner: this, value, next: position, previous: position }, position);
     this.size++;
   }
 
   private eraseNode(node: ListNode): void {
-    node.unlink();
+    unlink(node);
     node.value = undefined;
     this.size--;
   }

@@ -9,26 +9,24 @@ export type NodeOwner = {
 };
 
 /** A node of a circular list. The `end` node and erased nodes have no `value`. */
-export class ListNode {
-  next: ListNode = this;
-  previous: ListNode = this;
+export type ListNode = { owner: NodeOwner; value: Value; next: ListNode; previous: ListNode };
 
-  constructor(
-    public owner: NodeOwner,
-    public value: Value
-  ) {}
+export function createEndNode(owner: NodeOwner): ListNode {
+  const end = { owner, value: undefined } as ListNode;
+  end.next = end.previous = end;
+  return end;
+}
 
-  linkBefore(next: ListNode): void {
-    this.previous = next.previous;
-    this.next = next;
-    next.previous.next = this;
-    next.previous = this;
-  }
+export function linkBefore(node: ListNode, next: ListNode): void {
+  node.previous = next.previous;
+  node.next = next;
+  next.previous.next = node;
+  next.previous = node;
+}
 
-  unlink(): void {
-    this.previous.next = this.next;
-    this.next.previous = this.previous;
-  }
+export function unlink({ previous, next }: ListNode): void {
+  previous.next = next;
+  next.previous = previous;
 }
 
 export function listNodes(end: ListNode): ListNode[] {

@@ -1,4 +1,4 @@
-import { Container, HOST_OBJECT_BYTES, HOST_SLOT_BYTES } from '../census';
+import { HOST_OBJECT_BYTES, HOST_SLOT_BYTES } from '../census';
 import { throwLibraryException } from '../exceptions';
 import type { Traits, Value } from '../storage';
 import type { Vector } from './vector';
@@ -24,12 +24,10 @@ export function checkLength(length: number, line: number): void {
 }
 
 /** What `vector`, `deque` and `list` share, written in terms of their two ends. */
-export abstract class Sequence extends Container {
+export abstract class Sequence {
   size = 0;
 
-  constructor(readonly traits: Traits) {
-    super();
-  }
+  constructor(readonly traits: Traits) {}
 
   abstract clear(): void;
   abstract pushBack(value: Value): void;

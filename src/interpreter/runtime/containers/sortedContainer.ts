@@ -1,11 +1,10 @@
-import { Container, HOST_OBJECT_BYTES, type Census } from '../census';
+import { type Container, HOST_OBJECT_BYTES, type Census } from '../census';
 import { compare } from '../comparisons';
-import { fail } from '../failures';
 import type { Comparison, Traits, Value } from '../storage';
 import type { ByteString } from './byteString';
-import { adoptNodes, ListNode, listNodes, listRange } from './nodes';
+import { adoptNodes, createEndNode, listNodes, listRange, type ListNode } from './nodes';
 import { swapContents } from './sequence';
-import { Treap, TreeNode } from './treap';
+import { createTreeNode, Treap, type TreeNode } from './treap';
 import type { Vector } from './vector';
 
 type Entry = { first: Value; second: Value };
@@ -25,9 +24,9 @@ const PRIMITIVE_ORDERINGS = new Map([
  * `set`, `map` and their multi and unordered forms. Most programs only look keys up, so primitive
  * keys go into a hash index, and join the tree only when an operation needs their order.
  */
-export class SortedContainer extends Container {
+export class SortedContainer implements Container {
   size = 0;
-  readonly end: ListNode = new ListNode(this, undefined);
+  readonly end: ListNode = createEndNode(this);
   private tree: Treap;
   private hashIndex?: Map<Value, TreeNode>;
   private unlinkedNodes: TreeNode[] = [];
@@ -41,7 +40,6 @@ export class SortedContainer extends Container {
     private ordering: Comparison,
     private readonly isMulti: boolean
   ) {
-    super();
     const primitiveOrdering = PRIMITIVE_ORDERINGS.get(ordering);
     this.tree = new Treap(primitiveOrdering ?? ordering, this.end);
     this.hasTextKeys = primitiveOrdering !== undefined && primitiveOrdering !== ordering;
@@ -92,7 +90,7 @@ export class SortedContainer extends Container {
   /** `map[key]`: returns the entry, adding it if it is missing. */
   access(key: Value): Value {
     const nodeKey = this.hasTextKeys ? this.toKey(key) : key;
-    const node = this.findNode(nodeKey);
+    const node = this.hashIndex ? this.hashIndex.get(nodeKey) : this.findNode(nodeKey);
     if (node) return node.value;
     const first = this.keyTraits.copy(key);
     return this.addNode(
@@ -117,8 +115,7 @@ export class SortedContainer extends Container {
     this.settle();
     const erased = listRange(this, first, last, line);
     const next = last ?? first.next;
-    for (const node of erased)
-      this.removeNode(node instanceof TreeNode ? node : fail.iterator(line));
+    for (const node of erased) this.removeNode(node as TreeNode);
     return next;
   }
 
@@ -204,7 +201,7 @@ export class SortedContainer extends Container {
 
   private addNode(element: Value, key: Value): TreeNode {
     this.keyTraits.memory.reserve(this.getNodeBytes(), HOST_NODE_BYTES);
-    const node = new TreeNode(this, element, key);
+    const node = createTreeNode(this, element, key);
     this.size++;
     if (!this.isHashable) {
       this.tree.insertBefore(node, this.tree.findUpperBound(key));

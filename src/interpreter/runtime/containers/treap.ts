@@ -1,20 +1,29 @@
+import { compare } from '../comparisons';
 import type { Comparison, Value } from '../storage';
-import { ListNode, type NodeOwner } from './nodes';
+import { linkBefore, unlink, type ListNode, type NodeOwner } from './nodes';
 
-export class TreeNode extends ListNode {
-  left?: TreeNode = undefined;
-  right?: TreeNode = undefined;
-  parent?: TreeNode = undefined;
+export type TreeNode = ListNode & {
+  key: Value;
+  left: TreeNode | undefined;
+  right: TreeNode | undefined;
+  parent: TreeNode | undefined;
   /** Zero until the node is in the tree. */
-  priority = 0;
+  priority: number;
+};
 
-  constructor(
-    owner: NodeOwner,
-    value: Value,
-    readonly key: Value
-  ) {
-    super(owner, value);
-  }
+export function createTreeNode(owner: NodeOwner, value: Value, key: Value): TreeNode {
+  const { end } = owner;
+  return {
+    owner,
+    value,
+    key,
+    next: end,
+    previous: end,
+    left: undefined,
+    right: undefined,
+    parent: undefined,
+    priority: 0,
+  };
 }
 
 /** A search tree that random priorities keep balanced. Its nodes are also linked in order. */
@@ -30,9 +39,11 @@ export class Treap {
   /** The first node whose key is not less than `key`, if any. */
   findLowerBound(key: Value): TreeNode | undefined {
     const { isLess } = this;
+    const isAscending = isLess === compare.less;
     let bound: TreeNode | undefined;
     for (let node = this.root; node;) {
-      if (isLess(node.key, key)) node = node.right;
+      if (isAscending ? (node.key as number) < (key as number) : isLess(node.key, key))
+        node = node.right;
       else node = (bound = node).left;
     }
     return bound;
@@ -41,9 +52,11 @@ export class Treap {
   /** The first node whose key is greater than `key`, if any. */
   findUpperBound(key: Value): TreeNode | undefined {
     const { isLess } = this;
+    const isAscending = isLess === compare.less;
     let bound: TreeNode | undefined;
     for (let node = this.root; node;) {
-      if (isLess(key, node.key)) node = (bound = node).left;
+      if (isAscending ? (key as number) < (node.key as number) : isLess(key, node.key))
+        node = (bound = node).left;
       else node = node.right;
     }
     return bound;
@@ -51,10 +64,10 @@ export class Treap {
 
   /** Links `node` before `next`, or last. It becomes a leaf under `next` or under its predecessor. */
   insertBefore(node: TreeNode, next: TreeNode | undefined): void {
-    node.linkBefore(next ?? this.end);
+    linkBefore(node, next ?? this.end);
     const { previous } = node;
     if (next && !next.left) (node.parent = next).left = node;
-    else if (previous instanceof TreeNode) (node.parent = previous).right = node;
+    else if (previous !== this.end) (node.parent = previous as TreeNode).right = node;
     else this.root = node;
     node.priority = this.randomState = (this.randomState * 48271) % 0x7fffffff;
     while (node.parent && node.parent.priority < node.priority) this.rotateUp(node, node.parent);
@@ -64,7 +77,7 @@ export class Treap {
     while (node.left && node.right)
       this.rotateUp(node.left.priority > node.right.priority ? node.left : node.right, node);
     this.replaceChild(node, node.left ?? node.right);
-    node.unlink();
+    unlink(node);
   }
 
   private replaceChild(child: TreeNode, replacement: TreeNode | undefined): void {

@@ -1,3 +1,4 @@
+import { IntegerBatch } from './integerBatch';
 import { encodeUtf8 } from './utf8';
 
 export const EOF = -1;
@@ -13,6 +14,7 @@ export class InputBuffer {
   position = 0;
   /** True once a read has failed because no input was left. */
   hasRunOut = false;
+  readonly integerBatch = new IntegerBatch();
 
   constructor(bytes: string) {
     this.bytes = bytes;
@@ -43,6 +45,7 @@ export class InputBuffer {
     } else {
       this.bytes = byte + this.bytes.slice(this.position);
       this.position = 0;
+      this.integerBatch.reset();
     }
   }
 
@@ -100,5 +103,6 @@ export class InputBuffer {
 
 /** Returns the buffer for the input box's `text`, without a BOM and with Unix line endings. */
 export function createStdinBuffer(text: string): InputBuffer {
-  return new InputBuffer(encodeUtf8(text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n')));
+  const unixText = text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+  return new InputBuffer(encodeUtf8(unixText[0] === '\ufeff' ? unixText.slice(1) : unixText));
 }

@@ -33,8 +33,13 @@ export class InputStream {
     bitCount: IntegerBitCount,
     isSigned: boolean
   ): IntegerValue {
-    if (!this.beginFormattedRead()) return currentValue;
     const { buffer, state } = this;
+    const isPlain =
+      isSigned && bitCount >= 32 && state.errorBits === 0 && state.flags === DEFAULT_FLAGS;
+    const plainValue = isPlain ? buffer.integerBatch.read(buffer) : undefined;
+    if (plainValue !== undefined) return plainValue;
+
+    if (!this.beginFormattedRead()) return currentValue;
     const radix = state.flags === DEFAULT_FLAGS ? 10 : this.getRadix();
     const value = scanInteger(buffer, radix, Infinity);
     if (buffer.position >= buffer.bytes.length) state.errorBits |= EOF_BIT;

@@ -40,17 +40,32 @@ export class OutputStream {
     else this.writeInteger(value ? 1 : 0, 64, true);
   }
 
-  writeInteger(value: IntegerValue, bitCount: IntegerBitCount, isSigned: boolean): void {
+  /** `suffix` is written after the number, unformatted. */
+  writeInteger(
+    value: IntegerValue,
+    bitCount: IntegerBitCount,
+    isSigned: boolean,
+    suffix = ''
+  ): void {
     const state = this.state;
-    const flags = state.flags;
     if (
       (state.width | state.errorBits) === 0 &&
-      (flags & ~INTEGER_NEUTRAL_FLAGS) === DEFAULT_FLAGS
+      (state.flags & ~INTEGER_NEUTRAL_FLAGS) === DEFAULT_FLAGS
     ) {
-      this.sink.write('' + value);
+      this.sink.write(value + suffix);
       return;
     }
+    this.writeFormattedInteger(value, bitCount, isSigned);
+    this.writeUnformatted(suffix);
+  }
 
+  private writeFormattedInteger(
+    value: IntegerValue,
+    bitCount: IntegerBitCount,
+    isSigned: boolean
+  ): void {
+    const { state } = this;
+    const { flags } = state;
     const radix = state.getRadix();
     if (radix === 10) {
       if (value < 0) this.writeField('-', '' + -value);

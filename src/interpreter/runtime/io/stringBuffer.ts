@@ -12,6 +12,7 @@ export class StringBuffer extends InputBuffer implements ByteSink {
   write(bytes: string): void {
     const start = this.writePosition;
     this.writePosition += bytes.length;
+    this.integerBatch.reset();
     if (start === this.bytes.length) this.bytes += bytes;
     else this.bytes = this.bytes.slice(0, start) + bytes + this.bytes.slice(this.writePosition);
   }
@@ -20,6 +21,7 @@ export class StringBuffer extends InputBuffer implements ByteSink {
   replaceContents(bytes: string): void {
     this.bytes = bytes;
     this.position = 0;
+    this.integerBatch.reset();
     this.writePosition = 0;
   }
 }

@@ -1,6 +1,7 @@
 /** Converts between text and byte strings: JavaScript strings with one UTF-8 byte per character. */
 
 const REPLACEMENT_CHARACTER = '\ufffd';
+const NON_ASCII = /[\x80-\uffff]/;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 const TAIL = '[\\x80-\\xbf]';
@@ -13,6 +14,7 @@ const NON_ASCII_BYTES = new RegExp(`((?:${VALID_SEQUENCE}){1,256})|${INVALID_SEQ
 
 /** Returns the byte string for `text`. An unpaired surrogate becomes U+FFFD. */
 export function encodeUtf8(text: string): string {
+  if (!NON_ASCII.test(text)) return text;
   const wellFormedText = text.replace(SURROGATES, match =>
     match.length === 2 ? match : REPLACEMENT_CHARACTER
   );
@@ -24,6 +26,7 @@ export function encodeUtf8(text: string): string {
  * Chinese string; each invalid sequence becomes U+FFFD, as on a terminal.
  */
 export function decodeUtf8(bytes: string): string {
+  if (!NON_ASCII.test(bytes)) return bytes;
   return bytes.replace(NON_ASCII_BYTES, (_match, validBytes: string | undefined) =>
     validBytes ? decodeURIComponent(escape(validBytes)) : REPLACEMENT_CHARACTER
   );
