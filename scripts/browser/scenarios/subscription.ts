@@ -90,8 +90,7 @@ export const scenarios: Scenario[] = [
       await app.tap(/^Videos, /);
       await app.tap(`Download ${videoTitle}`);
       await subscribe(app, 'delay');
-      await app.capture('paywall', 'purchasing');
-      await app.waitForText('Premium is on');
+      await app.waitForLabel(`Download ${videoTitle}`);
 
       await app.launch('/videos');
       await app.tap(`Download ${videoTitle}`);

@@ -1,3 +1,5 @@
+import { useRef, type ComponentProps, type ComponentRef } from 'react';
+
 import { LoadingState, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { useSubscription } from '@/database/entitlement';
 import type { SubscriptionStatus } from '@/domain/entitlement';
@@ -7,10 +9,12 @@ import { PaywallHero } from './components/PaywallHero';
 import { SuspendedState, UnconfirmedState } from './components/SubscriberStates';
 import { useLeavePaywall } from './hooks/useLeavePaywall';
 
-function PaywallContent({ status }: { status: SubscriptionStatus }) {
+type ContentProps = ComponentProps<typeof Offer> & { status: SubscriptionStatus };
+
+function PaywallContent({ status, onOutcomeLayout }: ContentProps) {
   switch (status) {
     case 'none':
-      return <Offer />;
+      return <Offer onOutcomeLayout={onOutcomeLayout} />;
     case 'unconfirmed':
       return <UnconfirmedState />;
     case 'suspended':
@@ -23,13 +27,19 @@ function PaywallContent({ status }: { status: SubscriptionStatus }) {
 }
 
 export function PaywallScreen() {
+  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
   useLeavePaywall();
   return (
     <Screen>
       <PaywallHero />
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <QueryView query={useSubscription()}>
-          {({ status }) => <PaywallContent status={status} />}
+          {({ status }) => (
+            <PaywallContent
+              status={status}
+              onOutcomeLayout={() => scrollRef.current?.scrollToEnd()}
+            />
+          )}
         </QueryView>
       </ScrollBody>
     </Screen>

@@ -38,12 +38,14 @@ export function ResetProgressRow() {
           onDismiss={() => setIsConfirming(false)}
         >
           <Notice tone="error" icon="trash-2" title="What goes">
-            <Text>
+            <Text variant="caption">
               Lesson progress and answers, exam attempts, mistakes, game stars and your streak.
             </Text>
           </Notice>
           <Notice tone="correct" icon="check" title="What stays">
-            <Text>Saved programs, downloaded videos, settings and your subscription.</Text>
+            <Text variant="caption">
+              Saved programs, downloaded videos, settings and your subscription.
+            </Text>
           </Notice>
         </Dialog>
       )}

@@ -10,7 +10,7 @@ import { spacing, useTheme } from '@/theme';
 import { usePlans } from '../hooks/usePlans';
 import { describeRenewal, listBenefits } from '../paywallText';
 import { PlanCard } from './PlanCard';
-import { RequestOutcome } from './RequestOutcome';
+import { hasOutcomeNotice, RequestOutcome } from './RequestOutcome';
 import { StoreErrorNotice } from './StoreErrorNotice';
 
 function BenefitList() {
@@ -57,8 +57,13 @@ function LegalLinks() {
   );
 }
 
+type Props = {
+  /** Called when the notice about a request has been laid out, perhaps below the fold. */
+  onOutcomeLayout: () => void;
+};
+
 /** The sales page: what is included, the plans, Subscribe and Restore. */
-export function Offer() {
+export function Offer({ onOutcomeLayout }: Props) {
   const plans = usePlans();
   const request = useStoreRequest();
   const isPurchasing = useIsStoreRequestPending('purchase');
@@ -108,7 +113,11 @@ export function Offer() {
         </>
       )}
 
-      {!isErrorShown && <RequestOutcome request={request} />}
+      {hasOutcomeNotice(request) && !isErrorShown && (
+        <View onLayout={onOutcomeLayout}>
+          <RequestOutcome request={request} />
+        </View>
+      )}
       <View style={styles.actions}>
         <Button
           label="Subscribe"
@@ -129,7 +138,7 @@ export function Offer() {
 
       {isGateOpen && selectedPlan && (
         <ParentalGate
-          message="A subscription costs money, so this step is for a parent or guardian."
+          message="A subscription costs money."
           onPass={() => request.mutate({ kind: 'purchase', planId: selectedPlan.id })}
           onDismiss={() => setIsGateOpen(false)}
         />

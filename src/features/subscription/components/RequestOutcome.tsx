@@ -1,12 +1,19 @@
 import { Notice, Text } from '@/components/ui';
 import type { useStoreRequest } from '@/database/entitlement';
+import { BillingError } from '@/services/billing';
 
 import { StoreErrorNotice } from './StoreErrorNotice';
 
-type Props = { request: ReturnType<typeof useStoreRequest> };
+type Request = ReturnType<typeof useStoreRequest>;
 
-/** Explains a purchase or a restore that ended without access. A cancellation shows nothing. */
-export function RequestOutcome({ request }: Props) {
+/** Whether `request` ended without access. A cancellation is silent. */
+export function hasOutcomeNotice({ error, data }: Request): boolean {
+  if (error) return !(error instanceof BillingError && error.reason === 'cancelled');
+  return data !== undefined && data !== 'cancelled' && !data.active;
+}
+
+/** Explains a purchase or a restore for which `hasOutcomeNotice` is true. */
+export function RequestOutcome({ request }: { request: Request }) {
   const isPurchase = request.variables?.kind === 'purchase';
   if (request.isError) {
     return (
@@ -17,7 +24,6 @@ export function RequestOutcome({ request }: Props) {
       />
     );
   }
-  if (!request.isSuccess || request.data === 'cancelled' || request.data.active) return null;
   return isPurchase ? (
     <Notice tone="info" icon="clock" title="Waiting for a parent’s approval">
       <Text>Premium turns on once the purchase is approved and paid. You can close this page.</Text>
