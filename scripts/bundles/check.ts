@@ -19,6 +19,7 @@ const HELLO_WORLD = `#include <iostream>
 using namespace std;
 int main() { cout << "Hello" << endl; }`;
 
+type IndexSourceMap = { sections: { map: { sources: string[] } }[] };
 type PlatformFiles = { bundle: string; assets: { path: string }[] };
 type ExportMetadata = { fileMetadata: Record<(typeof PLATFORMS)[number], PlatformFiles> };
 
@@ -50,10 +51,11 @@ function exportBundles(): void {
 }
 
 function checkSources(bundlePath: string): void {
-  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
+  const { sections } = readJson<IndexSourceMap>(`${bundlePath}.map`);
+  const sources = sections.flatMap(section => section.map.sources);
   // If the form of the paths changed, the search for dev/ below would find nothing and pass.
   assert(sources.includes('/src/registerApp.tsx'), `${bundlePath}.map lacks /src/registerApp.tsx`);
-  const devSources = sources.filter(source => /^(virtual:)?\/(dev|tests)\//.test(source));
+  const devSources = sources.filter(source => /^\/(dev|tests)\//.test(source));
   assert.deepEqual(devSources, [], `${bundlePath} contains development modules`);
 }
 

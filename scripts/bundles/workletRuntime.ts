@@ -32,19 +32,20 @@ export function loadRunnerWorklet(bundleSource: string): RunnerWorklet {
     set __r(value: unknown) {
       requireModule = value as typeof requireModule;
     },
-    get __d(): DefineModule {
-      return (factory, moduleId, ...rest) => {
-        if (isRunnerWorklet(factory)) workletIds.push(moduleId);
-        defineModule?.(factory, moduleId, ...rest);
-      };
+    get __d() {
+      return defineModule;
     },
-    set __d(value) {
-      defineModule = value;
+    set __d(metroDefine) {
+      defineModule = (factory, moduleId, ...rest) => {
+        if (isRunnerWorklet(factory)) workletIds.push(moduleId);
+        metroDefine?.(factory, moduleId, ...rest);
+      };
     },
   });
   runInContext(bundleSource, context);
 
-  if (!requireModule || workletIds.length !== 1) {
+  if (!requireModule) throw new Error('The bundle did not define __r, its require function');
+  if (workletIds.length !== 1) {
     throw new Error(`Expected one code runner worklet in the bundle, found ${workletIds.length}`);
   }
   return requireModule(workletIds[0]).default;
