@@ -32,7 +32,7 @@ const productionZone = {
   message: 'Production code never imports development code.',
 };
 
-const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'tests/**'];
+const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', '**/*.benchmark.tsx', 'tests/**'];
 
 module.exports = defineConfig([
   { ignores: ['artifacts', 'dist', 'ios', 'android', '**/.expo', 'src/catalog/generated'] },

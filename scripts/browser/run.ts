@@ -39,7 +39,11 @@ async function main(): Promise<void> {
     });
   if (runs.length === 0) throw new Error(`No scenario name matches ${namePattern}`);
 
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  // Without a GPU, Chromium's emulation of one costs more than drawing in software.
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu'],
+  });
   const server = await startPreviewServer();
   const pendingRuns = runs.values();
   let failedCount = 0;

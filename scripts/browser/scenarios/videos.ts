@@ -1,6 +1,7 @@
 import type { Page, Route } from 'playwright-core';
 
 import type { AppDriver, Scenario } from '../scenario';
+import { setIsConnected } from '../subscriptionActions';
 
 const TITLE = 'Inside a computer';
 const VIDEO_URL_PATTERN = '**/*.mp4';
@@ -29,10 +30,6 @@ function waitForPlayback(page: Page, protocol: 'http:' | 'blob:', positionSec: n
     },
     { protocol, positionSec }
   );
-}
-
-function setIsConnected({ page }: AppDriver, isConnected: boolean) {
-  return page.evaluate(value => previewServices.connectivity.setIsConnected(value), isConnected);
 }
 
 export const scenarios: Scenario[] = [
