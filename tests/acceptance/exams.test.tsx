@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { getItem, getNoteSummaries } from '@/catalog';
 import { saveAttemptProgram } from '@/database/attempts';
-import { listMistakes } from '@/database/mistakes';
+import { listMistakes, recordAnswer } from '@/database/mistakes';
 
 import { advanceTimers, fill, installApp, launchApp, screen, tap } from '../support/app';
 import {
@@ -293,3 +293,15 @@ test.each(['/papers/removed', '/notes/removed', '/attempts/removed', '/attempts/
     expect(await screen.findByText('We couldn’t find that page')).toBeOnTheScreen();
   }
 );
+
+test('a mock hides the retry of a mistake from its paper', async () => {
+  const { app } = await installWithAttempt('mock');
+  const answer = { itemId: questions[0].id, source: 'paper', sourceId: paper.id, answer: 'A' };
+  await recordAnswer(app.sql, { ...answer, isCorrect: false }, app.services.clock.getTime());
+  await app.launch();
+  await tap('Close');
+  await tap('Leave for now');
+  await tap('Mistakes');
+  await tap('Retry');
+  expect(screen.getByText('Answers are hidden for now')).toBeOnTheScreen();
+});

@@ -1,13 +1,13 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 
 import { useIsAttemptOpen } from '@/components/exam/useAttemptClock';
+import { KeyGate } from '@/components/exam/KeyGate';
 import { PremiumGate } from '@/components/PremiumGate';
 import { Button, NotFoundScreen, PendingScreen, useGoBack } from '@/components/ui';
 import { useAttemptWithDrafts } from '@/database/attemptSubmission';
 import type { Attempt } from '@/domain/attempts';
 
 import { GradingView } from './components/GradingView';
-import { KeyGate } from './components/KeyGate';
 import { MessageScreen } from './components/MessageScreen';
 import { PaperPlayer } from './components/PaperPlayer';
 import { ResultView } from './components/ResultView';
@@ -19,7 +19,7 @@ function AttemptInProgress({ attempt }: { attempt: Attempt }) {
   if (attempt.mode === 'mock') return <PaperPlayer attempt={attempt} />;
   return (
     <PremiumGate isPremium={attempt.paper.premium} href={`/attempts/${attempt.id}`}>
-      <KeyGate attempt={attempt}>
+      <KeyGate sourceId={attempt.paperId}>
         <PaperPlayer attempt={attempt} />
       </KeyGate>
     </PremiumGate>

@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
+import { KeyGate } from '@/components/exam/KeyGate';
 import { NotFoundScreen, PendingScreen } from '@/components/ui';
 import { useAttempt } from '@/database/attempts';
 import { getMissedEntries } from '@/domain/attemptScoring';
 import { getAttemptEntries } from '@/domain/attempts';
 
-import { KeyGate } from './components/KeyGate';
 import { ReviewPager } from './components/ReviewPager';
 
 type Params = { attemptId: string; itemId?: string; scope?: 'missed' };
@@ -22,7 +22,7 @@ export function ReviewScreen() {
   const entries = getAttemptEntries(attempt);
   const missed = getMissedEntries(entries);
   return (
-    <KeyGate attempt={attempt}>
+    <KeyGate sourceId={attempt.paperId}>
       <ReviewPager
         entries={scope === 'missed' && missed.length > 0 ? missed : entries}
         initialItemId={itemId}

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { getItem } from '@/catalog';
+import { getItem, getItemOwner } from '@/catalog';
+import { KeyGate } from '@/components/exam/KeyGate';
 import { Header, NotFoundScreen, QueryView, Screen, Text, useGoBack } from '@/components/ui';
 import { useMistake } from '@/database/mistakes';
 
@@ -20,27 +21,29 @@ export function RetryScreen() {
 
   const isLast = index === itemIds.length - 1;
   return (
-    <Screen>
-      <Header title={itemIds.length > 1 ? 'Review' : 'Try again'} dismissal="close">
-        {itemIds.length > 1 && (
-          <Text variant="caption" color="secondaryText">
-            {index + 1} of {itemIds.length}
-          </Text>
-        )}
-      </Header>
-      <QueryView query={query}>
-        {mistake =>
-          mistake && (
-            <RetryStep
-              key={item.id}
-              item={item}
-              mistake={mistake}
-              advanceLabel={isLast ? 'Done' : 'Next'}
-              onAdvance={isLast ? goBack : () => setIndex(index + 1)}
-            />
-          )
-        }
-      </QueryView>
-    </Screen>
+    <KeyGate sourceId={getItemOwner(item.id)?.id}>
+      <Screen>
+        <Header title={itemIds.length > 1 ? 'Review' : 'Try again'} dismissal="close">
+          {itemIds.length > 1 && (
+            <Text variant="caption" color="secondaryText">
+              {index + 1} of {itemIds.length}
+            </Text>
+          )}
+        </Header>
+        <QueryView query={query}>
+          {mistake =>
+            mistake && (
+              <RetryStep
+                key={item.id}
+                item={item}
+                mistake={mistake}
+                advanceLabel={isLast ? 'Done' : 'Next'}
+                onAdvance={isLast ? goBack : () => setIndex(index + 1)}
+              />
+            )
+          }
+        </QueryView>
+      </Screen>
+    </KeyGate>
   );
 }
