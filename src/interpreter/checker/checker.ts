@@ -59,8 +59,6 @@ export class Checker {
   readonly undefinedVariables = new Set<Variable>();
   /** The types that a `void*` may point to. */
   readonly erasedTypes = new Set<Type>();
-  /** References to objects that a library call has since moved, whereas C++ would move their values. */
-  readonly staleReferences = new Set<Variable>();
   readonly pureFunctions = new Set<FunctionSymbol>();
   /** Initializes the constants that are defined inside classes, before any global variable. */
   readonly staticMemberDeclarations: Statement[] = [];

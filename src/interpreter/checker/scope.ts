@@ -1,4 +1,9 @@
-import type { Access, ExpressionNode, TemplateNode } from '../parser/ast';
+import {
+  type Access,
+  type ExpressionNode,
+  type TemplateNode,
+  type AliasTemplateNode,
+} from '../parser/ast';
 import type { Expression } from '../typedTree/expressions';
 import type { ClassType, Field, FunctionSymbol, Variable } from '../typedTree/symbols';
 import type { QualifiedType } from '../typedTree/types';
@@ -33,6 +38,7 @@ export type Entity =
   | { kind: 'constant'; value: Expression }
   | { kind: 'type'; type: QualifiedType }
   | { kind: 'namespace'; scope: Scope }
+  | { kind: 'aliasTemplate'; node: AliasTemplateNode; scope: Scope }
   | FunctionSet;
 
 export type Lookup = { entity: Entity; scope: Scope };

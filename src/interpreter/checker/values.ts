@@ -1,6 +1,6 @@
 /** Moves between lvalues, values, owned copies and addresses. */
 import { messages } from '../diagnostics/catalogue';
-import { reject, rejectUnsupported } from '../diagnostics/programError';
+import { reject } from '../diagnostics/programError';
 import {
   createConstant,
   createExpression,
@@ -19,6 +19,7 @@ import {
   VOID,
   type QualifiedType,
   type Type,
+  BOOL,
 } from '../typedTree/types';
 import type { Checker } from './checker';
 
@@ -76,9 +77,18 @@ export function reinterpret(expression: Expression, type: Type): Expression {
   return { ...expression, type };
 }
 
+/** The target of an assignment, after it has happened, as in `(ways[i] += x) %= MOD`. */
+function toAssignedLocation(checker: Checker, assignment: Expression): Expression {
+  const [target, value] = assignment.operands;
+  if (!target.hasSideEffects) return createSequence([assignment], target);
+  const effects: Expression[] = [];
+  const location = createDereference(bindOnce(checker, takeAddress(checker, target), effects));
+  return createSequence([...effects, { ...assignment, operands: [location, value] }], location);
+}
+
 /** Rewrites an lvalue that is the result of an operator as one that names storage. */
 export function toLocation(checker: Checker, lvalue: Expression): Expression {
-  const { operands, line } = lvalue;
+  const { operands } = lvalue;
   if (isObjectType(lvalue.type)) return lvalue;
   switch (lvalue.kind) {
     case 'conditional':
@@ -91,9 +101,7 @@ export function toLocation(checker: Checker, lvalue: Expression): Expression {
       );
     case 'assign':
     case 'update':
-      if (operands[0].hasSideEffects)
-        rejectUnsupported(line, 'changing the result of this assignment');
-      return createSequence([lvalue], operands[0]);
+      return toAssignedLocation(checker, lvalue);
     case 'sequence':
       return createSequence(
         operands.slice(0, -1),
@@ -144,17 +152,31 @@ export function toValue(checker: Checker, expression: Expression): Expression {
   return expression;
 }
 
+/** True for a function value whose calls can change it, so that a copy must be separate. */
+export function mayHoldState(type: Type): boolean {
+  return type.kind === 'closure' ? type.isMutable : type.kind === 'function' && type.isWrapper;
+}
+
 /** Returns a value that its receiver may keep and change. */
 export function toOwned(value: Expression): Expression {
   const { type, line } = value;
   if (!value.isLvalue) return value;
-  if (type.kind === 'closure' && type.isMutable && type.captures.length > 0) {
-    rejectUnsupported(line, 'copying a `mutable` lambda');
-  }
+  if (mayHoldState(type))
+    return createPureIntrinsic('($0.clone?$0.clone():$0)', type, line, [value]);
   if (type.kind === 'library' && type.className.endsWith('stream')) {
     reject(line, messages.streamCopy());
   }
   return isObjectType(type) ? createExpression({ kind: 'copy' }, type, line, [value]) : value;
+}
+
+/** `max(a, b)` on two variables is a reference to one of them, which matters to a variable that binds it. */
+export function restoreExtremumLvalue(value: Expression): Expression {
+  const operator = value.kind === 'intrinsic' ? value.template.selectsSecondIf : undefined;
+  const { operands, line } = value;
+  if (!operator || value.hasSideEffects || !operands.every(({ isLvalue }) => isLvalue))
+    return value;
+  const condition = createExpression({ kind: 'comparison', operator }, BOOL, line, operands);
+  return markLvalue(createConditional(condition, operands[1], operands[0]), true);
 }
 
 /** Returns what a reference to `value` stores. A scalar that is not an lvalue gets its own storage. */

@@ -17,7 +17,7 @@ function containsNode(root: Expression, matches: (expression: Expression) => boo
  * can replace the storage, as a call can for a vector and any string operation can for a string.
  */
 function canMoveStorage(target: Expression, value: Expression): boolean {
-  const isString = target.kind === 'intrinsic' && target.template.lastingSlot !== undefined;
+  const isString = target.kind === 'intrinsic' && target.operands[0]?.type.name === 'string';
   const isLibraryCall = (node: Expression) =>
     node.kind === 'intrinsic' && (!node.isPure || (isString && !node.isLvalue));
   return (

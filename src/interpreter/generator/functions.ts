@@ -79,8 +79,19 @@ export function emitFunction(emitter: Emitter, symbol: FunctionSymbol): string {
   return `${direct}\n${emitForm(emitter, symbol, true)}${getFunctionName(symbol)}.resumable=${getFunctionName(symbol, true)};`;
 }
 
+function emitCaptureCopy(emitter: Emitter, variable: Variable): string {
+  const value = getVariableName(variable) + (isBoxed(variable) ? '[0]' : '');
+  const { type, isReference } = variable;
+  if (type.kind === 'closure' || type.kind === 'function')
+    return `(${value}.clone?${value}.clone():${value})`;
+  return isReference ? value : emitCopy(emitter, type, value);
+}
+
 /** A capture by reference is JavaScript's own. A capture by value is a parameter of a wrapper. */
-export function emitLambda(emitter: Emitter, { instances, captures }: ClosureType): string {
+export function emitLambda(
+  emitter: Emitter,
+  { instances, captures, isMutable }: ClosureType
+): string {
   const values = captures.map(({ value }) => emitOwned(emitter, value));
   const [first, ...others] = instances.map(instance => getFunctionName(instance));
   if (!first) return '0';
@@ -95,5 +106,7 @@ export function emitLambda(emitter: Emitter, { instances, captures }: ClosureTyp
   const setup =
     captures.map(({ variable }) => emitBoxing(variable)).join('') +
     others.map(name => `${first}.${name}=${name};`).join('');
-  return `(function(${parameters.join()}){${definitions}${setup}return ${first}})(${values.join()})`;
+  const copies = captures.map(({ variable }) => emitCaptureCopy(emitter, variable));
+  const clone = isMutable ? `${first}.clone=function(){return create(${copies.join()})};` : '';
+  return `(function create(${parameters.join()}){${definitions}${setup}${clone}return ${first}})(${values.join()})`;
 }

@@ -1,6 +1,6 @@
 /** Expands the code templates of the library table. */
 import { rejectUnsupported } from '../diagnostics/programError';
-import type { ExpressionOf } from '../typedTree/expressions';
+import { type ExpressionOf, type Expression } from '../typedTree/expressions';
 import { isObjectType } from '../typedTree/typeQueries';
 import { orderArguments } from './calls';
 import { isRepeatable, joinCode, type Emitter } from './emitter';
@@ -38,8 +38,12 @@ function expandTemplates(
       : emitOperand(emitter, operand)
   );
   const hasReceiver = operands.length > 0 && isObjectType(operands[0].type);
+  const isReadLast = ({ isLvalue, hasSideEffects }: Expression) =>
+    template.selectsSecondIf && isLvalue && !hasSideEffects;
   const isOrdered = (index: number) =>
-    !locationIndices.includes(index) && (operands.length > 1 || useCounts[index] !== 1);
+    !locationIndices.includes(index) &&
+    !isReadLast(operands[index]) &&
+    (operands.length > 1 || useCounts[index] !== 1);
   const codes = orderArguments(emitter, operands, unordered, setup, hasReceiver, isOrdered).map(
     (code, index) => {
       if (locationIndices.includes(index) || (useCounts[index] <= 1 && !isReused)) return code;

@@ -10,6 +10,7 @@ import {
   listAllFields,
   needsDestructor,
   ownsMemory,
+  isLibraryClass,
 } from '../typedTree/typeQueries';
 import { BOOL, type Type } from '../typedTree/types';
 import type { Emitter } from './emitter';
@@ -38,7 +39,8 @@ function emitFieldFills(emitter: Emitter, type: ClassType): string {
 function emitByteFill(emitter: Emitter, type: Type): string {
   if (type === BOOL) return 'byte===0?0:1';
   if (type.kind === 'float') return `bytes.toFloat(byte,${type.size})`;
-  if (type.kind === 'class') return ownsMemory(type) ? 'target' : emitFieldFills(emitter, type);
+  if (type.kind === 'class') return emitFieldFills(emitter, type);
+  if (isLibraryClass(type, 'vector')) return '(bytes.toPointer(byte),target.adoptStorage([]))';
   if (type.kind !== 'integer' && type.kind !== 'enum') return 'bytes.toPointer(byte)';
   const { size, isSigned } = getIntegerType(type);
   return `bytes.toInteger(byte,${size},${isSigned})`;

@@ -22,7 +22,7 @@ export const BITSET_CLASSES: LibraryClasses = {
     parameters: ['N'],
     size: count => Math.ceil(count / 64) * 8,
     create: 'new Bitset(memory,$N)',
-    unsupportedMembers: '_Find_first _Find_next',
+
     members: {
       ...Object.fromEntries(BITWISE_OPERATORS),
       'Self create(unsigned long long)': '$0.assignInteger($1)',
@@ -41,6 +41,8 @@ export const BITSET_CLASSES: LibraryClasses = {
       'Self& flip()': '$0.flip()',
       'Self& flip(index)': '$0.set($1,1-$0.test($1,$line))',
       'size_t size() const': '$0.size',
+      'size_t _Find_first() const': '$0.findNext(-1)',
+      'size_t _Find_next(index) const': '$0.findNext($1)',
       'size_t count() const': '$0.count()',
       'bool any() const': '($0.count()>0)',
       'bool none() const': '($0.count()===0)',

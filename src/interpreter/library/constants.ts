@@ -52,7 +52,7 @@ const FLAG_MANIPULATOR_CODE = Object.fromEntries(
 );
 
 export const LIBRARY_CONSTANTS: ReadonlyMap<string, LibraryConstant> = new Map([
-  ...describeConstants('cstddef', 'nullptr', { NULL: 0 }),
+  ...describeConstants('cstddef', 'long', { NULL: 0 }),
   ...describeConstants('iostream', 'istream', { cin: 'cin' }),
   ...describeConstants('iostream', 'ostream', { cout: 'cout', cerr: 'cerr', clog: 'cerr' }),
   ...describeConstants('ios', 'manipulator', {

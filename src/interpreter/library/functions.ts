@@ -31,8 +31,8 @@ const STRING_PARSERS = {
 
 const CPP_FUNCTIONS: Record<string, OperationTable> = {
   'basic algorithms': {
-    'Scalar min(Scalar, exact Scalar) const': '($1<$0?$1:$0)',
-    'Scalar max(Scalar, exact Scalar) const': '($0<$1?$1:$0)',
+    'Scalar min(Scalar, exact Scalar) const': { code: '($1<$0?$1:$0)', selectsSecondIf: '>' },
+    'Scalar max(Scalar, exact Scalar) const': { code: '($0<$1?$1:$0)', selectsSecondIf: '<' },
     'void fill(T*, T*, const T&)': 'algorithms.fill($0,$1,$2,$T,$line)',
     'int __lg(long long) const': '(bits.getLength($0)-1)',
     ...describeOrdered('iterator', 'lower_bound', `${RANGE}, exact T`, 'lowerBound($0,$1,$2', true),

@@ -66,11 +66,20 @@ INCLUDED_HEADERS['stdlib.h'].push('global overloads');
 INCLUDED_HEADERS['memory.h'] = ['cstring'];
 INCLUDED_HEADERS['malloc.h'] = ['cstdlib'];
 
+/** Contest templates include these without using them. Using a name from one is still unsupported. */
+const TOLERATED_HEADERS =
+  `cerrno cfenv chrono ciso646 clocale complex csetjmp csignal cstdarg cwchar cwctype errno.h ios iosfwd
+  locale locale.h random stdarg.h streambuf strings.h type_traits typeinfo unistd.h valarray`.split(
+    /\s+/
+  );
+
+for (const header of TOLERATED_HEADERS) INCLUDED_HEADERS[header] = [];
+
 export const SUPPORTED_HEADERS = Object.keys(INCLUDED_HEADERS);
 
 /** Real headers that could be mistaken for a misspelling of a supported one. */
 const UNSUPPORTED_HEADERS =
-  /^(ios|iosfwd|regex|ratio|random|span|bit|any|cwchar|cwctype|cstdarg|stdarg\.h|strings\.h|io\.h|conio\.h|wchar\.h|wctype\.h|strstream|ctgmath|tgmath\.h)$/;
+  /^(regex|ratio|span|bit|any|io\.h|conio\.h|wchar\.h|wctype\.h|strstream|ctgmath|tgmath\.h)$/;
 
 export function isUnsupportedHeader(header: string): boolean {
   return UNSUPPORTED_HEADERS.test(header);

@@ -41,14 +41,16 @@ const REVERSE_ITERATOR: LibraryClass = {
   },
 };
 
+/** An output iterator does all its work in `=`. */
+const STATIONARY = { 'Self operator*() const': '$0', 'Self operator++() const': '$0' };
+
 /** What `back_inserter` and `inserter` return. It is the container itself, and assigning adds to it. */
 function describeInserter(code: string): LibraryClass {
   return {
     displayName: 'inserter',
     size: 8,
     members: {
-      'Self operator*() const': '$0',
-      'Self operator++() const': '$0',
+      ...STATIONARY,
       'void operator=(T)': code,
     },
   };
@@ -67,6 +69,17 @@ const FUNCTION_OBJECT_OPERATORS = {
 
 export const HANDLE_CLASSES: LibraryClasses = {
   reverse_iterator: REVERSE_ITERATOR,
+  ostream_iterator: {
+    size: 16,
+    header: 'iterator',
+    parameters: ['T'],
+    members: {
+      ...STATIONARY,
+      'Self create(ostream&, text?) const': '({stream:$1,delimiter:$2??""})',
+      'ostream& __stream() const': '$0.stream',
+      'text __delimiter() const': '$0.delimiter',
+    },
+  },
   back_insert_iterator: describeInserter('$0.pushBack($1)'),
   insert_iterator: describeInserter('$0.insert($1)'),
   node_iterator: describeNodeIterator('T&', false),

@@ -1,3 +1,4 @@
+import { type CodeTemplate } from '../typedTree/expressions';
 import type { LibraryClasses, OperationTable } from './tableTypes';
 
 export const COUNTED: OperationTable = {
@@ -24,7 +25,7 @@ export function describeIterators(begin: string, end: string): OperationTable {
 }
 
 /** The element at `index` of `data`, which exists whenever the container is not empty. */
-function describeEnd(name: string, index: string): OperationTable {
+function describeEnd(name: string, index: string): Record<string, CodeTemplate> {
   const fail = `fail.emptyContainer("${name}",$line)`;
   return {
     [`T& ${name}() const`]: {
@@ -77,10 +78,21 @@ const DOUBLE_ENDED: OperationTable = {
   'void pop_front()': '$0.popFront("pop_front",$line)',
 };
 
-const DEQUE_ENDS: OperationTable = {
+/** Tells the deque about each reference to an element, which must survive its growth. */
+function pinSlots(table: Record<string, CodeTemplate>): OperationTable {
+  const pin = (template: CodeTemplate): CodeTemplate => ({
+    ...template,
+    lastingSlot: template.slot && ['$0.data', `$0.pin(${template.slot[1]})`],
+  });
+  return Object.fromEntries(
+    Object.entries(table).map(([signature, template]) => [signature, pin(template)])
+  );
+}
+
+const DEQUE_ENDS = pinSlots({
   ...describeEnd('front', '$0.head'),
   ...describeEnd('back', '$0.head+$0.size-1'),
-};
+});
 
 export const SEQUENCE_CLASSES: LibraryClasses = {
   vector: {
@@ -126,6 +138,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
       ...COUNTED,
       ...COMPARABLE,
       ...describeEnd('top', '$0.size-1'),
+      'Self create(Elements)': '$0.assignElements($1)',
       'void push(T)': VECTOR_PUSH,
       'void pop()': '$0.popBack("pop",$line)',
     },
@@ -139,6 +152,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
       ...COUNTED,
       ...COMPARABLE,
       ...DEQUE_ENDS,
+      'Self create(Elements)': '$0.assignElements($1)',
       'void push(T)': '$0.pushBack($1)',
       'void pop()': '$0.popFront("pop",$line)',
     },
@@ -176,14 +190,16 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
         '({storage:$0.data,index:$0.head})',
         '({storage:$0.data,index:$0.head+$0.size})'
       ),
-      'T& operator[](index) const': {
-        code: '($0.data[$0.head+$1]??fail.index($1,$0.size,$line))',
-        slot: ['$0.data', '($1>=0&&$1<$0.size?$0.head+$1:fail.index($1,$0.size,$line))'],
-      },
-      'T& at(index) const': {
-        code: '$0.data[$0.head+exceptions.checkIndex($1,$0.size,$line)]',
-        slot: ['$0.data', '$0.head+exceptions.checkIndex($1,$0.size,$line)'],
-      },
+      ...pinSlots({
+        'T& operator[](index) const': {
+          code: '($0.data[$0.head+$1]??fail.index($1,$0.size,$line))',
+          slot: ['$0.data', '($1>=0&&$1<$0.size?$0.head+$1:fail.index($1,$0.size,$line))'],
+        },
+        'T& at(index) const': {
+          code: '$0.data[$0.head+exceptions.checkIndex($1,$0.size,$line)]',
+          slot: ['$0.data', '$0.head+exceptions.checkIndex($1,$0.size,$line)'],
+        },
+      }),
     },
   },
   list: {

@@ -1,3 +1,4 @@
+import { FAIL_BIT } from '../runtime/io';
 import { BUILTIN_TYPES } from '../typedTree/types';
 import type { LibraryClass, LibraryClasses, OperationTable } from './tableTypes';
 
@@ -79,6 +80,7 @@ const INPUT: OperationTable = {
   'Self& putback(char)': '$0.input.unreadByte($1)',
   'long gcount() const': '$0.input.lastReadCount',
   'int sync()': '0',
+  'void __fail()': `($0.state.errorBits|=${FAIL_BIT})`,
 };
 
 const STRING_BUFFER: OperationTable = {

@@ -70,11 +70,13 @@ const STRING_MEMBERS: OperationTable = {
   'Self& operator=(char)': '$0.setText(strings.fromChar($1))',
   'Self& operator+=(char)': PUSH,
   'Self& operator+=(text)': '$0.append($1)',
+  'Self& operator+=(Elements)': '$0.append(strings.fromElements($1))',
   'void push_back(char)': PUSH,
   'void pop_back()': '$0.popBack($line)',
   'Self& append(text)': '$0.append($1)',
   'Self& append(index, char)': '$0.append(strings.repeat($1,$2,$line))',
   'Self& append(const char*, index)': '$0.append(cstrings.readBytes($1,$2,$line))',
+  'Self& append(exact string, index)': '$0.append(strings.slice($1.getText(),$2,-1,$line))',
   'Self& append(text, index, index)': '$0.append(strings.slice($1,$2,$3,$line))',
   'Self& append(Elements)': '$0.append(strings.fromElements($1))',
   'Self& assign(text)': '$0.setText($1)',
@@ -83,6 +85,8 @@ const STRING_MEMBERS: OperationTable = {
   'Self& assign(text, index, index)': '$0.setText(strings.slice($1,$2,$3,$line))',
   'Self& assign(Elements)': '$0.setText(strings.fromElements($1))',
   'Self& insert(index, text)': '$0.replace($1,0,$2,$line)',
+  'Self& insert(index, const char*, index)':
+    '$0.replace($1,0,cstrings.readBytes($2,$3,$line),$line)',
   'Self& insert(index, index, char)': '$0.replace($1,0,strings.repeat($2,$3,$line),$line)',
   'Self& insert(index, text, index, index)': '$0.replace($1,0,strings.slice($2,$3,$4,$line),$line)',
   'iterator insert(iterator, char)': '$0.replaceRange($1,$1,strings.fromChar($2),$line)',
@@ -92,6 +96,8 @@ const STRING_MEMBERS: OperationTable = {
   'Self& erase(index?, index?)': '$0.replace($1??0,$2??-1,"",$line)',
   'iterator erase(iterator, iterator?)': '$0.replaceRange($1,$2,"",$line)',
   'Self& replace(index, index, text)': '$0.replace($1,$2,$3,$line)',
+  'Self& replace(index, index, const char*, index)':
+    '$0.replace($1,$2,cstrings.readBytes($3,$4,$line),$line)',
   'Self& replace(index, index, index, char)': '$0.replace($1,$2,strings.repeat($3,$4,$line),$line)',
   'Self& replace(index, index, text, index, index)':
     '$0.replace($1,$2,strings.slice($3,$4,$5,$line),$line)',

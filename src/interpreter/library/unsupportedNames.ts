@@ -5,7 +5,7 @@ const TYPE_NAMES = new Set(
   bit_xor chrono complex condition_variable default_random_engine div_t divides enable_if filebuf
   forward_list future hash ios_base_failure is_same istream_iterator istreambuf_iterator
   iterator_traits locale lock_guard logical_and logical_or minstd_rand modulus mt19937 mt19937_64
-  mutex negate normal_distribution not_equal_to nullptr_t optional ostream_iterator random_device
+  mutex negate normal_distribution not_equal_to nullptr_t optional random_device
   ranges ratio regex reverse_iterator shared_ptr smatch span streambuf string_view this_thread thread
   tm type_info u16string u32string uniform_int_distribution uniform_real_distribution unique_lock
   unique_ptr va_list valarray variant views weak_ptr wstring make_shared make_unique
@@ -23,7 +23,7 @@ const OTHER_NAMES = new Set(
   search_n set_symmetric_difference setbuf setlocale setvbuf shuffle signbit sleep stable_partition
   strdup strerror strftime strncasecmp strnlen strpbrk strtof strtoul strtoull swab terminate tgamma
   toascii unique_copy usleep wcin wcout front_inserter cbegin cend
-  LDBL_MAX LDBL_MIN DBL_DIG FLT_DIG SEEK_SET SEEK_END PRId64 SCNd64`.split(/\s+/)
+  LDBL_MAX LDBL_MIN DBL_DIG FLT_DIG SEEK_SET SEEK_END`.split(/\s+/)
 );
 
 export function isUnsupportedTypeName(name: string): boolean {

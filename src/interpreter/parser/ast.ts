@@ -104,7 +104,9 @@ export type ExpressionNode =
   | ExpressionOf<'cast', { type: TypeNode; operand: ExpressionNode }>
   | ExpressionOf<'construct', { type: TypeNode; values: ExpressionNode[] }>
   | ExpressionOf<'sizeof', { operand: TemplateArgumentNode }>
-  | ExpressionOf<'list', { values: ExpressionNode[] }>
+  /** `designators` holds the field name of each value written as `.name = value`. */
+  | ExpressionOf<'list', { values: ExpressionNode[]; designators?: (string | undefined)[] }>
+  | ExpressionOf<'packExpansion', { pattern: ExpressionNode }>
   | ExpressionOf<'delete', { operand: ExpressionNode }>
   | ExpressionOf<'throw', { operand?: ExpressionNode }>
   | CallNode
@@ -156,11 +158,23 @@ export type BindingNode = {
 };
 
 /** A parameter with a `valueType` is a constant such as `int N`; the others are types. */
+export type TemplateParameterNode = { name: string; valueType?: TypeNode; defaultType?: TypeNode };
+
 export type TemplateNode = {
   kind: 'template';
   line: number;
-  parameters: { name: string; valueType?: TypeNode }[];
+  parameters: TemplateParameterNode[];
+  /** True when the last template parameter and the last function parameter are packs. */
+  isVariadic: boolean;
   function: FunctionNode;
+};
+
+export type AliasTemplateNode = {
+  kind: 'aliasTemplate';
+  line: number;
+  name: string;
+  parameters: TemplateParameterNode[];
+  type: TypeNode;
 };
 
 export type DeclarationNode =
@@ -168,6 +182,7 @@ export type DeclarationNode =
   | FunctionNode
   | BindingNode
   | TemplateNode
+  | AliasTemplateNode
   | { kind: 'group'; line: number; declarations: DeclarationNode[] }
   | { kind: 'namespace'; line: number; name?: string; declarations: DeclarationNode[] }
   | { kind: 'using'; line: number; name: NameNode; isNamespace: boolean }

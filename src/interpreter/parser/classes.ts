@@ -28,7 +28,7 @@ function rejectMissingSemicolon(parser: Parser, closingLine: number): void {
     parser.token.line > closingLine &&
     (!(parser.isAtKind('identifier') || parser.isAtKind('punctuation')) ||
       (isAtTypeName(parser) && !/^[;,[]$/.test(parser.peek(1).text)));
-  if (isAtNextDeclaration || isAtTypeKeyword(parser)) {
+  if (isAtNextDeclaration || (isAtTypeKeyword(parser) && !parser.isAt('const'))) {
     reject(closingLine, messages.missingSemicolonAfterType());
   }
 }

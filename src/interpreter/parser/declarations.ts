@@ -1,13 +1,13 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { Token } from '../lexer/tokenize';
-import type {
-  BindingNode,
-  DeclarationNode,
-  Specifier,
-  TemplateNode,
-  TypeNode,
-  VariablesNode,
+import {
+  type BindingNode,
+  type DeclarationNode,
+  type Specifier,
+  type TypeNode,
+  type VariablesNode,
+  type TemplateParameterNode,
 } from './ast';
 import { parseDeclarator, parseInitializer, parsePointerOperators } from './declarators';
 import { parseArguments, parseInitializerValue } from './expressions';
@@ -58,30 +58,51 @@ function parseNamespace(parser: Parser): DeclarationNode {
   return { kind: 'namespace', line, name, declarations };
 }
 
-/** template: 'template' '<' (('typename' | 'class' | type) identifier),+ '>' function */
-function parseTemplate(parser: Parser, context: DeclarationContext): TemplateNode {
+/** template-parameter: ('typename' | 'class') '...'? identifier ('=' type-id)? | type identifier */
+function parseTemplateParameter(parser: Parser): TemplateParameterNode & { isPack: boolean } {
+  const isType = parser.accept('typename') || parser.accept('class');
+  const valueType = isType ? undefined : parseTypeSpecifier(parser);
+  const isPack = isType && parser.accept('...');
+  const name = parser.expectIdentifier();
+  parser.declareName(name, isType ? 'type' : 'value');
+  if (!isType && parser.isAt('=')) rejectUnsupported(parser.token.line, 'default template values');
+  return {
+    name,
+    valueType,
+    isPack,
+    defaultType: parser.accept('=') ? parseTypeId(parser) : undefined,
+  };
+}
+
+/** template: 'template' '<' template-parameter,+ '>' (function | 'using' identifier '=' type-id ';') */
+function parseTemplate(parser: Parser, context: DeclarationContext): DeclarationNode {
   const { line } = parser.advance();
-  const parameters: TemplateNode['parameters'] = [];
+  const parameters: ReturnType<typeof parseTemplateParameter>[] = [];
   parser.expect('<');
   if (parser.isAt('>')) rejectUnsupported(line, 'template specializations');
   const declaration = parser.parseInScope(() => {
-    do {
-      const isType = parser.accept('typename') || parser.accept('class');
-      const valueType = isType ? undefined : parseTypeSpecifier(parser);
-      const name = parser.expectIdentifier();
-      parser.declareName(name, isType ? 'type' : 'value');
-      parameters.push({ name, valueType });
-      if (parser.isAt('=')) rejectUnsupported(line, 'default template arguments');
-    } while (parser.accept(','));
+    do parameters.push(parseTemplateParameter(parser));
+    while (parser.accept(','));
     parser.expect('>');
-    if (/^(struct|class|using)$/.test(parser.token.text))
-      rejectUnsupported(line, 'class templates');
+    if (parser.isAt('struct') || parser.isAt('class')) rejectUnsupported(line, 'class templates');
     if (context === 'class') rejectUnsupported(line, 'member templates');
     return parser.parseNested(() => parseDeclaration(parser, context));
   });
-  if (declaration.kind !== 'function') return rejectUnsupported(line, 'this kind of template');
+  const isVariadic = parameters[parameters.length - 1].isPack;
+  if (
+    declaration.kind === 'variables' &&
+    declaration.specifiers.includes('typedef') &&
+    !isVariadic
+  ) {
+    const [{ name, type }] = declaration.declarators;
+    parser.declareName(name.identifier, 'typeTemplate');
+    return { kind: 'aliasTemplate', line, name: name.identifier, parameters, type };
+  }
+  if (declaration.kind !== 'function' || (isVariadic && declaration.type.parameters.length === 0)) {
+    return rejectUnsupported(line, 'this kind of template');
+  }
   parser.declareName(declaration.name.identifier, 'template');
-  return { kind: 'template', line, parameters, function: declaration };
+  return { kind: 'template', line, parameters, isVariadic, function: declaration };
 }
 
 /** binding: 'auto' '&'? '[' identifier,+ ']' ('=' initializer-value)? */

@@ -105,6 +105,7 @@ export function parseDeclarator(
       const wrap = createWrapper(inner.type, placeholder);
       return { name: inner.name, type: wrap(parseDeclaratorSuffixes(parser, type, 'optional')) };
     }
+    if (mode === 'optional' && parser.peek(1).kind === 'identifier') parser.accept('...');
     const hasName = mode === 'named' || (mode === 'optional' && parser.isAtKind('identifier'));
     const name = hasName ? parseName(parser, true) : undefined;
     return { name, type: parseDeclaratorSuffixes(parser, type, mode) };

@@ -93,12 +93,29 @@ export function parseExpression(parser: Parser): ExpressionNode {
   return { kind: 'binary', line, operator: ',', left, right: parser.parseNested(parseExpression) };
 }
 
-/** braced-list: '{' (initializer-value (',' initializer-value)* ','?)? '}' */
+/** item: initializer-value '...'? */
+function parseListItem(parser: Parser): ExpressionNode {
+  const value = parseInitializerValue(parser);
+  return parser.accept('...') ? { kind: 'packExpansion', line: value.line, pattern: value } : value;
+}
+
+/** braced-list: '{' (('.' identifier '=')? item),* ','? '}' */
 export function parseBracedList(parser: Parser): ExpressionNode {
   const opening = parser.expect('{');
-  if (parser.isAt('.')) rejectUnsupported(opening.line, 'named fields inside `{ }`');
-  const parseValues = () => parser.parseList(opening, () => parseInitializerValue(parser));
-  return { kind: 'list', line: opening.line, values: parser.parseNested(parseValues) };
+  const designators: (string | undefined)[] = [];
+  const parseItem = () => {
+    const designator = parser.accept('.') ? parser.expectIdentifier() : undefined;
+    if (designator) parser.expect('=');
+    designators.push(designator);
+    return parseListItem(parser);
+  };
+  const values = parser.parseNested(() => parser.parseList(opening, parseItem));
+  return {
+    kind: 'list',
+    line: opening.line,
+    values,
+    designators: designators.some(Boolean) ? designators : undefined,
+  };
 }
 
 /** initializer-value: braced-list | assignment */
@@ -106,7 +123,7 @@ export function parseInitializerValue(parser: Parser): ExpressionNode {
   return parser.isAt('{') ? parseBracedList(parser) : parseAssignment(parser);
 }
 
-/** arguments: '(' (initializer-value (',' initializer-value)*)? ')' */
+/** arguments: '(' (item (',' item)*)? ')' */
 export function parseArguments(parser: Parser): ExpressionNode[] {
-  return parser.parseList(parser.expect('('), () => parseInitializerValue(parser));
+  return parser.parseList(parser.expect('('), () => parseListItem(parser));
 }

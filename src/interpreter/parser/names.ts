@@ -44,7 +44,8 @@ function parseOperatorName(parser: Parser): string {
 
 function isAtTemplateArguments(parser: Parser, identifier: string, isStandard: boolean): boolean {
   const declaredKind = isStandard ? undefined : parser.findNameKind(identifier);
-  if (declaredKind) return declaredKind === 'template' && parser.isAt('<');
+  if (declaredKind)
+    return (declaredKind === 'template' || declaredKind === 'typeTemplate') && parser.isAt('<');
   const isUsedAsType = parser.isAt('<') || parser.isAt('::') || parser.isAtKind('identifier');
   if (isUsedAsType && isUnsupportedTypeName(identifier)) {
     rejectUnsupported(parser.token.line, `\`${identifier}\``);
@@ -78,7 +79,8 @@ export function parseName(parser: Parser, isMember = false): NameNode {
   while (parser.accept('::')) {
     if (parser.isAt('*')) rejectUnsupported(line, 'pointers to members');
     qualifiers.push(segment);
-    segment = parseNameSegment(parser, segment.identifier === 'std', isMember);
+    const isStandard = segment.identifier === 'std';
+    segment = parseNameSegment(parser, isStandard, isMember || isMemberTypeName(parser.token.text));
   }
   const { identifier, templateArguments } = segment;
   return { identifier, templateArguments, line, qualifiers, isGlobal };
@@ -97,7 +99,7 @@ export function isTypeName(parser: Parser, name: NameNode): boolean {
     return parser.typeNames.has(name.identifier) || isMemberTypeName(name.identifier);
   }
   const kind = parser.findNameKind(name.identifier);
-  return kind ? kind === 'type' : isLibraryTypeName(name);
+  return kind ? kind === 'type' || kind === 'typeTemplate' : isLibraryTypeName(name);
 }
 
 export function isAtTypeName(parser: Parser): boolean {
@@ -105,7 +107,7 @@ export function isAtTypeName(parser: Parser): boolean {
   const next = parser.peek(1).text;
   if (next !== '::') {
     const declaredKind = parser.findNameKind(parser.token.text);
-    if (declaredKind) return declaredKind === 'type';
+    if (declaredKind) return declaredKind === 'type' || declaredKind === 'typeTemplate';
     const kind = getLibraryNameKind(parser.token.text);
     if (kind !== 'typeTemplate' || next !== '<') return kind === 'type';
   }

@@ -5,7 +5,7 @@ import { parseDeclaratorSuffixes, parseInitializer } from './declarators';
 import { parseArguments, parseBracedList, parseExpression } from './expressions';
 import { parseLambda } from './functions';
 import { decodeQuotedText, parseCharacterLiteral, parseNumberLiteral } from './literals';
-import { isTypeName, parseName } from './names';
+import { isTypeName, parseName, createName } from './names';
 import type { Parser } from './parser';
 import { isAtTypeId, isBuiltinWord, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
 
@@ -55,7 +55,10 @@ function parsePrimary(parser: Parser): ExpressionNode {
   if (kind === 'string') {
     let bytes = '';
     while (parser.isAtKind('string')) bytes += decodeQuotedText(parser.advance().text);
-    return { kind: 'string', line, bytes };
+    const literal: ExpressionNode = { kind: 'string', line, bytes };
+    if (parser.token.hasLeadingSpace || !parser.accept('s')) return literal;
+    const name = { ...createName('string', line), qualifiers: [{ identifier: 'std' }] };
+    return { kind: 'construct', line, type: { kind: 'named', name }, values: [literal] };
   }
   if (text === '[') return parseLambda(parser);
   if (text === '(') {

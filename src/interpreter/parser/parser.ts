@@ -5,7 +5,7 @@ import { MAX_NESTING_DEPTH } from '../limits';
 import type { TemplateArgumentNode } from './ast';
 
 /** C++ cannot be parsed without knowing what each name denotes: `a * b` may declare `b`. */
-export type NameKind = 'type' | 'value' | 'template' | 'namespace';
+export type NameKind = 'type' | 'value' | 'template' | 'typeTemplate' | 'namespace';
 
 /** `token` differs from the token at `index` once half of a `>>` has been consumed. */
 type Position = { index: number; token: Token };
@@ -14,7 +14,7 @@ const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}' 
 
 const UNSUPPORTED_WORDS = new Set(
   `alignas alignof asm char16_t char32_t dynamic_cast export reinterpret_cast thread_local typeid
-  union wchar_t __attribute__ __asm__ __float128`.split(/\s+/)
+  union wchar_t __asm__ __float128`.split(/\s+/)
 );
 
 /** The token cursor and name table that all parse functions share. */

@@ -5,6 +5,7 @@ import { rejectInvalidToken } from '../lexer/invalidTokens';
 import { tokenize, type Token } from '../lexer/tokenize';
 import { isUnsupportedHeader, listProvidedHeaders, SUPPORTED_HEADERS } from '../library/headers';
 import type { Deadline } from '../runtime/deadline';
+import { removeAttributes } from './attributes';
 import { evaluateCondition } from './conditions';
 import { joinTokens, MacroExpander, VARIADIC_PARAMETER } from './macros';
 
@@ -16,7 +17,15 @@ export type PreprocessedSource = {
 
 type Conditional = { line: number; isActive: boolean; hasTakenBranch: boolean };
 
-const PREDEFINED_MACROS = { __cplusplus: '201103L', __GNUC__: '12', __linux__: '1' };
+const PREDEFINED_MACROS = {
+  __cplusplus: '201103L',
+  __GNUC__: '12',
+  __linux__: '1',
+  PRId64: '"ld"',
+  PRIu64: '"lu"',
+  SCNd64: '"ld"',
+  SCNu64: '"lu"',
+};
 const DIRECTIVE_NAMES = ['include', 'define', 'undef', 'ifdef', 'ifndef', 'endif', 'pragma'];
 
 class Preprocessor {
@@ -129,5 +138,5 @@ class Preprocessor {
 export function preprocess(tokens: Token[], deadline: Deadline): PreprocessedSource {
   const preprocessor = new Preprocessor(new MacroExpander(deadline));
   preprocessor.run(tokens);
-  return preprocessor.output;
+  return { ...preprocessor.output, tokens: removeAttributes(preprocessor.output.tokens) };
 }

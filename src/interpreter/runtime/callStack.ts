@@ -1,6 +1,5 @@
 import { messages } from '../diagnostics/catalogue';
 import { failAtRuntime } from '../diagnostics/programError';
-import { MEMORY_LIMIT_BYTES } from '../limits';
 import { ThrownException } from './exceptions';
 import type { Memory } from './memory';
 import type { Value } from './storage';
@@ -12,12 +11,12 @@ type FunctionValue = ((...values: Value[]) => Value) & {
   resumable?: (...values: Value[]) => Frame;
 };
 
-/**
- * What one suspended call is charged, in C++ terms and in the host's. The first is generous for a
- * real frame, and stops endless recursion at about 330,000 calls.
- */
-const FRAME_BYTES = 200;
+/** What one suspended call is charged, in C++ terms and in the host's. Large locals count separately. */
+const FRAME_BYTES = 48;
 const HOST_FRAME_BYTES = 400;
+
+/** Deeper recursion counts as endless. Its frames would take most of the host's memory. */
+const MAX_DEPTH = 330_000;
 
 /** Runs deep recursion on the heap, because a phone's stack holds only about 5,000 calls. */
 export class CallStack {
@@ -61,8 +60,7 @@ export class CallStack {
   }
 
   private pushFrame(line: number): void {
-    if (this.depth * FRAME_BYTES > MEMORY_LIMIT_BYTES - 2 ** 21)
-      failAtRuntime(line, messages.endlessRecursion(this.depth));
+    if (this.depth >= MAX_DEPTH) failAtRuntime(line, messages.endlessRecursion(this.depth));
     this.memory.reserve(FRAME_BYTES, HOST_FRAME_BYTES);
     this.countFrames(1);
   }

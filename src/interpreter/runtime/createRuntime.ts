@@ -1,4 +1,5 @@
 import { Algorithms } from './algorithms';
+import { restoreSlots, saveSlots } from './algorithms/slots';
 import * as bits from './bits';
 import { CallStack } from './callStack';
 import { CHARACTER_CLASS_TABLE } from './characterClasses';
@@ -43,6 +44,7 @@ const STATELESS_RUNTIME = {
   fail,
   math,
   bits: { ...bits },
+  slots: { saveSlots, restoreSlots },
   bytes,
   compare,
   nodes,

@@ -3,7 +3,7 @@ import { messages } from '../diagnostics/catalogue';
 import { failAtRuntime } from '../diagnostics/programError';
 import type { Memory } from './memory';
 import { checkSpan, locate } from './pointers';
-import { isTypedStorage, NULL, type Pointer, type Storage } from './storage';
+import { NULL, type Pointer, type Storage, isTypedStorage } from './storage';
 import { convertToText } from './strings';
 
 export function createCharacterStorage(text: string): Storage {

@@ -46,9 +46,13 @@ export function checkSpan(first: Pointer, count: number, line: number): void {
 }
 
 export function subtract(left: Pointer, right: Pointer, line: number): number {
-  if (left.storage !== right.storage || typeof left.index !== 'number')
-    failAtRuntime(line, messages.invalidRange());
-  return left.index - right.index;
+  if (left.storage === right.storage && typeof left.index === 'number')
+    return left.index - right.index;
+  // `this` and the address of a reference know only their object, so its slot has to be found.
+  const object = left.storage[left.index];
+  const index =
+    typeof object === 'object' && Array.isArray(right.storage) ? right.storage.indexOf(object) : -1;
+  return index < 0 ? failAtRuntime(line, messages.invalidRange()) : index - right.index;
 }
 
 export function createPointers() {

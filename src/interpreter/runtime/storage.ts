@@ -56,9 +56,10 @@ export function isTypedStorage(storage: object): storage is TypedStorage {
 
 /** Doubling with `concat` copies natively, several times faster on Hermes than `fill`. */
 export function createFilledArray(length: number, value: Value): Value[] {
+  if (length <= 2) return length === 0 ? [] : length === 1 ? [value] : [value, value];
   let array = [value, value, value, value];
   while (array.length * 2 <= length) array = array.concat(array);
   if (array.length < length) return array.concat(array.slice(0, length - array.length));
-  array.length = length;
+  if (array.length > length) array.length = length;
   return array;
 }

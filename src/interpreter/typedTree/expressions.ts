@@ -21,6 +21,8 @@ export type CodeTemplate = {
   keepsOperands?: boolean;
   /** Set when the operation is `$0.data[$1]` with a bounds check, which a loop can hoist. */
   subscriptOf?: 'vector' | 'string';
+  /** Marks `min` or `max` by the comparison that selects `$1`. They take references and return one. */
+  selectsSecondIf?: '<' | '>';
   /** The bounds of an integer result, where they are tighter than its type's. */
   range?: readonly [min: number, max: number];
 };
@@ -78,7 +80,7 @@ export type ExpressionDetails =
   /** The scalar operands at `locationIndices` are lvalues that the code assigns to. */
   | { kind: 'intrinsic'; template: CodeTemplate; isPure: boolean; locationIndices?: number[] }
   /** An untyped `{…}`. None remains after checking. */
-  | { kind: 'list' };
+  | { kind: 'list'; designators?: (string | undefined)[] };
 
 export type Expression = ExpressionDetails & {
   type: Type;

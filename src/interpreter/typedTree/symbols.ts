@@ -83,6 +83,8 @@ export type ClosureType = NamedType<'closure'> & {
   /** The lambda's own copies of the variables that it captures by value. */
   captures: { variable: Variable; value: Expression }[];
   isMutable: boolean;
+  /** The default values of the parameters after the first `givenCount`. */
+  listDefaultValues: (givenCount: number) => Expression[];
   selectInstance: (values: Expression[], line: number) => FunctionSymbol;
 };
 

@@ -34,6 +34,7 @@ import {
   reinterpret,
   toOwned,
   toValue,
+  mayHoldState,
 } from '../values';
 import { noteCall } from './functionCalls';
 import { callMethod, findMethods } from './methods';
@@ -90,9 +91,10 @@ export function callValue(
   if (type.kind === 'overloadSet') return type.call(values, line);
   if (type.kind === 'function') return callWithSignature(checker, callable, type, values, line);
   if (type.kind === 'closure') {
-    const instance = type.selectInstance(values, line);
+    const allValues = [...values, ...type.listDefaultValues(values.length)];
+    const instance = type.selectInstance(allValues, line);
     const signature = { result: instance.result, parameters: instance.parameterTypes };
-    return callWithSignature(checker, callable, signature, values, line, instance);
+    return callWithSignature(checker, callable, signature, allValues, line, instance);
   }
   if (isFunctionObject(type)) return callFunctionObject(checker, type, values, line);
   const methods = findMethods(checker, type, 'operator()');
@@ -155,7 +157,8 @@ function createAdapter(checker: Checker, callable: Expression, to: FunctionType)
     key: `closure ${symbol.id}`,
     instances: [symbol],
     captures: [{ variable, value: toOwned(callable) }],
-    isMutable: false,
+    isMutable: callable.type.kind === 'class' || mayHoldState(callable.type),
+    listDefaultValues: () => [],
     selectInstance: () => symbol,
   };
   synthesizeBody(checker, symbol, values =>

@@ -1,9 +1,12 @@
 /** Decides what a call expression calls. */
 import type { CallNode, MemberNode, NameNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
+import { BOOL } from '../../typedTree/types';
 import type { Checker } from '../checker';
+import { createUpdate } from '../expressions/assignment';
 import { checkExpression, checkExpressions } from '../expressions/expressions';
 import { checkMemberObject, findClassMember, referToMember } from '../expressions/members';
+import { createNot } from '../expressions/operators';
 import { findSelf } from '../expressions/variables';
 import { callLibraryFunction, matchLibraryFunction } from '../library/functions';
 import { callLibraryMember } from '../library/members';
@@ -43,6 +46,8 @@ function checkMemberCall(checker: Checker, callee: MemberNode, node: CallNode): 
   const object = checkMemberObject(checker, callee);
   const values = checkExpressions(checker, node.values);
   const { type } = object;
+  if (name.identifier === 'flip' && type === BOOL && object.kind === 'intrinsic')
+    return createUpdate(checker, object, false, createNot);
   if (type.kind === 'library')
     return callLibraryMember(checker, object, name.identifier, values, node.line);
   if (type.kind === 'class' && type.tupleKind && name.identifier === 'swap') {

@@ -1,7 +1,14 @@
 /** Function templates and `auto`: deduces type parameters, and checks one body per result. */
-import { rejectUnsupported } from '../../diagnostics/programError';
+import { messages } from '../../diagnostics/catalogue';
+import { rejectUnsupported, reject } from '../../diagnostics/programError';
 import { MAX_INSTANTIATION_DEPTH } from '../../limits';
-import type { TemplateArgumentNode, TypeNode } from '../../parser/ast';
+import {
+  type TemplateArgumentNode,
+  type TypeNode,
+  type AliasTemplateNode,
+  type NameNode,
+  type TemplateParameterNode,
+} from '../../parser/ast';
 import { createConstant, type Expression } from '../../typedTree/expressions';
 import {
   byValue,
@@ -9,6 +16,7 @@ import {
   INT,
   type QualifiedType,
   type Type,
+  BOOL,
 } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { checkFunctionBody } from '../declarations/functionBodies';
@@ -18,6 +26,7 @@ import { checkConstant } from '../expressions/expressions';
 import { relocateTemplate } from '../library/prelude';
 import { Scope, type FunctionTemplate, type Overload } from '../scope';
 import type { Candidate } from './overloads';
+import { expandParameterPack } from './parameterPacks';
 
 export type InstantiableCandidate = Candidate & { instantiate: (line: number) => Overload };
 
@@ -118,10 +127,53 @@ export function deduceAuto(checker: Checker, pattern: TypeNode, value: Expressio
   const autoType = bindings.get(AUTO);
   if (typeof autoType !== 'object') return undefined;
   const declared = adaptReference(resolveType(checker, pattern, autoType), value);
+  // An element of a `vector<bool>` or `bitset` is a proxy object, so a copy of it still refers to the bit.
+  const isBitProxy =
+    value.type === BOOL &&
+    value.kind === 'intrinsic' &&
+    !value.isConst &&
+    /^(vector|bitset)</.test(value.operands[0]?.type.name ?? '') &&
+    value.isLvalue;
+  if (isBitProxy) return { ...declared, isReference: true };
   const decayedType = getDecayedType(value);
   const keepsConstTarget =
     decayedType.kind === 'pointer' && decayedType.isConstTarget && !declared.isReference;
   return keepsConstTarget ? { ...declared, type: decayedType } : declared;
+}
+
+/** Binds the `explicit` arguments, then the defaults of whatever is still unknown. */
+function bindRemainingParameters(
+  checker: Checker,
+  parameters: TemplateParameterNode[],
+  explicit: TemplateArgumentNode[],
+  bindings: Bindings
+): void {
+  parameters.forEach(({ name, defaultType }, index) => {
+    const argument =
+      explicit[index] ?? (bindings.get(name) === undefined && defaultType && { type: defaultType });
+    if (!argument) return;
+    bindings.set(
+      name,
+      'type' in argument
+        ? resolveType(checker, argument.type).type
+        : Number(checkConstant(checker, argument.value))
+    );
+  });
+}
+
+export function instantiateAlias(
+  checker: Checker,
+  node: AliasTemplateNode,
+  scope: Scope,
+  name: NameNode
+): QualifiedType {
+  const bindings: Bindings = new Map();
+  bindRemainingParameters(checker, node.parameters, name.templateArguments ?? [], bindings);
+  if (bindings.size < node.parameters.length)
+    reject(name.line, messages.missingTemplateArguments(name.identifier));
+  return checker.checkInScope(createBindingScope({ node, scope }, bindings), () =>
+    resolveType(checker, node.type)
+  );
 }
 
 function deduceBindings(
@@ -139,17 +191,14 @@ function deduceBindings(
   const isConsistent = values.every((value, index) =>
     matchArgument(node.type.parameters[index].type, value, bindings)
   );
-  explicit.forEach((argument, index) => {
-    const value =
-      'type' in argument
-        ? resolveType(checker, argument.type).type
-        : Number(checkConstant(checker, argument.value));
-    bindings.set(parameters[index].name, value);
-  });
+  bindRemainingParameters(checker, parameters, explicit, bindings);
   return isConsistent && ![...bindings.values()].includes(undefined) ? bindings : undefined;
 }
 
-function createBindingScope(template: FunctionTemplate, bindings: Bindings): Scope {
+function createBindingScope(
+  template: { node: { line: number }; scope: Scope },
+  bindings: Bindings
+): Scope {
   const scope = new Scope(template.scope);
   bindings.forEach((value, name) => {
     if (typeof value === 'object') scope.entities.set(name, { kind: 'type', type: byValue(value) });
@@ -193,7 +242,7 @@ function getPriority({ node }: FunctionTemplate): number {
       ? isBare(type.target)
       : type.kind === 'named' && !type.name.templateArguments;
   const bareCount = node.function.type.parameters.filter(({ type }) => isBare(type)).length;
-  return -1 - bareCount - node.parameters.length / 10;
+  return (node.isVariadic ? -100 : -1) - bareCount - node.parameters.length / 10;
 }
 
 export function listTemplateCandidates(
@@ -202,7 +251,8 @@ export function listTemplateCandidates(
   values: Expression[],
   explicitArguments: TemplateArgumentNode[]
 ): InstantiableCandidate[] {
-  return templates.flatMap(template => {
+  return templates.flatMap(declared => {
+    const template = expandParameterPack(declared, values.length);
     const bindings = deduceBindings(checker, template, values, explicitArguments);
     if (!bindings) return [];
     const { type, name } = template.node.function;

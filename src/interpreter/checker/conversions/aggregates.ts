@@ -12,12 +12,22 @@ import { toOwned } from '../values';
 import { constructDefault, findListElementConversion } from './construction';
 import { convertForStorage, Rank, type Conversion } from './implicit';
 
-type Cursor = { items: Expression[]; index: number; line: number };
+type Cursor = {
+  items: Expression[];
+  index: number;
+  line: number;
+  designators?: (string | undefined)[];
+};
 type Build = () => Expression;
 type Leaf = { index: number; build: Build };
 
 function openList(list: Expression): Cursor {
-  return { items: list.operands, index: 0, line: list.line };
+  return {
+    items: list.operands,
+    index: 0,
+    line: list.line,
+    designators: list.kind === 'list' ? list.designators : undefined,
+  };
 }
 
 function isExhausted(cursor: Cursor): boolean {
@@ -111,7 +121,9 @@ function planField(
   field: Field,
   cursor: Cursor
 ): Build | undefined {
-  if (isExhausted(cursor)) return () => checkFieldDefault(checker, owner, field, cursor.line, true);
+  const isSkipped = (cursor.designators?.[cursor.index] ?? field.name) !== field.name;
+  if (isSkipped || isExhausted(cursor))
+    return () => checkFieldDefault(checker, owner, field, cursor.line, true);
   if (!field.isReference) return planValue(checker, field.type, cursor);
   const value = cursor.items[cursor.index++];
   return () => convertForStorage(checker, value, field);

@@ -108,6 +108,12 @@ export function findConstruction(
   const items = list ? list.operands : values;
   const isConversion = style === 'implicit' && !list;
   if (type.kind === 'text' || type.kind === 'opaque' || type.kind === 'void') return undefined;
+  if (
+    list?.kind === 'list' &&
+    list.designators &&
+    !(type.kind === 'class' && checker.getClassDetails(type).isAggregate)
+  )
+    return undefined;
   if (items.length === 0 && type.kind !== 'array') {
     return { rank: Rank.standard, apply: () => constructDefault(checker, type, line, true) };
   }

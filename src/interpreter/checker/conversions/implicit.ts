@@ -33,7 +33,7 @@ import { findFunctionConversion } from '../calls/callbacks';
 import { findConversionOperator } from '../calls/methods';
 import type { Checker } from '../checker';
 import { findLibraryConversion, isLibrarySubclass } from '../library/conversions';
-import { reinterpret, toOwned, toReference, toValue } from '../values';
+import { reinterpret, toOwned, toReference, toValue, mayHoldState } from '../values';
 import { convertArithmetic, promoteType } from './arithmetic';
 import { findConstruction } from './construction';
 
@@ -209,9 +209,7 @@ export function toArgument(
   parameter: QualifiedType
 ): Expression {
   if (parameter.isReference) return toReference(checker, bound);
-  return hasObservableCopy(parameter.type) || bound.type.kind === 'closure'
-    ? toOwned(bound)
-    : bound;
+  return hasObservableCopy(parameter.type) || mayHoldState(bound.type) ? toOwned(bound) : bound;
 }
 
 /** Converts as a condition does, where an `explicit operator bool` and a stream also qualify. */

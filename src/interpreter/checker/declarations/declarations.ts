@@ -93,6 +93,14 @@ export function checkDeclaration(checker: Checker, node: DeclarationNode): State
     case 'template':
       declareTemplate(checker, node);
       return [];
+    case 'aliasTemplate':
+      declareEntity(
+        checker,
+        node.name,
+        { kind: 'aliasTemplate', node, scope: checker.scope },
+        node.line
+      );
+      return [];
     case 'using':
       checkUsing(checker, node);
       return [];

@@ -15,6 +15,7 @@ import {
   type QualifiedType,
   type Type,
 } from '../../typedTree/types';
+import { instantiateAlias } from '../calls/templates';
 import type { Checker } from '../checker';
 import { convertArithmetic } from '../conversions/arithmetic';
 import { checkExpression, rejectNonConstant } from '../expressions/expressions';
@@ -69,6 +70,8 @@ export function resolveTypeName(checker: Checker, name: NameNode): QualifiedType
   const lookup = lookUpName(checker, name);
   if (!lookup) return byValue(resolveLibraryType(checker, name));
   if (lookup.entity.kind === 'type') return lookup.entity.type;
+  if (lookup.entity.kind === 'aliasTemplate')
+    return instantiateAlias(checker, lookup.entity.node, lookup.entity.scope, name);
   return reject(name.line, messages.notType(name.identifier));
 }
 
@@ -98,8 +101,12 @@ export function resolveType(checker: Checker, node: TypeNode, autoType?: Type): 
       return byValue(autoType ?? rejectUnsupported(node.line, '`auto` in this position'));
     case 'decltype': {
       const value = checkExpression(checker, node.operand);
-      const isReference =
-        value.isLvalue && node.operand.kind !== 'name' && node.operand.kind !== 'member';
+      const entity =
+        node.operand.kind === 'name' ? lookUpName(checker, node.operand.name)?.entity : undefined;
+      const isNamed = node.operand.kind === 'name' || node.operand.kind === 'member';
+      const isReference = isNamed
+        ? entity?.kind === 'variable' && entity.variable.isReference
+        : value.isLvalue;
       return { type: value.type, isConst: value.isConst, isReference };
     }
     case 'const':

@@ -7,19 +7,32 @@ import type {
   Specifier,
   VariablesNode,
 } from '../../parser/ast';
-import type { Expression } from '../../typedTree/expressions';
-import type { Statement } from '../../typedTree/statements';
+import { type Expression, createExpression, createIntrinsic } from '../../typedTree/expressions';
+import { type Statement, visitOperands, type StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
-import { getLeafType, isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
-import type { QualifiedType } from '../../typedTree/types';
-import { containsAuto, deduceAuto } from '../calls/templates';
+import {
+  getLeafType,
+  isArithmetic,
+  isObjectType,
+  isSameType,
+  containsType,
+} from '../../typedTree/typeQueries';
+import { type QualifiedType, VOID } from '../../typedTree/types';
+import { containsAuto, deduceAuto, getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { isCharacterArrayLiteral } from '../conversions/aggregates';
 import { construct, constructDefault, rejectIncompleteType } from '../conversions/construction';
 import { convertForStorage } from '../conversions/implicit';
 import { checkExpression, checkExpressions, createList } from '../expressions/expressions';
-import { findQualifierScope, rejectReservedName } from '../names';
-import { toOwned } from '../values';
+import { getLibraryType } from '../library/types';
+import { findQualifierScope, rejectReservedName, lookUpName, requireLibraryName } from '../names';
+import {
+  toOwned,
+  restoreExtremumLvalue,
+  createDefault,
+  createTraits,
+  referToVariable,
+} from '../values';
 import { declareEntity } from './declarations';
 import { defineBaseType, resolveType } from './typeResolution';
 
@@ -33,14 +46,15 @@ export function convertInitializer(
 ) {
   const { type, isReference } = declared;
   const [value] = values;
-  if (isReference)
+  if (isReference) {
+    const target =
+      value?.kind === 'list' && value.operands.length === 1 ? value.operands[0] : value;
     return convertForStorage(
       checker,
-      value?.kind === 'list' && value.operands.length === 1
-        ? value.operands[0]
-        : (value ?? reject(line, messages.referenceNeedsVariable())),
+      restoreExtremumLvalue(target ?? reject(line, messages.referenceNeedsVariable())),
       declared
     );
+  }
   if (isCharacterArrayLiteral(type, value))
     return construct(checker, type, [createList(values, line)], line);
   if (type.kind === 'array' && value && value.kind !== 'list')
@@ -137,13 +151,45 @@ function defineVariable(
   variable: Variable,
   value: Expression,
   line: number
-): Statement {
+): StatementOf<'declaration'> {
   const { type, isConst, isReference } = variable;
   const isFoldable = isConst && !isReference && (isArithmetic(type) || type.kind === 'enum');
   if (isFoldable && value.kind === 'constant') variable.constant = value.value;
   if (type.kind === 'array' && !isReference) variable.type = value.type;
   checker.undefinedVariables.delete(variable);
   return { kind: 'declaration', line, variable, value };
+}
+
+/** In `Node head = {1, &head};` the variable must exist before its initializer runs. */
+function splitSelfReference(declaration: StatementOf<'declaration'>): Statement[] {
+  const { variable, value, line } = declaration;
+  const { type } = variable;
+  let refersToItself = false;
+  visitOperands(
+    value,
+    operand => (refersToItself ||= operand.kind === 'variable' && operand.variable === variable)
+  );
+  if (!refersToItself) return [declaration];
+  const hasSpecialMembers = containsType(
+    type,
+    part =>
+      part.kind === 'class' &&
+      !!(part.constructors.length || part.destructor || part.copyAssignment)
+  );
+  if (variable.isReference || hasSpecialMembers)
+    rejectUnsupported(line, 'a variable in its own initializer');
+  const operands = [referToVariable(variable, line), value];
+  const assignment =
+    type.kind === 'array'
+      ? createIntrinsic('memory.assignArray($0,$1,$2)', VOID, line, [
+          ...operands,
+          createTraits(getLeafType(type), line),
+        ])
+      : createExpression({ kind: 'assign' }, type, line, operands);
+  return [
+    { ...declaration, value: createDefault(type, line), isSynthetic: true },
+    { kind: 'expression', line, value: assignment },
+  ];
 }
 
 function applyConstexpr(declared: QualifiedType, specifiers: Specifier[]): QualifiedType {
@@ -162,6 +208,33 @@ function declareDeduced(
   return declareWithValue(checker, declarator, specifiers, checkExpression(checker, nodes[0]));
 }
 
+/** `vector grid(n, row);` and `vector v{1, 2};` take the element type from their last value. */
+function deduceVector(
+  checker: Checker,
+  { type, initializer, line }: DeclaratorNode
+): Expression | undefined {
+  const name = type.kind === 'named' ? type.name : undefined;
+  if (
+    name?.identifier !== 'vector' ||
+    name.templateArguments ||
+    !initializer ||
+    lookUpName(checker, name)
+  )
+    return undefined;
+  requireLibraryName(checker, name);
+  const values = checkExpressions(checker, listInitializerNodes(initializer));
+  const element = values[0]?.kind === 'list' ? values[0].operands[0] : values[1];
+  const elementType = element && getDecayedType(element);
+  if (
+    !elementType ||
+    elementType.kind === 'pointer' ||
+    elementType.kind === 'list' ||
+    elementType.name.endsWith('iterator')
+  )
+    return undefined;
+  return construct(checker, getLibraryType(checker, 'vector', [elementType], line), values, line);
+}
+
 function declareVariable(
   checker: Checker,
   declarator: DeclaratorNode,
@@ -170,6 +243,16 @@ function declareVariable(
 ): Statement[] {
   const { initializer, line } = declarator;
   if (containsAuto(declarator.type)) return [declareDeduced(checker, declarator, specifiers)];
+  const vector = deduceVector(checker, declarator);
+  if (vector)
+    return [
+      declareWithValue(
+        checker,
+        { ...declarator, type: { kind: 'auto', line } },
+        specifiers,
+        vector
+      ),
+    ];
   const statements: Statement[] = [];
   checker.lengthDeclarations = statements;
   const declared = applyConstexpr(resolveType(checker, declarator.type), specifiers);
@@ -189,7 +272,8 @@ function declareVariable(
         line
       )
     : createUninitializedValue(checker, variable, line);
-  return [...statements, defineVariable(checker, variable, value, line)];
+  const definition = defineVariable(checker, variable, value, line);
+  return [...statements, ...splitSelfReference(definition)];
 }
 
 function declareTypedef(checker: Checker, { name, type: typeNode, line }: DeclaratorNode): void {

@@ -9,6 +9,7 @@ import type { Checker } from '../checker';
 import { convertTo } from '../conversions/implicit';
 import { matchLibraryMember } from '../library/members';
 import { findStringAppend } from '../library/operators';
+import { callPreludeFunction } from '../library/prelude';
 import { bindOnce, requireModifiable, toOwned, toValue } from '../values';
 import { applyBinary, rejectOperands } from './binary';
 import { findUserOperation } from './overloadedOperators';
@@ -28,8 +29,14 @@ export function createUpdate(
     computeValue(createExpression({ kind: 'current' }, type, line)),
     type
   );
-  const update = createExpression({ kind: 'update', isPostfix }, type, line, [location, value]);
-  return isPostfix ? update : markLvalue(update, false);
+  // In `(x += a) %= m` the inner assignment runs first, and leaves a plain location to update.
+  const isChained = location.kind === 'sequence';
+  const effects = isChained ? location.operands.slice(0, -1) : [];
+  const update = createExpression({ kind: 'update', isPostfix }, type, line, [
+    isChained ? location.operands[effects.length] : location,
+    value,
+  ]);
+  return createSequence(effects, isPostfix ? update : markLvalue(update, false));
 }
 
 function createAssignment(checker: Checker, target: Expression, source: Expression, line: number) {
@@ -52,6 +59,13 @@ export function checkAssignment(
 ): Expression {
   const { type } = target;
   const isPlain = operator === '=';
+  if (isPlain && isLibraryClass(type, 'ostream_iterator'))
+    return callPreludeFunction(
+      checker,
+      '__print',
+      [target, convertTo(checker, source, type.typeArguments[0])],
+      line
+    );
   const overloaded =
     findUserOperation(checker, operator, [target, source], line) ??
     (isPlain && isLibraryClass(type, 'string')
@@ -63,9 +77,9 @@ export function checkAssignment(
   if (isObjectType(type)) rejectOperands(operator, target, source, line);
   // In `total += f()`, g++ calls `f` before it reads `total`, which `f` may change.
   const effects: Expression[] = [];
-  const operand = source.hasSideEffects
-    ? bindOnce(checker, toValue(checker, source), effects)
-    : source;
+  const isOrderVisible =
+    source.hasSideEffects || (target.kind === 'intrinsic' && target.hasSideEffects);
+  const operand = isOrderVisible ? bindOnce(checker, toValue(checker, source), effects) : source;
   const computeValue = (current: Expression) =>
     applyBinary(checker, operator.slice(0, -1), current, operand, line);
   return createSequence(effects, createUpdate(checker, target, false, computeValue));

@@ -19,6 +19,7 @@ import {
   NULL_POINTER,
   UNSIGNED_LONG,
   type Type,
+  VOID,
 } from '../../typedTree/types';
 import { normalizeInteger } from '../../runtime/io/integers';
 import { checkCall } from '../calls/calls';
@@ -44,8 +45,12 @@ export function createStringLiteral(bytes: string, line: number): Expression {
   return markLvalue(createExpression({ kind: 'bytes', bytes }, type, line), true);
 }
 
-export function createList(values: Expression[], line: number): Expression {
-  return createExpression({ kind: 'list' }, LIST, line, values);
+export function createList(
+  values: Expression[],
+  line: number,
+  designators?: (string | undefined)[]
+): Expression {
+  return createExpression({ kind: 'list', designators }, LIST, line, values);
 }
 
 /** `sizeof`, which for a variable-length array is computed at run time. */
@@ -73,6 +78,7 @@ function checkNumber({ value, typeName, line }: ExpressionNode & { kind: 'number
 function checkConstruction(checker: Checker, node: ExpressionNode & { kind: 'construct' }) {
   const declared = resolveType(checker, node.type);
   const values = checkExpressions(checker, node.values);
+  if (declared.type === VOID && values.length === 0) return createConstant(0, VOID, node.line);
   const isCast = values.length === 1 && values[0].kind !== 'list';
   return isCast
     ? castTo(checker, values[0], declared)
@@ -136,7 +142,9 @@ export function checkExpression(checker: Checker, node: ExpressionNode): Express
       return createSize(type, line);
     }
     case 'list':
-      return createList(checkExpressions(checker, node.values), line);
+      return createList(checkExpressions(checker, node.values), line, node.designators);
+    case 'packExpansion':
+      return rejectUnsupported(line, '`...` in this position');
     case 'new':
       return checkNew(checker, node);
     case 'delete':

@@ -48,7 +48,6 @@ function deduceParameterTypes(
 ) {
   const { parameters } = node.type;
   return parameters.map((parameter, index): QualifiedType => {
-    if (parameter.defaultValue) rejectUnsupported(parameter.line, 'default values in a lambda');
     if (!containsAuto(parameter.type)) return resolveParameterType(checker, parameter.type);
     if (values.length !== parameters.length) {
       reject(line, messages.wrongArgumentCount('lambda', parameters.length, values.length));
@@ -92,6 +91,14 @@ export function checkLambda(checker: Checker, node: LambdaNode): Expression {
     instances: [],
     captures: [],
     isMutable: node.isMutable,
+    listDefaultValues: givenCount =>
+      node.type.parameters
+        .slice(givenCount)
+        .flatMap(({ defaultValue }) =>
+          defaultValue
+            ? checker.checkInScope(scope, () => checkExpression(checker, defaultValue))
+            : []
+        ),
     selectInstance,
   };
   const lambda: LambdaContext = { node, closure, enclosing: checker.context, copies: new Map() };

@@ -24,7 +24,8 @@ export function checkMemberObject(checker: Checker, node: MemberNode): Expressio
   const { type } = object;
   const isPointerLike = type.kind === 'pointer' || hasLibraryMember(type, 'operator*');
   if (!node.isArrow) {
-    if (isPointerLike) reject(node.line, messages.dotOnPointer(node.name.identifier));
+    if (isPointerLike && !hasLibraryMember(type, node.name.identifier))
+      reject(node.line, messages.dotOnPointer(node.name.identifier));
     return object;
   }
   if (findMethods(checker, type, 'operator->')) rejectUnsupported(node.line, '`operator->`');

@@ -1,4 +1,5 @@
 import type { Expression } from '../../typedTree/expressions';
+import { type Type } from '../../typedTree/types';
 import { callFunction, matchFunction } from '../calls/functionCalls';
 import { applyMethod, findMethods, matchMethod } from '../calls/methods';
 import type { Checker } from '../checker';
@@ -6,6 +7,13 @@ import { Rank } from '../conversions/implicit';
 
 function isUserOperand({ type }: Expression): boolean {
   return type.kind === 'class' || type.kind === 'library' || type.kind === 'enum';
+}
+
+function involvesUserType(type: Type): boolean {
+  if (type.kind === 'library') return type.typeArguments.some(involvesUserType);
+  if (type.kind === 'pointer') return involvesUserType(type.target);
+  if (type.kind !== 'class') return type.kind === 'enum';
+  return !type.tupleKind || type.fields.some(field => involvesUserType(field.type));
 }
 
 /** Calls the learner's own operator for these operands, as a member or a free function. */
@@ -20,7 +28,12 @@ export function findUserOperation(
   const [object, ...values] = operands;
   const methods = findMethods(checker, object.type, name);
   const methodMatch = methods && matchMethod(checker, methods, object, values, line);
-  const entity = checker.globalScope.entities.get(name);
+  // The library finds a global operator only through an operand type of the learner's own.
+  const isVisible =
+    !checker.context.symbol.isSynthetic ||
+    checker.context.symbol === checker.entry ||
+    operands.some(({ type }) => involvesUserType(type));
+  const entity = isVisible ? checker.globalScope.entities.get(name) : undefined;
   const match =
     entity?.kind === 'functions' ? matchFunction(checker, entity, operands, line) : undefined;
   const needsConstruction = (conversions: { rank: number }[]) =>

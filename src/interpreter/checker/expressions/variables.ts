@@ -69,11 +69,6 @@ export function findSelf(
 
 export function checkVariableUse(checker: Checker, variable: Variable, line: number): Expression {
   const { constant, owner } = variable;
-  if (checker.staleReferences.has(variable))
-    rejectUnsupported(
-      line,
-      'a reference to an element that is kept while the elements are rearranged'
-    );
   if (constant !== undefined && owner && owner !== checker.context.symbol) {
     return createConstant(constant, variable.type, line);
   }

@@ -13,7 +13,7 @@ import {
   type Expression,
 } from '../../typedTree/expressions';
 import { isObjectType } from '../../typedTree/typeQueries';
-import { FLOAT, NULL_POINTER, type Type } from '../../typedTree/types';
+import { FLOAT, type Type } from '../../typedTree/types';
 import { createOverloadSet } from '../calls/callbacks';
 import type { Checker } from '../checker';
 import { resolveType } from '../declarations/typeResolution';
@@ -28,7 +28,7 @@ function createLibraryConstant(
   { word, value }: LibraryConstant,
   line: number
 ): Expression {
-  const type = word === 'nullptr' ? NULL_POINTER : resolveTypeWord(checker, word, { line });
+  const type = resolveTypeWord(checker, word, { line });
   if (typeof value !== 'string') return createConstant(value, type, line);
   const result = createPureIntrinsic(value, type, line, []);
   return isObjectType(type) ? markLvalue(result, false) : result;

@@ -2,10 +2,11 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import { LIBRARY_FUNCTIONS } from '../../library/functions';
+import { findLibraryName, getLibraryNameKind } from '../../library/names';
 import type { ExpressionNode, NameNode } from '../../parser/ast';
-import type { Expression } from '../../typedTree/expressions';
+import { type Expression, createConstant } from '../../typedTree/expressions';
 import { isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
-import type { Type } from '../../typedTree/types';
+import { type Type, INT } from '../../typedTree/types';
 import { callFunction, listFunctionCandidates } from '../calls/functionCalls';
 import { findBestMatch, rejectCall } from '../calls/overloads';
 import { getDecayedType } from '../calls/templates';
@@ -55,17 +56,17 @@ function listTableCandidates(
   const signatures = name.templateArguments
     ? []
     : (getSignatures(LIBRARY_FUNCTIONS).get(name.identifier) ?? []);
-  // Outside `std`, C's `abs` takes only an `int`, unless `<math.h>` or `<stdlib.h>` exports the rest.
+  // Outside `std`, C has only `int abs(int)` and the `double` forms, unless `<math.h>` exports the rest.
   const hasOverloads =
     isInStd(name) ||
     checker.scope.isLibraryNameUsed(name.identifier) ||
-    checker.headers.has('global overloads');
-  return (name.identifier === 'abs' && !hasOverloads ? signatures.slice(0, 1) : signatures).flatMap(
-    (signature, index) => {
-      const deduced = deduceElementType(signature, values[0]);
-      return deduced === null ? [] : createCandidate(checker, signature, { deduced, line }, index);
-    }
-  );
+    checker.headers.has('global overloads') ||
+    !findLibraryName(name.identifier)?.isGlobal;
+  const cSignatures = name.identifier === 'abs' ? signatures.slice(0, 1) : signatures.slice(-1);
+  return (hasOverloads ? signatures : cSignatures).flatMap((signature, index) => {
+    const deduced = deduceElementType(signature, values[0]);
+    return deduced === null ? [] : createCandidate(checker, signature, { deduced, line }, index);
+  });
 }
 
 function listPreludeCandidates(checker: Checker, name: NameNode, values: Expression[]) {
@@ -109,7 +110,11 @@ export function matchLibraryFunction(
     values,
     line
   );
-  if (tableMatch) return tableMatch;
+  // `<cmath>` has templates that take any numbers exactly, so they beat a learner's converting overload.
+  const isMathTemplate =
+    findLibraryName(name.identifier)?.header === 'cmath' &&
+    values.every(({ type }) => isArithmetic(type));
+  if (tableMatch) return isMathTemplate ? { ...tableMatch, isExact: true } : tableMatch;
   const match = findBestMatch(checker, listPreludeCandidates(checker, name, values), values, line);
   return match && { isExact: true, apply: () => callFunction(checker, match, line) };
 }
@@ -123,9 +128,22 @@ export function applyLibraryFunction(
   const { identifier } = name;
   const specialForm = findSpecialForm(identifier);
   if (specialForm) return specialForm(checker, values, line, name);
+  const [first, second] = values;
+  // g++ compares two literals while it compiles, and then gives only the sign.
+  if (
+    identifier === 'strcmp' &&
+    first?.kind === 'bytes' &&
+    second?.kind === 'bytes' &&
+    values.length === 2
+  ) {
+    return createConstant(
+      Number(first.bytes > second.bytes) - Number(first.bytes < second.bytes),
+      INT,
+      line
+    );
+  }
   const match = matchLibraryFunction(checker, name, values, line);
   if (match) return match.apply();
-  const [first, second] = values;
   if (
     /^(min|max|swap|__gcd)$/.test(identifier) &&
     values.length === 2 &&
@@ -155,6 +173,19 @@ export function callLibraryFunction(
 ): Expression {
   if (hasTypeQualifier(name))
     return callStaticMember(checker, name, checkExpressions(checker, nodes), line);
-  requireLibraryName(checker, name);
-  return applyLibraryFunction(checker, name, checkExpressions(checker, nodes), line);
+  const isFunction = getLibraryNameKind(name.identifier) === 'function';
+  if (!isFunction) requireLibraryName(checker, name);
+  const values = checkExpressions(checker, nodes);
+  // An argument of a library type makes the functions of `std` visible without `std::`.
+  const hasLibraryArgument = values.some(
+    ({ type }) =>
+      type.kind === 'library' ||
+      (type.kind === 'pointer' && type.isIterator) ||
+      (type.kind === 'class' && type.tupleKind)
+  );
+  requireLibraryName(
+    checker,
+    hasLibraryArgument ? { ...name, qualifiers: [{ identifier: 'std' }] } : name
+  );
+  return applyLibraryFunction(checker, name, values, line);
 }

@@ -168,7 +168,7 @@ export function callLibraryMember(
     matchLibraryMember(checker, object, name, values, line)?.apply() ??
     findEmplacement(checker, object, type, name, values, line);
   if (result) return result;
-  if (!hasLibraryMember(type, name) || name === 'create') rejectUnknownMember(type, name, line);
+  if (!hasLibraryMember(type, name)) rejectUnknownMember(type, name, line);
   const displayName = name === 'operator[]' ? '[ ]' : name;
   return rejectCall(
     checker,
@@ -251,10 +251,15 @@ export function findLibraryConstruction(
     list &&
     elementsType?.kind === 'library' &&
     findListConversion(checker, elementsType, items, line);
-  const values = elements ? [list] : items;
+
   if (!elements && list && items.length === 1 && type.className !== 'string' && takesElements)
     return undefined;
   const object = createExpression({ kind: 'default', isZeroed: true }, type, line);
-  const match = matchMembers(checker, type, object, 'create', values, line, !isConversion);
+  if (elements)
+    return {
+      rank: Rank.userDefined,
+      apply: () => callLibraryMember(checker, object, 'create', [elements.apply()], line),
+    };
+  const match = matchMembers(checker, type, object, 'create', items, line, !isConversion);
   return match && { rank: Rank.userDefined, apply: match.apply };
 }

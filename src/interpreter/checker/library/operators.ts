@@ -9,6 +9,7 @@ import { createComparison, createNot } from '../expressions/operators';
 import { toValue } from '../values';
 import { callLibraryMember, matchLibraryMember } from './members';
 import { findFusedOutput } from './outputFusion';
+import { callPreludeFunction } from './prelude';
 import { createCandidate, getSignatures, matchCandidates } from './signatures';
 import { compareTuples } from './tuples';
 
@@ -38,7 +39,8 @@ function findComparison(
       compareTuples(checker, base, first, second, line)
     );
   }
-  if (type.kind !== 'library' || !isSameType(type, right.type)) return undefined;
+  if (type.kind !== 'library' || !(isSameType(type, right.type) || type.className === 'bitset'))
+    return undefined;
   if (type.className.endsWith('node_iterator') && (operator === '==' || operator === '!=')) {
     return createComparison(operator, toValue(checker, left), toValue(checker, right), line);
   }
@@ -72,6 +74,8 @@ export function findLibraryOperation(
       line
     )?.apply();
   }
+  if (operator === '>>' && isLibraryClass(right.type, 'bitset'))
+    return callPreludeFunction(checker, '__readBits', [left, right], line);
   const fusedOutput = operator === '<<' ? findFusedOutput(left, right) : undefined;
   if (fusedOutput) return fusedOutput;
   if (isComparisonOperator(operator)) return findComparison(checker, operator, left, right, line);

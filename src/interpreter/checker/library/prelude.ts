@@ -2,6 +2,7 @@
 import { tokenize } from '../../lexer/tokenize';
 import { PRELUDE_CLASSES, PRELUDE_FUNCTIONS, RUNTIME_EXCEPTION_NAMES } from '../../library/prelude';
 import { parseProgram } from '../../parser/declarations';
+import { rewriteTree } from '../../parser/rewrite';
 import { createExpression, createIntrinsic, type Expression } from '../../typedTree/expressions';
 import { createEffect, type Statement } from '../../typedTree/statements';
 import { byValue, OPAQUE, TEXT, VOID, type Type } from '../../typedTree/types';
@@ -21,13 +22,7 @@ function parsePrelude(source: string, line: number) {
 
 /** Copies a syntax tree with every line replaced, so that errors inside it name the caller's line. */
 export function relocateTemplate<Node>(node: Node, line: number): Node {
-  if (typeof node !== 'object' || node === null) return node;
-  if (Array.isArray(node)) return node.map(child => relocateTemplate(child, line)) as Node;
-  const entries = Object.entries(node).map(([key, child]) => [
-    key,
-    key === 'line' ? line : relocateTemplate(child, line),
-  ]);
-  return Object.fromEntries(entries) as Node;
+  return rewriteTree(node, (key, child) => (key === 'line' ? line : child));
 }
 
 export function findPreludeFunctions(checker: Checker, name: string): FunctionSet | undefined {

@@ -7,13 +7,7 @@ import {
   createPureIntrinsic,
   type Expression,
 } from '../../typedTree/expressions';
-import {
-  containsType,
-  getLeafType,
-  getSize,
-  isSameType,
-  ownsMemory,
-} from '../../typedTree/typeQueries';
+import { containsType, getLeafType, getSize, isSameType } from '../../typedTree/typeQueries';
 import {
   createPointerType,
   INT,
@@ -37,7 +31,10 @@ function requirePlainData(type: Type, name: string, line: number): void {
     type,
     part => part.kind === 'class' && part.virtualFunctions.size > 0
   );
-  if (type === VOID || ownsMemory(type) || isPolymorphic)
+  // An all-zero `vector` is an empty one, which programs rely on to clear adjacency lists.
+  const isOpaque = (part: Type) =>
+    part.kind === 'library' && !(name === 'memset' && part.className === 'vector');
+  if (type === VOID || containsType(type, isOpaque) || isPolymorphic)
     rejectUnsupported(line, `\`${name}\` on a \`${type.name}\``);
 }
 

@@ -25,7 +25,7 @@ import { findBestMatch, type Candidate } from '../calls/overloads';
 import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { Rank, type Conversion } from '../conversions/implicit';
-import type { Scope } from '../scope';
+import { type Scope, type Entity } from '../scope';
 import { bindOnce, createTraits, requireModifiable, toOwned, toValue } from '../values';
 import { createString } from './conversions';
 import { createEquality, createOrdering } from './orderings';
@@ -138,16 +138,27 @@ function convertOperands(
 
 const REARRANGING_NAMES = /sort|^reverse$|permutation|heap|^nth_element$/;
 
-/** Rearranging moves objects between slots, and a reference here would follow its object. */
-function noteRearrangement(checker: Checker, element: Type): void {
-  const { parameters } = checker.context.symbol;
-  for (let scope: Scope | undefined = checker.scope; scope?.parent; scope = scope.parent) {
-    scope.entities.forEach(entity => {
-      const variable = entity.kind === 'variable' ? entity.variable : undefined;
-      if (variable?.isReference && variable.type === element && !parameters.includes(variable))
-        checker.staleReferences.add(variable);
-    });
-  }
+function hasReferenceInScope(scope: Scope | undefined, type: Type): boolean {
+  if (!scope) return false;
+  const isReference = (entity: Entity) =>
+    entity.kind === 'variable' && entity.variable.isReference && entity.variable.type === type;
+  return [...scope.entities.values()].some(isReference) || hasReferenceInScope(scope.parent, type);
+}
+
+/** Where a reference may name an element, wraps a rearranging algorithm as runtime/algorithms/slots.ts explains. */
+function protectReferences(
+  checker: Checker,
+  { signature, bindings: { deduced } }: LibraryCandidate
+): string {
+  const { name, parameterWords, template } = signature;
+  const isAtRisk =
+    deduced &&
+    isObjectType(deduced) &&
+    REARRANGING_NAMES.test(name) &&
+    hasReferenceInScope(checker.scope, deduced);
+  if (!isAtRisk) return template.code;
+  const bounds = parameterWords.flatMap((word, index) => (word === 'Less' ? [] : `$${index}`));
+  return `slots.restoreSlots(slots.saveSlots([${bounds.join()}],$line),${template.code})`;
 }
 
 function applyCandidate(
@@ -161,16 +172,13 @@ function applyCandidate(
   const { resultWord, isConst, template, name } = signature;
   const isContainer = receiver !== undefined && isObjectType(receiver.type);
   if (isContainer && receiver.isConst && !isConst) reject(line, messages.nonConstMethod(name));
-  const { deduced } = bindings;
-  if (deduced && isObjectType(deduced) && REARRANGING_NAMES.test(name))
-    noteRearrangement(checker, deduced);
   const effects: Expression[] = [];
   const operands = receiver ? [toValue(checker, receiver)] : [];
   const returnsFirstOperand = resultWord === 'Self&';
   const locationIndices = convertOperands(checker, candidate, conversions, operands);
   if (returnsFirstOperand) operands[0] = bindOnce(checker, operands[0], effects);
   const operandCount = operands.length;
-  const withDefaults = template.code.replace(/\$(\d)/g, (match, index) =>
+  const withDefaults = protectReferences(checker, candidate).replace(/\$(\d)/g, (match, index) =>
     Number(index) < operandCount ? match : 'undefined'
   );
   const code = bindImplicitOperands(checker, withDefaults, operands, bindings, line);

@@ -96,6 +96,8 @@ export class LoopInvariants {
       case 'convert':
         return type !== BOOL && operands.every(operand => this.isInvariant(operand));
       case 'intrinsic':
+        if (expression.template.code.startsWith('cstrings.measure('))
+          return this.isUnchangedText(operands[0]);
         return (
           expression.template.code === '$0.size' &&
           this.keepsStorage &&
@@ -104,6 +106,22 @@ export class LoopInvariants {
       default:
         return false;
     }
+  }
+
+  /** Like g++, this calls `strlen` only once in `for (i = 0; i < strlen(s); i++)` if `s` stays the same. */
+  private isUnchangedText(pointer: Expression): boolean {
+    const [base, offset] = pointer.operands;
+    if (pointer.kind === 'pointerOffset')
+      return this.isInvariant(offset) && this.isUnchangedText(base);
+    const { writtenVariables, hasUnknownWrite } = this.loop.effects;
+    const isArray =
+      pointer.kind === 'address' && base.kind === 'variable' && base.type.kind === 'array';
+    return (
+      isArray &&
+      !writtenVariables.has(base.variable) &&
+      !hasUnknownWrite &&
+      makesOnlyHarmlessCalls(this.loop.effects)
+    );
   }
 
   /** True for an element at a fixed position of an array or vector that the loop only reads. */

@@ -22,6 +22,8 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     I prev(I it, long n = 1) { advance(it, -n); return it; }
     long distance(I first, I last) { long n = 0; for (; first != last; ++first) n++; return n; }
     long distance(T* first, T* last) { return last - first; }
+    void __print(O out, const T& value) { out.__stream() << value << out.__delimiter(); }
+    I& __readBits(I& in, T& bits) { string digits; for (in >> ws; digits.size() < bits.size() && (in.peek() | 1) == '1';) digits += in.get(); if (digits.empty()) in.__fail(); else bits = T(digits); return in; }
     vector<T> __collect(I first, I last, T*) { vector<T> all; for (; first != last; ++first) all.push_back(T(*first)); return all; }`,
 
   'basic algorithms': `
@@ -41,6 +43,7 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
   algorithm: `
     T __gcd(T a, T b) { while (b != 0) { T rest = a % b; a = b; b = rest; } return a; }
     pair<T, T> minmax(const T& a, const T& b) { return b < a ? pair<T, T>(b, a) : pair<T, T>(a, b); }
+    pair<T, T> minmax(initializer_list<T> values) { return {min(values), max(values)}; }
     I min_element(I first, I last, C less) { I best = first; for (; first != last; ++first) if (less(*first, *best)) best = first; return best; }
     I max_element(I first, I last, C less) { I best = first; for (; first != last; ++first) if (less(*best, *first)) best = first; return best; }
     pair<I, I> minmax_element(I first, I last, C less) { I low = first, high = first; for (; first != last; ++first) { if (less(*first, *low)) low = first; if (!(less(*first, *high))) high = first; } return {low, high}; }

@@ -90,6 +90,14 @@ export class Bitset implements Container {
     });
   }
 
+  /** The index of the first one after `previous`, or else the size. */
+  findNext(previous: number): number {
+    let index = previous + 1;
+    while (index < this.size && !this.test(index, 0)) index++;
+    this.memory.deadline.spend(index - previous, 0);
+    return Math.min(index, this.size);
+  }
+
   count(): number {
     this.memory.deadline.spend(this.size / 8, 0);
     return this.words.reduce((total, word) => total + countOnes(word >>> 0), 0);

@@ -72,7 +72,11 @@ export class ByteString implements Container {
 
   pin(): Value[] {
     this.isPinned = true;
-    return this.getWritableData();
+    this.getWritableData();
+    // A pointer may be read as a C string.
+    this.ensureCapacity(this.size + 1);
+    this.data[this.size] = 0;
+    return this.data;
   }
 
   pushBack(code: number): void {

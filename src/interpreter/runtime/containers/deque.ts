@@ -9,6 +9,18 @@ const MIN_SPARE_LENGTH = 8;
 export class Deque extends Sequence {
   data: Value[] = [];
   head = 0;
+  /** How far the elements have moved in all relocations. */
+  private totalShift = 0;
+  /** The range of `data` that references have been taken to. */
+  private firstPinned = Infinity;
+  private lastPinned = -Infinity;
+
+  /** Called when a reference to `data[index]` is taken. In C++ it survives pushing at either end. */
+  pin(index: number): number {
+    this.firstPinned = Math.min(this.firstPinned, index);
+    this.lastPinned = Math.max(this.lastPinned, index);
+    return index;
+  }
 
   pushBack(value: Value): void {
     if (this.head + this.size === this.data.length) this.relocate(this.toArray(), false);
@@ -78,11 +90,31 @@ export class Deque extends Sequence {
     return { storage: this.data, index: this.head + start };
   }
 
+  /** Makes the referenced slots of the storage that is being left read and write the current one. */
+  private forwardPinnedSlots(): void {
+    const end = Math.min(this.lastPinned + 1, this.head + this.size);
+    for (
+      let index = Math.max(this.firstPinned, this.head);
+      index < end && !this.traits.isObject;
+      index++
+    ) {
+      const position = index - this.totalShift;
+      Object.defineProperty(this.data, index, {
+        get: () => this.data[position + this.totalShift],
+        set: (value: Value) => (this.data[position + this.totalShift] = value),
+      });
+    }
+    this.firstPinned = Infinity;
+    this.lastPinned = -Infinity;
+  }
+
   private relocate(values: Value[], needsFrontRoom: boolean): void {
     const spare = createFilledArray(Math.max(values.length, MIN_SPARE_LENGTH), undefined);
     const front = needsFrontRoom ? spare : [];
     const length = front.length + values.length + spare.length;
     this.reserveSlots(spare.length, length);
+    this.forwardPinnedSlots();
+    this.totalShift += front.length - this.head;
     this.data = front.concat(values, spare);
     this.head = front.length;
     this.size = values.length;
