@@ -59,7 +59,8 @@ export async function bundleForHermes(
     bundle: true,
     write: false,
     format: 'iife',
-    target: 'es2020',
+    // Class fields are left to Babel, whose plain assignments are what a phone runs.
+    target: 'es2022',
     plugins: [
       {
         name: 'empty-modules',
