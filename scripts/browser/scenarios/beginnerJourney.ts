@@ -30,7 +30,7 @@ async function solveProgram(app: AppDriver, item: ProgramItem): Promise<void> {
   await app.tap('Show the reference program');
   await app.tap('Step through');
   await app.tap('Step forward');
-  await app.waitForText(/^Step 2 of/);
+  await app.waitForText(/^2\/\d+$/);
   await app.tap('Close');
 }
 
