@@ -1,10 +1,11 @@
 import { messages } from '../diagnostics/catalogue';
-import { reject } from '../diagnostics/programError';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
 import { findNearestName } from '../diagnostics/spelling';
 import type { DeclarationNode } from '../parser/ast';
 import { createConstant } from '../typedTree/expressions';
 import { createBlock, createEffect, type Statement } from '../typedTree/statements';
 import type { Program } from '../typedTree/symbols';
+import { isObjectType } from '../typedTree/typeQueries';
 import { INT } from '../typedTree/types';
 import { createCall, noteCall } from './calls/functionCalls';
 import type { Checker } from './checker';
@@ -22,6 +23,10 @@ function callMain(checker: Checker, declarations: DeclarationNode[]): Statement 
   const { symbol } = entity.overloads[0];
   const { line } = symbol;
   if (symbol.result.type !== INT) reject(line, messages.mainResultType());
+  const hasObjectParameter = symbol.parameterTypes.some(
+    ({ type, isReference }) => isReference || isObjectType(type)
+  );
+  if (hasObjectParameter) rejectUnsupported(line, 'these parameters for `main`');
   noteCall(checker, symbol, line);
   // `argc` is 1 and `argv` is null.
   const values = symbol.parameterTypes.map(({ type }) =>

@@ -10,7 +10,7 @@ import {
   type Expression,
 } from '../typedTree/expressions';
 import type { Field, Variable } from '../typedTree/symbols';
-import { isObjectType } from '../typedTree/typeQueries';
+import { isObjectType, isStreamType } from '../typedTree/typeQueries';
 import {
   byReference,
   byValue,
@@ -163,7 +163,7 @@ export function toOwned(value: Expression): Expression {
   if (!value.isLvalue) return value;
   if (mayHoldState(type))
     return createPureIntrinsic('($0.clone?$0.clone():$0)', type, line, [value]);
-  if (type.kind === 'library' && type.className.endsWith('stream')) {
+  if (isStreamType(type)) {
     reject(line, messages.streamCopy());
   }
   return isObjectType(type) ? createExpression({ kind: 'copy' }, type, line, [value]) : value;

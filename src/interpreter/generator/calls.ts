@@ -4,6 +4,7 @@ import { isObjectType } from '../typedTree/typeQueries';
 import { getFunctionName, isPrivateVariable, joinCode, type Emitter } from './emitter';
 import { emitOperands } from './expressions';
 import { emitShell } from './objects';
+import { emitInlinedBaseCase } from './optimizations/baseCases';
 
 /** True when no other operand's side effect can change the value. */
 function isStable(operand: Expression): boolean {
@@ -90,7 +91,11 @@ export function emitCall(
 ): string {
   const setup: string[] = [];
   const values = emitArguments(emitter, operands, setup, !callee.isStatic);
-  if (!isVirtual) return joinCode(setup, emitDirectCall(emitter, callee, values));
+  if (!isVirtual)
+    return joinCode(
+      setup,
+      emitInlinedBaseCase(emitter, callee, values, names => emitDirectCall(emitter, callee, names))
+    );
   values[0] = emitter.reuse(values[0], setup);
   return joinCode(
     setup,

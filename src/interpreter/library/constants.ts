@@ -131,6 +131,10 @@ export const STATIC_CONSTANTS: ReadonlyMap<string, LibraryConstant> = new Map([
   ...describeConstants('string', 'unsigned long', { npos: ULONG_MAX }),
   ...describeConstants('ios', 'int', {
     ...FORMAT_FLAGS,
+    goodbit: 0,
+    badbit: 1,
+    eofbit: 2,
+    failbit: 4,
     app: 1,
     ate: 2,
     binary: 4,

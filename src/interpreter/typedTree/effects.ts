@@ -2,8 +2,7 @@
 import type { Expression } from './expressions';
 import { getBody, visitExpressions, visitStatements, type Statement } from './statements';
 import type { FunctionSymbol, Variable } from './symbols';
-import { containsType, isObjectType } from './typeQueries';
-import type { Type } from './types';
+import { containsType, isObjectType, isStreamType } from './typeQueries';
 
 export type Effects = {
   /** Variables that are declared, assigned, or have a part of their value changed. */
@@ -34,10 +33,6 @@ function findRootVariable(expression: Expression): Variable | undefined {
   }
 }
 
-function isStream(type: Type): boolean {
-  return type.kind === 'library' && type.className.endsWith('stream');
-}
-
 function noteWrite(effects: Effects, target: Expression): void {
   const root = findRootVariable(target);
   if (root) effects.writtenVariables.add(root);
@@ -48,7 +43,7 @@ function noteIntrinsic(effects: Effects, expression: Expression & { kind: 'intri
   expression.operands.forEach((operand, index) => {
     const { type } = operand;
     if (type.kind === 'function') effects.hasIndirectCall = true;
-    if (expression.isPure || isStream(type)) return;
+    if (expression.isPure || isStreamType(type)) return;
     const isWritable = isObjectType(type) && operand.isLvalue && !operand.isConst;
     if (isWritable || operand.kind === 'address' || expression.locationIndices?.includes(index)) {
       noteWrite(effects, operand);
@@ -58,7 +53,7 @@ function noteIntrinsic(effects: Effects, expression: Expression & { kind: 'intri
   });
   const { isPure, operands, template } = expression;
   const usesStreams =
-    operands.some(({ type }) => isStream(type)) || template.code.includes('stdio.');
+    operands.some(({ type }) => isStreamType(type)) || template.code.includes('stdio.');
   if (!isPure && usesStreams) effects.usesStreams = true;
 }
 

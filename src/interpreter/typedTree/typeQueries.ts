@@ -26,6 +26,10 @@ export function isLibraryClass(type: Type, className: string): type is LibraryTy
   return type.kind === 'library' && type.className === className;
 }
 
+export function isStreamType(type: Type): boolean {
+  return type.kind === 'library' && type.className.endsWith('stream');
+}
+
 export function isCharacterType(type: Type): boolean {
   return type.kind === 'integer' && type.rank === CHAR.rank;
 }

@@ -13,7 +13,7 @@
 - name: POSIX header
   line: 1
   source: |
-    #include <unistd.h>
+    #include <pthread.h>
     int main() {}
 
 - name: class template
@@ -26,12 +26,12 @@
         Box<int> box;
     }
 
-- name: variadic template
+- name: variadic function
   line: 3
   source: |
     #include <iostream>
     using namespace std;
-    template <typename... Values> void log(Values... values) {}
+    void log(int first, ...) {}
     int main() {
         log(1, 2);
     }

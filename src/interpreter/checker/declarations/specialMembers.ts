@@ -3,9 +3,14 @@ import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { ClassNode, MemberInitializerNode } from '../../parser/ast';
 import { createExpression, type Expression } from '../../typedTree/expressions';
-import { createBlock, createEffect, type Statement } from '../../typedTree/statements';
+import {
+  createBlock,
+  createEffect,
+  type Statement,
+  visitOperands,
+} from '../../typedTree/statements';
 import type { ClassType, Field, FunctionSymbol } from '../../typedTree/symbols';
-import { listAllFields, needsDestructor } from '../../typedTree/typeQueries';
+import { listAllFields, needsDestructor, isObjectType } from '../../typedTree/typeQueries';
 import { byValue, VOID } from '../../typedTree/types';
 import { createCall, noteCall } from '../calls/functionCalls';
 import { findMethods } from '../calls/methods';
@@ -41,6 +46,16 @@ export function checkFieldDefault(
 }
 
 function initializeField(self: Expression, field: Field, value: Expression): Expression {
+  visitOperands(value, operand => {
+    const isOwnField =
+      operand.kind === 'field' &&
+      operand.field === field &&
+      operand.operands[0].kind === 'variable' &&
+      self.kind === 'variable' &&
+      operand.operands[0].variable === self.variable;
+    if (isOwnField && isObjectType(field.type))
+      rejectUnsupported(value.line, 'a member in its own initializer');
+  });
   return createExpression({ kind: 'initializeField', field }, VOID, value.line, [self, value]);
 }
 

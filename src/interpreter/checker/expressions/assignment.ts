@@ -1,10 +1,12 @@
+import { messages } from '../../diagnostics/catalogue';
+import { reject } from '../../diagnostics/programError';
 import {
   createExpression,
   createSequence,
   markLvalue,
   type Expression,
 } from '../../typedTree/expressions';
-import { isLibraryClass, isObjectType } from '../../typedTree/typeQueries';
+import { isLibraryClass, isObjectType, isStreamType } from '../../typedTree/typeQueries';
 import type { Checker } from '../checker';
 import { convertTo } from '../conversions/implicit';
 import { matchLibraryMember } from '../library/members';
@@ -44,6 +46,7 @@ function createAssignment(checker: Checker, target: Expression, source: Expressi
   // The target is checked first for a better message, but counts as assigned only after the read.
   if (type.kind === 'array' || target.isConst || !target.isLvalue)
     requireModifiable(checker, target);
+  if (isStreamType(type)) reject(line, messages.streamCopy());
   const converted = convertTo(checker, source, type);
   const value = isObjectType(type) ? converted : toOwned(converted);
   const operands = [requireModifiable(checker, target), value];

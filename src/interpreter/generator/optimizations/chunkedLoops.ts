@@ -17,6 +17,7 @@ import { emitFuelCheck, emitLoopBody, estimateCost } from '../loops';
 import type { CountedLoop } from './countedLoops';
 import { LoopGuard } from './loopGuards';
 import { LoopInvariants } from './loopInvariants';
+import { canUnroll, emitUnrolledLoop } from './unrolling';
 import { isSafe, type Range } from './valueRanges';
 
 const CHUNK_LENGTH = 4096;
@@ -93,7 +94,7 @@ export function emitChunkedLoop(
     `${getDistance(isInclusive ? last : `(${last}${backward}=1)`)}>=${MIN_ITERATION_COUNT}`,
     ...listRangeTests(step, getRange(emitter, stride), [1, MAX_COUNTER_MAGNITUDE]),
   ];
-  guard.visitStatement(body, true);
+  guard.visitStatement(body);
 
   const [breakLabel, continueLabel] = [emitter.createName('l'), emitter.createName('l')];
   const bodyCode = emitGuardedBody(emitter, guard, () =>
@@ -102,6 +103,9 @@ export function emitChunkedLoop(
   const cost = estimateCost(body);
   const chunk = `${chunkLast}=${counter}${forward}${CHUNK_LENGTH}*${step};if(${last}${notPast}${chunkLast})${chunkLast}=${last};`;
   const fuelCheck = emitFuelCheck(`(${getDistance(chunkLast)})*(${cost}/${step})+1`, line);
-  const inner = `${continueLabel}:for(;${counter}${notPast}${chunkLast};${counter}${forward}=${step}){${bodyCode}}`;
+  const unrolled = canUnroll(body)
+    ? emitUnrolledLoop(emitter, loop, bodyCode, step, chunkLast)
+    : '';
+  const inner = `${unrolled}${continueLabel}:for(;${counter}${notPast}${chunkLast};${counter}${forward}=${step}){${bodyCode}}`;
   return `if(${[...tests, ...guard.tests].join('&&')})${breakLabel}:do{${chunk}${fuelCheck}${inner}}while(${counter}${notPast}${last});else `;
 }

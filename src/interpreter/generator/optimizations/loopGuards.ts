@@ -11,30 +11,17 @@ import { emitLeafCount, emitLength, type ArrayPosition } from '../arrays';
 import { getVariableName, isAtomic, type Emitter } from '../emitter';
 import { emitValue } from '../expressions';
 import type { CountedLoop } from './countedLoops';
+import { addCode, evaluateAt, multiplyCode, type LinearIndex } from './linearIndices';
 import { isStringSubscript, isVectorSubscript, type LoopInvariants } from './loopInvariants';
 import { isSafe } from './valueRanges';
 
-/** `factor * counter + offset`. Both are code, and `factor` is '0' for an invariant. */
-type LinearIndex = { factor: string; offset: string };
+/**
+ * The counter values with which some code runs lie between `low` and `high`. Unless `isCertain`, it
+ * may not run at those ends, so its indices may be out of range there.
+ */
+type Span = { low: string; high: string; isCertain: boolean };
 
-function addCode(left: string, operator: string, right: string): string {
-  if (right === '0') return left;
-  const subtrahend = operator === '+' && /^\(0-(\w+)\)$/.exec(right)?.[1];
-  if (subtrahend) return `(${left}-${subtrahend})`;
-  return left === '0' && operator === '+' ? right : `(${left}${operator}${right})`;
-}
-
-function multiplyCode(left: string, right: string): string {
-  if (left === '0' || right === '1') return left;
-  return left === '1' ? right : `(${left}*${right})`;
-}
-
-function evaluateAt({ factor, offset }: LinearIndex, counter: string): string {
-  if (factor === '0') return offset;
-  return factor === '(0-1)'
-    ? addCode(offset, '-', counter)
-    : addCode(multiplyCode(factor, counter), '+', offset);
-}
+const FLIPPED_COMPARISONS: Record<string, string> = { '<': '>', '<=': '>=', '>': '<', '>=': '<=' };
 
 function containsJump(statement: Statement): boolean {
   let hasJump = false;
@@ -53,47 +40,80 @@ export class LoopGuard {
   readonly provenNumbers = new Set<Expression>();
   private readonly namesByCode = new Map<string, string>();
   private readonly counter: string;
+  private readonly fullSpan: Span;
 
   /** `last` is code for the counter's furthest value. */
   constructor(
     private readonly emitter: Emitter,
     private readonly loop: CountedLoop,
     private readonly invariants: LoopInvariants,
-    private readonly last: string
+    last: string
   ) {
     this.counter = getVariableName(loop.counter);
+    const [low, high] = loop.direction > 0 ? [this.counter, last] : [last, this.counter];
+    this.fullSpan = { low, high, isCertain: true };
   }
 
-  /** `isCertain` is false for code that some iterations skip, whose indices may then be out of range. */
-  visitStatement(statement: Statement, isCertain: boolean): void {
-    if ('value' in statement && statement.value) this.visitExpression(statement.value, isCertain);
-    if (statement.kind === 'if') this.visitExpression(statement.condition, isCertain);
-    let isChildCertain = isCertain && statement.kind === 'block';
+  visitStatement(statement: Statement, span = this.fullSpan): void {
+    if ('value' in statement && statement.value) this.visitExpression(statement.value, span);
+    if (statement.kind === 'if') {
+      this.visitExpression(statement.condition, span);
+      this.visitStatement(statement.whenTrue, this.narrow(span, statement.condition));
+      if (statement.whenFalse)
+        this.visitStatement(statement.whenFalse, this.narrow(span, statement.condition, true));
+      return;
+    }
+    let isCertain = span.isCertain && statement.kind === 'block';
     for (const child of listChildStatements(statement)) {
-      this.visitStatement(child, isChildCertain);
-      isChildCertain &&= !containsJump(child);
+      this.visitStatement(child, { ...span, isCertain });
+      isCertain &&= !containsJump(child);
     }
   }
 
-  private visitExpression(expression: Expression, isCertain: boolean): void {
-    const { kind, operands } = expression;
-    if (this.hoist(expression, isCertain)) return;
-    // An address needs the location itself, so only what leads to it is hoisted.
-    const children = kind === 'address' ? operands[0].operands : operands;
-    const isBranching = kind === 'logical' || kind === 'conditional';
-    children.forEach((child, index) =>
-      this.visitExpression(child, isCertain && !(isBranching && index > 0))
-    );
+  /** The span where `condition` holds, or fails. `j >= weight` raises the lower end, for example. */
+  private narrow(span: Span, condition: Expression, isNegated = false): Span {
+    const { operands } = condition;
+    if (condition.kind === 'logical' && condition.operator === '&&' && !isNegated) {
+      return this.narrow(this.narrow(span, operands[0]), operands[1]);
+    }
+    const uncertain = { ...span, isCertain: false };
+    if (condition.kind !== 'comparison' || !(condition.operator in FLIPPED_COMPARISONS))
+      return uncertain;
+    const isCounter = (operand: Expression) =>
+      operand.kind === 'variable' && operand.variable === this.loop.counter;
+    const [counter, limit] = isCounter(operands[1]) ? [operands[1], operands[0]] : operands;
+    const limitIndex = isCounter(counter) && this.findLinearIndex(limit);
+    if (!limitIndex || limitIndex.factor !== '0') return uncertain;
+    const operator =
+      counter === operands[0] ? condition.operator : FLIPPED_COMPARISONS[condition.operator];
+    const isLowerLimit = (operator[0] === '>') !== isNegated;
+    const gap = operator.endsWith('=') !== isNegated ? '0' : '1';
+    const end = addCode(limitIndex.offset, isLowerLimit ? '+' : '-', gap);
+    return isLowerLimit
+      ? { ...span, low: this.define(`(${end}>${span.low}?${end}:${span.low})`) }
+      : { ...span, high: this.define(`(${end}<${span.high}?${end}:${span.high})`) };
   }
 
-  private hoist(expression: Expression, isCertain: boolean): boolean {
+  private visitExpression(expression: Expression, span: Span): void {
+    const { kind, operands } = expression;
+    if (this.hoist(expression, span)) return;
+    // An address needs the location itself, so only what leads to it is hoisted.
+    const children = kind === 'address' ? operands[0].operands : operands;
+    children.forEach((child, index) => {
+      const isBranch = index > 0 && (kind === 'logical' || kind === 'conditional');
+      const isNegated =
+        index === 2 || (expression.kind === 'logical' && expression.operator === '||');
+      this.visitExpression(child, isBranch ? this.narrow(span, operands[0], isNegated) : span);
+    });
+  }
+
+  private hoist(expression: Expression, span: Span): boolean {
     if (expression.type.kind !== 'array') {
-      const code = this.findHoistedCode(expression, isCertain);
+      const code = this.findHoistedCode(expression, span);
       if (code) this.hoisted.set(expression, code);
       return code !== undefined;
     }
-    const row =
-      expression.kind === 'element' ? this.locateElement(expression, isCertain) : undefined;
+    const row = expression.kind === 'element' ? this.locateElement(expression, span) : undefined;
     if (row)
       this.hoistedRows.set(expression, {
         base: row.storage,
@@ -103,7 +123,7 @@ export class LoopGuard {
     return row !== undefined;
   }
 
-  private findHoistedCode(expression: Expression, isCertain: boolean): string | undefined {
+  private findHoistedCode(expression: Expression, span: Span): string | undefined {
     const { kind, type } = expression;
     if (kind === 'variable' || kind === 'constant') return undefined;
     if (isObjectType(type) && this.invariants.isSameObject(expression))
@@ -113,8 +133,8 @@ export class LoopGuard {
     if (isObjectType(type) && !isVectorSubscript(expression)) return undefined;
     const location =
       kind === 'element'
-        ? this.locateElement(expression, isCertain)
-        : this.locateIndirectly(expression, isCertain);
+        ? this.locateElement(expression, span)
+        : this.locateIndirectly(expression, span);
     const code = location && `${location.storage}[${this.emitIndex(location.index)}]`;
     return code && this.invariants.isUnchangedElement(expression)
       ? this.hoistValue(expression, code)
@@ -153,8 +173,8 @@ export class LoopGuard {
     }
     const location =
       object.kind === 'element'
-        ? this.locateElement(object, true)
-        : this.locateIndirectly(object, true);
+        ? this.locateElement(object, this.fullSpan)
+        : this.locateIndirectly(object, this.fullSpan);
     const name = location && this.define(`${location.storage}[${location.index.offset}]`);
     if (name) this.tests.add(`${name}!==undefined`);
     return name;
@@ -163,7 +183,7 @@ export class LoopGuard {
   /** Locates an element or row of a built-in array, each of whose indices the guard can test. */
   private locateElement(
     element: Expression,
-    isCertain: boolean
+    span: Span
   ): { storage: string; index: LinearIndex } | undefined {
     const [array, indexExpression] = element.operands;
     if (array.type.kind !== 'array') return undefined;
@@ -171,12 +191,12 @@ export class LoopGuard {
       array.kind !== 'element' && this.invariants.isSameObject(array) && this.hoistObject(array);
     const row =
       array.kind === 'element'
-        ? this.locateElement(array, isCertain)
+        ? this.locateElement(array, span)
         : storage && { storage, index: { factor: '0', offset: '0' } };
     const index = row && this.findLinearIndex(indexExpression);
     if (!row || !index) return undefined;
     const length = emitLength(array.type);
-    if (!this.require(index, isCertain, position => `${position}>=0&&${position}<${length}`))
+    if (!this.require(index, span, position => `${position}>=0&&${position}<${length}`))
       return undefined;
     const stride = emitLeafCount(element.type);
     const combine = (key: keyof LinearIndex) =>
@@ -190,7 +210,7 @@ export class LoopGuard {
   /** Locates `vector[index]`, `string[index]` or `pointer[index]`, whose storage reads as `undefined` outside its bounds. */
   private locateIndirectly(
     expression: Expression,
-    isCertain: boolean
+    span: Span
   ): { storage: string; index: LinearIndex } | undefined {
     const { invariants, emitter } = this;
     const [base, indexExpression] = expression.operands;
@@ -217,19 +237,17 @@ export class LoopGuard {
       isPointer
         ? `${storage}[${position}]!==undefined`
         : `${position}>=0&&${position}<${owner}.size`;
-    return this.require(index, isCertain, test) ? { storage, index } : undefined;
+    return this.require(index, span, test) ? { storage, index } : undefined;
   }
 
   /** Adds the tests for both ends of the index's range, unless the access may be skipped there. */
-  private require(
-    index: LinearIndex,
-    isCertain: boolean,
-    test: (position: string) => string
-  ): boolean {
-    const tests = [this.counter, this.last].map(counter => test(evaluateAt(index, counter)));
-    if (!isCertain && index.factor !== '0' && !tests.every(code => this.tests.has(code)))
-      return false;
-    for (const code of tests) this.tests.add(code);
+  private require(index: LinearIndex, span: Span, test: (position: string) => string): boolean {
+    const listTests = ({ low, high }: Span) =>
+      [low, high].map(counter => test(evaluateAt(index, counter)));
+    const isTested = (candidate: Span) => listTests(candidate).every(code => this.tests.has(code));
+    if (isTested(this.fullSpan) || isTested(span)) return true;
+    if (!span.isCertain && index.factor !== '0') return false;
+    for (const code of listTests(span)) this.tests.add(code);
     return true;
   }
 

@@ -2,7 +2,7 @@
 import type { Expression } from '../../typedTree/expressions';
 import { visitExpressions, visitStatements, type Statement } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
-import { isObjectType, ownsMemory } from '../../typedTree/typeQueries';
+import { isObjectType, ownsMemory, isStreamType } from '../../typedTree/typeQueries';
 import { BOOL } from '../../typedTree/types';
 import { isUnchangedBy, makesOnlyHarmlessCalls, type CountedLoop } from './countedLoops';
 
@@ -37,7 +37,7 @@ function usesWholeString(expression: Expression): boolean {
   return (
     passesCharacter ||
     'callee' in expression ||
-    operands.some(({ type }) => ownsMemory(type) && !type.name.endsWith('stream'))
+    operands.some(({ type }) => ownsMemory(type) && !isStreamType(type))
   );
 }
 
@@ -46,9 +46,7 @@ function changesStorage(expression: Expression): boolean {
   if (expression.kind === 'assign') return isObjectType(expression.type);
   if (expression.kind !== 'intrinsic' || expression.isPure) return false;
   return expression.operands.some(({ type }) =>
-    type.kind === 'library'
-      ? !type.className.endsWith('stream')
-      : type.kind === 'class' || type.kind === 'pointer'
+    type.kind === 'library' ? !isStreamType(type) : type.kind === 'class' || type.kind === 'pointer'
   );
 }
 

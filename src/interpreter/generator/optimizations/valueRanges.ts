@@ -92,7 +92,7 @@ export class ValueRanges {
   private readonly writes = new Map<Variable, (Expression | CountedLoop | undefined)[]>();
   private readonly variableRanges = new Map<Variable, Range>();
   /** Narrower ranges that hold in the code being emitted, because a guard has just tested them. */
-  readonly assumptions = new Map<Variable, Range>();
+  assumptions = new Map<Variable, Range>();
   provenNumbers = new Set<Expression>();
   private isInferring = false;
 

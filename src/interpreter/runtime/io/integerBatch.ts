@@ -32,8 +32,9 @@ export class IntegerBatch {
       const word = words[index];
       position += word.length + 1;
       if (word === '') continue;
-      const value = +word | 0;
-      if (value !== +word) break;
+      const parsed = +word;
+      const value = parsed | 0;
+      if (value !== parsed) break;
       this.wordIndex = index + 1;
       buffer.position = this.position = position;
       return value;
