@@ -1,6 +1,6 @@
 import type { Page, Route } from 'playwright-core';
 
-import type { AppDriver, Scenario } from '../scenario';
+import type { Scenario } from '../scenario';
 import { setIsConnected } from '../subscriptionActions';
 
 const TITLE = 'Inside a computer';
