@@ -34,4 +34,5 @@ export * from './Toast';
 export * from './tones';
 export * from './Touchable';
 export * from './useGoBack';
+export * from './useIsNarrow';
 export * from './useSinglePress';

@@ -21,7 +21,7 @@ export function formatPaperName(paper: Paper): string {
 }
 
 /** `Sample`, or `Real · March 2025`. */
-export function formatPaperKind(paper: Paper): string {
+function formatPaperKind(paper: Paper): string {
   return paper.kind === 'real' ? `Real · ${paper.season} ${paper.year}` : 'Sample';
 }
 

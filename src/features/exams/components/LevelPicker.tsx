@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 
 import { getLevels } from '@/catalog';
-import { playSelectionHaptic, Text, Touchable } from '@/components/ui';
+import { playSelectionHaptic, Text, Touchable, useIsNarrow } from '@/components/ui';
 import { createStyles, MIN_TARGET_SIZE, radius } from '@/theme';
-
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 const GAP = 4;
 

@@ -1,8 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { Button, Footer, IconButton } from '@/components/ui';
-
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { Button, Footer, IconButton, useIsNarrow } from '@/components/ui';
 
 export type PagerAction = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'trailingIcon'>;
 

@@ -1,16 +1,13 @@
 import { useIsFocused, useRouter } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getLevels, getUnits, getVideos } from '@/catalog';
-import { GradientIcon, Text, TouchableCard, type IconName } from '@/components/ui';
+import { GradientIcon, Text, TouchableCard, useIsNarrow, type IconName } from '@/components/ui';
 import { useHomeCounts, type HomeCounts } from '@/database/homeCounts';
 import type { TrackStatuses } from '@/database/lessonProgress';
 import { formatCount } from '@/domain/formatting';
 import { countCompletedLessons, type LessonStatus } from '@/domain/unlocking';
 import { spacing, type GradientName } from '@/theme';
-
-/** Below this window width, in points at normal text size, a tile's icon goes above its text. */
-const SIDE_BY_SIDE_MIN_WIDTH = 370;
 
 type Tile = { title: string; detail: string; icon: IconName; gradient: GradientName; href: string };
 
@@ -88,9 +85,8 @@ function getTiles(tracks: TrackStatuses, counts: Partial<HomeCounts>): Tile[] {
 
 export function TileGrid({ tracks }: { tracks: TrackStatuses }) {
   const router = useRouter();
-  const { width, fontScale } = useWindowDimensions();
   const { data: counts = {} } = useHomeCounts({ enabled: useIsFocused() });
-  const isStacked = width / fontScale < SIDE_BY_SIDE_MIN_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.grid}>
@@ -99,7 +95,7 @@ export function TileGrid({ tracks }: { tracks: TrackStatuses }) {
           key={title}
           label={`${title}, ${detail}`}
           onPress={() => router.navigate(href)}
-          style={[styles.tile, !isStacked && styles.sideBySide]}
+          style={[styles.tile, !isNarrow && styles.sideBySide]}
         >
           <GradientIcon icon={icon} gradient={gradient} size={40} />
           <View style={styles.text}>
