@@ -5,10 +5,11 @@ import { useStore } from 'zustand';
 import { CODE_KEYBOARD_PROPS } from '@/components/ui';
 import { createStyles, spacing, useTheme } from '@/theme';
 
-import { getCharacterWidth } from '../codeMetrics';
+import { getCharacterWidth, getCodeTextStyle, getLineHeight } from '../codeMetrics';
 import { findPosition } from '../editing/highlighting';
 import type { EditorStore } from '../editorStore';
 import { useCaretScroll } from '../hooks/useCaretScroll';
+import { useEditingEnd } from '../hooks/useEditingEnd';
 import { CodeLines, Gutter } from './CodeLines';
 
 /** Free columns after the longest line, so that typed text cannot wrap before the next render. */
@@ -23,6 +24,7 @@ function TransparentInput({ store }: { store: EditorStore }) {
   const { code, pendingSelection, isEditing } = useStore(store);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const reportedCaret = useRef<number>(undefined);
+  const handleBlur = useEditingEnd(store);
 
   useEffect(() => {
     if (isEditing) input.current?.focus();
@@ -51,6 +53,7 @@ function TransparentInput({ store }: { store: EditorStore }) {
       onChangeText={text => store.handleInputChange(text, reportedCaret.current)}
       onSelectionChange={({ nativeEvent }) => store.handleSelectionChange(nativeEvent.selection)}
       onFocus={() => store.setState({ isEditing: true })}
+      onBlur={handleBlur}
       style={styles.input}
     />
   );
@@ -61,7 +64,7 @@ export function CodeInput({ store }: { store: EditorStore }) {
   const styles = useStyles();
   const theme = useTheme();
   const { lines, selection, markedError, isEditing } = useStore(store);
-  const { lineHeight } = theme.typography.code;
+  const lineHeight = getLineHeight(theme);
   const characterWidth = getCharacterWidth(theme);
   const columnCount = useMemo(
     () => lines.reduce((count, line) => Math.max(count, line.columnCount), 0),
@@ -121,34 +124,33 @@ export function CodeInput({ store }: { store: EditorStore }) {
   );
 }
 
-const useStyles = createStyles(({ colors, typography }) => ({
-  viewport: { flex: 1, backgroundColor: colors.codeBackground },
+const useStyles = createStyles(theme => ({
+  viewport: { flex: 1, backgroundColor: theme.colors.codeBackground },
   page: { flexGrow: 1, flexDirection: 'row', paddingTop: PADDING },
   fill: { flexGrow: 1 },
-  text: { flexGrow: 1, paddingBottom: 2 * typography.code.lineHeight },
+  text: { flexGrow: 1, paddingBottom: 2 * getLineHeight(theme) },
   input: {
-    ...typography.code,
+    ...getCodeTextStyle(theme),
     position: 'absolute',
     inset: 0,
     padding: 0,
     paddingTop: 0,
-    includeFontPadding: false,
     textAlignVertical: 'top',
     // The lowest alpha above zero: Android takes the value of `transparent` for an unset colour.
-    color: `${colors.codeBackground}01`,
+    color: `${theme.colors.codeBackground}01`,
   },
   band: {
     position: 'absolute',
     left: 0,
     right: 0,
-    height: typography.code.lineHeight,
-    backgroundColor: colors.inlineCode,
+    height: getLineHeight(theme),
+    backgroundColor: theme.colors.inlineCode,
     opacity: 0.6,
   },
   errorBand: {
     opacity: 1,
     borderLeftWidth: 3,
-    borderLeftColor: colors.errorText,
-    backgroundColor: colors.errorTint,
+    borderLeftColor: theme.colors.errorText,
+    backgroundColor: theme.colors.errorTint,
   },
 }));

@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 import { CodeTokens } from '@/components/code/CodeTokens';
 import { createStyles, spacing } from '@/theme';
 
+import { getCodeTextStyle, getLineHeight } from '../codeMetrics';
 import type { HighlightedLine } from '../editing/highlighting';
 
 const CodeLine = memo(function CodeLine({ line }: { line: HighlightedLine }) {
@@ -50,14 +51,9 @@ export const Gutter = memo(function Gutter({ lineCount, markedLine }: GutterProp
   );
 });
 
-const useStyles = createStyles(({ colors, typography }) => ({
-  line: {
-    ...typography.code,
-    height: typography.code.lineHeight,
-    includeFontPadding: false,
-    color: colors.text,
-  },
+const useStyles = createStyles(theme => ({
+  line: { ...getCodeTextStyle(theme), height: getLineHeight(theme), color: theme.colors.text },
   gutter: { minWidth: 38, paddingLeft: spacing.sm, paddingRight: spacing.md },
-  number: { textAlign: 'right', color: colors.codeLineNumber },
-  marked: { color: colors.errorText },
+  number: { textAlign: 'right', color: theme.colors.codeLineNumber },
+  marked: { color: theme.colors.errorText },
 }));

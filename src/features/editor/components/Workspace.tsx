@@ -1,10 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardEvents,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { formatDiagnostic } from '@/components/code/RunErrorNotice';
@@ -48,14 +44,6 @@ function KeyBars({ store, run }: Props) {
 export function Workspace({ store, run }: Props) {
   const { data: settings } = useSettings();
   const isEditing = useStore(store, state => state.isEditing);
-
-  useEffect(() => {
-    // Android's Back hides the keyboard and leaves the input focused.
-    const subscription = KeyboardEvents.addListener('keyboardWillHide', () =>
-      store.setState({ isEditing: false })
-    );
-    return () => subscription.remove();
-  }, [store]);
 
   return (
     <View style={layoutStyles.fill}>
