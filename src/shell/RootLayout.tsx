@@ -1,8 +1,13 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  ThemeProvider as NavigationThemeProvider,
+  Stack,
+} from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -21,8 +26,20 @@ import { QueryProvider } from './QueryProvider';
 /** Puts the tabs below a screen that a deep link opens, so that Back leads to Home. */
 export const routeSettings = { anchor: '(tabs)' };
 
+/** The navigators paint their own background, which shows during transitions and tab changes. */
+function useNavigationTheme() {
+  const { scheme, colors } = useTheme();
+  return useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+}
+
+// Since iOS 26 a swipe anywhere goes back by default, which would take page swipes and drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function RootStack() {
-  const { colors } = useTheme();
+  const navigationTheme = useNavigationTheme();
   const settings = useSettings();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const isReady = !settings.isPending && (areFontsLoaded || fontError !== null);
@@ -34,9 +51,9 @@ function RootStack() {
   if (!isReady) return null;
   return (
     <ThemeProvider fontSize={settings.data?.fontSize}>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+      <NavigationThemeProvider value={navigationTheme}>
+        <Stack screenOptions={SCREEN_OPTIONS} />
+      </NavigationThemeProvider>
       <MockSupervisor />
     </ThemeProvider>
   );
