@@ -1,4 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { act } from 'expo-router/testing-library';
 
 import { getItem, getNoteSummaries } from '@/catalog';
 import { saveAttemptProgram } from '@/database/attempts';
@@ -96,6 +98,14 @@ describe('a mock', () => {
     await app.launch();
     expect(await screen.findByLabelText('Score 25 out of 100')).toBeOnTheScreen();
     expect(screen.getByText('2 h')).toBeOnTheScreen();
+  });
+
+  test('asks before the system Back leaves it', async () => {
+    await launchApp('/gesp');
+    await startMock();
+    await act(() => router.back());
+    await advanceTimers();
+    expect(screen.getByText('Leave the exam?')).toBeOnTheScreen();
   });
 
   test('that runs out on another screen opens its Result', async () => {

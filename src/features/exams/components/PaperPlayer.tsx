@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
 import { Countdown } from '@/components/exam/Countdown';
@@ -12,6 +13,7 @@ import {
   Screen,
   ScrollBody,
   SwipeView,
+  useGoBack,
 } from '@/components/ui';
 import { useRevealAttemptItem, useSaveAttemptFlag, useSaveItemIndex } from '@/database/attempts';
 import { getOutcome } from '@/domain/attemptScoring';
@@ -28,6 +30,8 @@ export function PaperPlayer({ attempt }: { attempt: Attempt }) {
   const entries = getAttemptEntries(attempt);
   const [index, setIndex] = useState(Math.min(attempt.itemIndex, entries.length - 1));
   const [panel, setPanel] = useState<Panel>();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const goBack = useGoBack();
   const { scrollProps, scrollOnNextGrowth } = useRevealScroll();
   const saveItemIndex = useSaveItemIndex();
   const saveFlag = useSaveAttemptFlag();
@@ -38,6 +42,17 @@ export function PaperPlayer({ attempt }: { attempt: Attempt }) {
   const reference = { attemptId: attempt.id, itemId: item.id };
   const isMock = attempt.mode === 'mock';
   const isCheckable = !isMock && item.type !== 'program' && getOutcome(entry) === 'answered';
+
+  // Android's Back and the iOS back swipe ask the same question as Close.
+  const askToLeave = () => setPanel('leave');
+  const allowRemoval = usePreventRemove(isMock && !isLeaving, askToLeave);
+
+  function leavePlayer() {
+    setPanel(undefined);
+    setIsLeaving(true);
+    allowRemoval();
+    goBack();
+  }
 
   function showItem(itemIndex: number) {
     setIndex(itemIndex);
@@ -65,7 +80,7 @@ export function PaperPlayer({ attempt }: { attempt: Attempt }) {
       <Header
         title={`Question ${index + 1} of ${entries.length}`}
         dismissal="close"
-        onDismiss={isMock ? () => setPanel('leave') : undefined}
+        onDismiss={isMock ? askToLeave : undefined}
       >
         {isMock ? <Countdown attempt={attempt} /> : <Badge label="Practice" tone="info" />}
       </Header>
@@ -102,6 +117,7 @@ export function PaperPlayer({ attempt }: { attempt: Attempt }) {
           panel={panel}
           onChangePanel={setPanel}
           onSelectIndex={showItem}
+          onLeave={leavePlayer}
         />
       )}
     </Screen>

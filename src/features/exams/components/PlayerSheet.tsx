@@ -1,4 +1,4 @@
-import { Button, Sheet, Text, useGoBack } from '@/components/ui';
+import { Button, Sheet, Text } from '@/components/ui';
 import { useAbandonAttempt } from '@/database/attempts';
 import { useCloseAttempt } from '@/database/attemptSubmission';
 import { getOutcome } from '@/domain/attemptScoring';
@@ -24,6 +24,7 @@ type Props = {
   panel: Panel;
   onChangePanel: (panel: Panel | undefined) => void;
   onSelectIndex: (index: number) => void;
+  onLeave: () => void;
 };
 
 function SubmitPanel({ attempt, entries, onChangePanel, onSelectIndex }: Props) {
@@ -67,17 +68,11 @@ function SubmitPanel({ attempt, entries, onChangePanel, onSelectIndex }: Props) 
 /** The answer sheet and the confirmations share one sheet: iOS presents one modal at a time. */
 export function PlayerSheet(props: Props) {
   const { attempt, panel, onChangePanel } = props;
-  const goBack = useGoBack();
   const abandonAttempt = useAbandonAttempt();
   const closeSheet = () => onChangePanel(undefined);
   const abandonButton = (
     <Button label="Abandon this attempt" variant="link" onPress={() => onChangePanel('abandon')} />
   );
-
-  function leavePlayer() {
-    closeSheet();
-    goBack();
-  }
 
   function confirmAbandon() {
     closeSheet();
@@ -104,7 +99,7 @@ export function PlayerSheet(props: Props) {
             Your answers are saved, but the clock keeps running. You can resume from the GESP tab.
           </Text>
           <Button label="Keep going" onPress={closeSheet} />
-          <Button label="Leave for now" variant="secondary" onPress={leavePlayer} />
+          <Button label="Leave for now" variant="secondary" onPress={props.onLeave} />
           {abandonButton}
         </>
       )}
