@@ -13,6 +13,8 @@ export function HorizontalScroll({ style, children }: Props) {
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
+      // The enclosing scroll view decides whether a tap dismisses the keyboard.
+      keyboardShouldPersistTaps="always"
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >

@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 
 import { OptionButton, type OptionState } from './OptionButton';
 import { getOptions, OPTION_LETTERS } from './options';
+import { useGradeAnnouncement } from './useGradeAnnouncement';
 
 const MAX_BLANK_LENGTH = 200;
 
@@ -27,6 +28,8 @@ export function AnswerControls({
   isGraded,
   shuffleSeed,
 }: AnswerControlsProps) {
+  useGradeAnnouncement(item, answer, isGraded);
+
   if (item.type === 'blank') {
     return (
       <TextField

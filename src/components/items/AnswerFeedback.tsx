@@ -5,7 +5,7 @@ import { InlineCode } from '@/components/markdown/InlineCode';
 import { Markdown } from '@/components/markdown/Markdown';
 import { Icon, Notice, Row, Staged, Text } from '@/components/ui';
 
-const HEADINGS = {
+export const FEEDBACK_HEADINGS = {
   correct: { tone: 'correct', icon: 'check-circle', title: 'That’s right' },
   wrong: { tone: 'warning', icon: 'info', title: 'Not quite' },
   /** The key is shown without an answer having been graded. */
@@ -16,7 +16,7 @@ export const ADDED_TO_MISTAKE_BOOK = 'Added to your Mistake Book';
 
 type Props = {
   item: Item;
-  outcome: keyof typeof HEADINGS;
+  outcome: keyof typeof FEEDBACK_HEADINGS;
   /** What the answer did to the Mistake Book. */
   footnote?: string;
 };
@@ -24,7 +24,7 @@ type Props = {
 export function AnswerFeedback({ item, outcome, footnote }: Props) {
   return (
     <Staged>
-      <Notice {...HEADINGS[outcome]}>
+      <Notice {...FEEDBACK_HEADINGS[outcome]}>
         {item.type === 'blank' && outcome !== 'correct' && (
           <Text variant="reading">
             The answer is <InlineCode code={item.answer} />

@@ -14,7 +14,7 @@ export function ItemPrompt({ item, isCopyHidden }: Props) {
         {item.stem}
       </Markdown>
       {item.code !== undefined && (
-        <CodeWindow code={item.code} action={isCopyHidden ? <></> : undefined} />
+        <CodeWindow code={item.code} action={isCopyHidden ? false : undefined} />
       )}
       {item.input ? <ConsoleText label="Input" text={item.input} /> : null}
       {item.images.map((imageId, index) => (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { QuestionItem } from '@/catalog/types';
 import { GradedQuestion } from '@/components/items/GradedQuestion';
@@ -21,8 +22,11 @@ export function NoteQuestion({ noteId, item, number, graded }: Props) {
 
   function checkAnswer() {
     const isCorrect = gradeAnswer(item, answer);
-    playResultHaptic(isCorrect);
-    saveAnswer.mutate({ itemId: item.id, source: 'exercise', sourceId: noteId, answer, isCorrect });
+    Keyboard.dismiss();
+    saveAnswer.mutate(
+      { itemId: item.id, source: 'exercise', sourceId: noteId, answer, isCorrect },
+      { onSuccess: () => playResultHaptic(isCorrect) }
+    );
   }
 
   return (
@@ -41,7 +45,7 @@ export function NoteQuestion({ noteId, item, number, graded }: Props) {
         <Button
           label="Check"
           accessibilityLabel={`Check question ${number}`}
-          isDisabled={answer.trim() === ''}
+          isDisabled={answer.trim() === '' || saveAnswer.isPending}
           onPress={checkAnswer}
         />
       )}
