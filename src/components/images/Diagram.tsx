@@ -25,11 +25,14 @@ export function Diagram({ imageId, description }: { imageId: string; description
         onPress={() => setIsViewerOpen(true)}
         style={styles.card}
       >
-        <Image
-          source={image[scheme]}
-          contentFit="contain"
-          style={[styles.image, { aspectRatio: image.width / image.height }]}
-        />
+        {/* Yoga applies aspectRatio before maxWidth, so the two are on separate views. */}
+        <View style={styles.frame}>
+          <Image
+            source={image[scheme]}
+            contentFit="contain"
+            style={[styles.image, { aspectRatio: image.width / image.height }]}
+          />
+        </View>
         <View style={styles.zoomIcon}>
           <Icon name="zoom-in" size={16} color="secondaryText" />
         </View>
@@ -47,6 +50,7 @@ export function Diagram({ imageId, description }: { imageId: string; description
 
 const styles = StyleSheet.create({
   card: { gap: 0, alignItems: 'center', padding: spacing.sm },
-  image: { width: '100%', maxWidth: MAX_WIDTH },
+  frame: { width: '100%', maxWidth: MAX_WIDTH },
+  image: { width: '100%' },
   zoomIcon: { alignSelf: 'flex-end' },
 });

@@ -29,6 +29,7 @@ export function PremiumBadge() {
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

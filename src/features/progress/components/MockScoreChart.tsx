@@ -41,56 +41,58 @@ export function MockScoreChart({ scores }: { scores: MockScore[] }) {
         aria-label={`Mock scores, oldest first. ${description}`}
         style={styles.chart}
       >
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          {[0, PASS_SCORE, 100].map(score => (
-            <Fragment key={score}>
-              <Line
-                x1={PLOT.left}
-                x2={WIDTH}
-                y1={getY(score)}
-                y2={getY(score)}
-                stroke={score === PASS_SCORE ? colors.progress : colors.border}
-                strokeDasharray={score === PASS_SCORE ? '4 4' : undefined}
-              />
-              <SvgText {...labelProps} x={PLOT.left - 8} y={getY(score) + 4} textAnchor="end">
-                {score}
-              </SvgText>
-            </Fragment>
-          ))}
-          <Polyline
-            points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={2.5}
-          />
-          {points.map(({ paper, score, submittedAt, x, y }) => (
-            <Fragment key={paper.id}>
-              <Circle cx={x} cy={y} r={5} fill={colors.accent} />
-              <SvgText
-                {...labelProps}
-                fontFamily={fonts.bold}
-                fill={colors.text}
-                x={x}
-                y={y - 10}
-                textAnchor="middle"
-              >
-                {score}
-              </SvgText>
-              <SvgText
-                {...labelProps}
-                fill={colors.text}
-                x={x}
-                y={PLOT.bottom + 18}
-                textAnchor="middle"
-              >
-                {`L${paper.level}`}
-              </SvgText>
-              <SvgText {...labelProps} x={x} y={PLOT.bottom + 32} textAnchor="middle">
-                {format(submittedAt, 'd MMM')}
-              </SvgText>
-            </Fragment>
-          ))}
-        </Svg>
+        <View style={styles.plot}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+            {[0, PASS_SCORE, 100].map(score => (
+              <Fragment key={score}>
+                <Line
+                  x1={PLOT.left}
+                  x2={WIDTH}
+                  y1={getY(score)}
+                  y2={getY(score)}
+                  stroke={score === PASS_SCORE ? colors.progress : colors.border}
+                  strokeDasharray={score === PASS_SCORE ? '4 4' : undefined}
+                />
+                <SvgText {...labelProps} x={PLOT.left - 8} y={getY(score) + 4} textAnchor="end">
+                  {score}
+                </SvgText>
+              </Fragment>
+            ))}
+            <Polyline
+              points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={2.5}
+            />
+            {points.map(({ paper, score, submittedAt, x, y }) => (
+              <Fragment key={paper.id}>
+                <Circle cx={x} cy={y} r={5} fill={colors.accent} />
+                <SvgText
+                  {...labelProps}
+                  fontFamily={fonts.bold}
+                  fill={colors.text}
+                  x={x}
+                  y={y - 10}
+                  textAnchor="middle"
+                >
+                  {score}
+                </SvgText>
+                <SvgText
+                  {...labelProps}
+                  fill={colors.text}
+                  x={x}
+                  y={PLOT.bottom + 18}
+                  textAnchor="middle"
+                >
+                  {`L${paper.level}`}
+                </SvgText>
+                <SvgText {...labelProps} x={x} y={PLOT.bottom + 32} textAnchor="middle">
+                  {format(submittedAt, 'd MMM')}
+                </SvgText>
+              </Fragment>
+            ))}
+          </Svg>
+        </View>
       </View>
       <Text variant="caption" color="secondaryText">
         The first mock exam on each paper
@@ -102,5 +104,6 @@ export function MockScoreChart({ scores }: { scores: MockScore[] }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { width: '100%', maxWidth: 440, aspectRatio: WIDTH / HEIGHT, alignSelf: 'center' },
+  chart: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  plot: { width: '100%', aspectRatio: WIDTH / HEIGHT },
 });
