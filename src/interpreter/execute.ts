@@ -87,6 +87,7 @@ export class Execution {
       runtime,
       constants
     ) as LoadedProgram;
+    deadline.restart();
     deadline.poll(1);
     runtime.process.run(this.loadedProgram.run);
   }

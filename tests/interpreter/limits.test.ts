@@ -155,6 +155,18 @@ describe('recursion', () => {
     expect({ stdout, error }).toEqual({ stdout: '100000', error: undefined });
   });
 
+  test('deep recursion stays within the 5,000 host frames of a phone', () => {
+    const { stackTraceLimit } = Error;
+    const frameCounts = [];
+    const isCancelled = () => frameCounts.push(new Error().stack.split('\n').length) < 0;
+    const declarations = 'int f(int n) { for (int i = 0; i < 200; i++); return n ? f(n - 1) : 0; }';
+    Error.stackTraceLimit = Infinity;
+    runProgram(createProgram('f(8000);', declarations), '', { ...LONG_TIMEOUT, isCancelled });
+    Error.stackTraceLimit = stackTraceLimit;
+    expect(Math.max(...frameCounts)).toBeGreaterThan(1000);
+    expect(Math.max(...frameCounts)).toBeLessThan(2500);
+  });
+
   test('endless recursion is a runtime error on the line of the function', () => {
     const source = createProgram('f(1);', 'int f(int n) { return f(n + 1) + 1; }');
     const { error } = runProgram(source, '', LONG_TIMEOUT);

@@ -3,11 +3,11 @@ import {
   createWideArithmetic,
   convertInteger,
   convertToDouble,
+  WIDE_OPERATION_NAMES,
 } from '../runtime/integerArithmetic';
 import type { Constant } from '../typedTree/expressions';
 import { getIntegerType } from '../typedTree/typeQueries';
 import { BOOL, FLOAT, OFFSET, type IntegerType, type Type } from '../typedTree/types';
-import { WIDE_OPERATION_NAMES } from '../runtime/integerArithmetic';
 
 const FLOAT_OPERATIONS: Record<string, (left: number, right: number) => number> = {
   '+': (left, right) => left + right,

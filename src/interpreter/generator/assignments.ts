@@ -1,6 +1,6 @@
 import type { Expression } from '../typedTree/expressions';
 import { visitOperands } from '../typedTree/statements';
-import { isObjectType } from '../typedTree/typeQueries';
+import { isObjectType, ownsMemory } from '../typedTree/typeQueries';
 import { isPrivateVariable, joinCode, type Emitter } from './emitter';
 import { emitValue } from './expressions';
 import { emitLocation } from './locations';
@@ -26,14 +26,62 @@ function canMoveStorage(target: Expression, value: Expression): boolean {
   );
 }
 
-/** In C++11, g++ evaluates the value first, as `id[s] = id.size()` expects, unless it is a bare call. */
-function isValueFirst(target: Expression, value: Expression): boolean {
+function isReadLate(operand: Expression): boolean {
+  if (
+    operand.kind === 'constant' ||
+    (operand.kind === 'variable' && isPrivateVariable(operand.variable))
+  )
+    return true;
+  return operand.isLvalue && (isObjectType(operand.type) || operand.type.kind === 'array');
+}
+
+/**
+ * Emits the value for a target such as `a[++n]`, in the order of g++ for C++11: the operands of the
+ * value's outermost operation, then the target, then that operation. A plain struct's `{ }` comes
+ * wholly after the target, and what `operator=` or a branch needs wholly before it.
+ */
+function emitAroundTarget(emitter: Emitter, value: Expression, setup: string[]): string {
+  const { kind, type, operands } = value;
+  const isPlainStruct =
+    type.kind === 'class' && !type.tupleKind && !ownsMemory(type) && !type.copyAssignment;
+  const isBranching =
+    kind === 'conditional' ||
+    kind === 'logical' ||
+    kind === 'sequence' ||
+    kind === 'assign' ||
+    kind === 'update';
+  if (isBranching || (isObjectType(type) && !isPlainStruct))
+    return emitter.store(emitValue(emitter, value), setup);
+  const takesReferences =
+    value.kind === 'intrinsic' && value.template.selectsSecondIf !== undefined;
+  const early =
+    kind === 'aggregate' || kind === 'address'
+      ? []
+      : operands.filter(operand => !isReadLate(operand) && !(takesReferences && operand.isLvalue));
+  const { frame } = emitter;
+  const { hoisted } = frame;
+  const names = (kind === 'arithmetic' || kind === 'comparison' ? early : early.reverse()).map(
+    operand => [operand, emitter.store(emitValue(emitter, operand), setup)] as const
+  );
+  frame.hoisted = new Map([...hoisted, ...names]);
+  const code = emitValue(emitter, value);
+  frame.hoisted = hoisted;
+  return code;
+}
+
+function emitSource(
+  emitter: Emitter,
+  target: Expression,
+  value: Expression,
+  setup: string[]
+): string {
+  if (target.hasSideEffects) return emitAroundTarget(emitter, value, setup);
   const isBareCall = value.kind === 'call' || value.kind === 'callValue';
-  if (isBareCall) return target.kind === 'intrinsic' && !target.hasSideEffects;
-  const isStable =
-    value.kind === 'constant' || (value.kind === 'variable' && isPrivateVariable(value.variable));
-  if (isStable || target.kind === 'variable') return false;
-  return target.hasSideEffects || value.hasSideEffects || canMoveStorage(target, value);
+  const isValueFirst = isBareCall
+    ? target.kind === 'intrinsic'
+    : target.kind !== 'variable' && (value.hasSideEffects || canMoveStorage(target, value));
+  const code = emitValue(emitter, value);
+  return isValueFirst ? emitter.store(code, setup) : code;
 }
 
 export function emitAssignment(
@@ -41,8 +89,7 @@ export function emitAssignment(
   { operands: [target, value] }: Expression
 ): string {
   const setup: string[] = [];
-  const code = emitValue(emitter, value);
-  const source = isValueFirst(target, value) ? emitter.store(code, setup) : code;
+  const source = emitSource(emitter, target, value, setup);
   if (isObjectType(target.type)) {
     return joinCode(
       setup,

@@ -28,6 +28,7 @@ import {
   emitZero,
   getDestructorName,
 } from './objects';
+import { emitExtremumUpdate } from './optimizations/extremumUpdates';
 import { emitVariableInitialization } from './scopes';
 import { emitTraits } from './traits';
 
@@ -238,6 +239,8 @@ export function emitOwned(emitter: Emitter, expression: Expression): string {
 /** Emits an expression whose value is not used. */
 export function emitEffect(emitter: Emitter, expression: Expression): string {
   if (expression.kind === 'update') return emitUpdate(emitter, expression, false);
+  if (expression.kind === 'assign')
+    return emitExtremumUpdate(emitter, expression) ?? emitValue(emitter, expression);
   if (expression.kind === 'sequence') return emitSequence(emitter, expression, emitEffect);
   if (expression.type.kind === 'array' && expression.isLvalue)
     return emitAddress(emitter, expression);

@@ -34,6 +34,8 @@ function describeCheckedCharacter(index: string): CodeTemplate {
   return describeCharacter(`$0.read(${index},$line)`, index);
 }
 
+export const C_STRING_CODE = '({index:0,storage:$0.pin()})';
+
 const PUSH = '($0.text===null&&$0.size<$0.capacity?$0.data[$0.size++]=$1:$0.pushBack($1))';
 
 const STRING_MEMBERS: OperationTable = {
@@ -61,8 +63,8 @@ const STRING_MEMBERS: OperationTable = {
   'char& back() const': describeCheckedCharacter(
     '($0.size>0?$0.size-1:fail.emptyContainer("back",$line))'
   ),
-  'const char* c_str() const': 'cstrings.create($0.getText())',
-  'const char* data() const': 'cstrings.create($0.getText())',
+  'const char* c_str() const': C_STRING_CODE,
+  'const char* data() const': C_STRING_CODE,
   'text substr(index?, index?) const': '$0.substring($1,$2,$line)',
   'int compare(text) const': 'strings.compare($0.getText(),$1)',
   'int compare(index, index, text, index?, index?) const':

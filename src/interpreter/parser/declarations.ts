@@ -26,7 +26,7 @@ export type DeclarationContext = 'namespace' | 'class' | 'block' | 'header';
 
 const STATEMENT_KEYWORDS = /^(if|else|for|while|do|switch|return|break|continue)$/;
 
-/** using: 'using' ('namespace' name | identifier '=' type-id | name) ';' */
+/** using: 'using' ('namespace' name | identifier '=' type-id | name,+) ';' */
 function parseUsing(parser: Parser): DeclarationNode {
   const { line } = parser.advance();
   if (parser.isAtKind('identifier') && parser.peek(1).text === '=') {
@@ -39,10 +39,14 @@ function parseUsing(parser: Parser): DeclarationNode {
     return { kind: 'variables', line, specifiers: ['typedef'], baseType: type, declarators };
   }
   const isNamespace = parser.accept('namespace');
-  const name = parseName(parser, true);
-  if (!isNamespace && name.qualifiers.length === 0) reject(line, messages.malformedUsing());
+  const declarations: DeclarationNode[] = [];
+  do {
+    const name = parseName(parser, true);
+    if (!isNamespace && name.qualifiers.length === 0) reject(line, messages.malformedUsing());
+    declarations.push({ kind: 'using', line, name, isNamespace });
+  } while (!isNamespace && parser.accept(','));
   parser.expect(';');
-  return { kind: 'using', line, name, isNamespace };
+  return { kind: 'group', line, declarations };
 }
 
 /** namespace: 'namespace' identifier? '{' declaration* '}' */

@@ -21,6 +21,8 @@ const PREDEFINED_MACROS = {
   __cplusplus: '201103L',
   __GNUC__: '12',
   __linux__: '1',
+  __typeof: 'decltype',
+  __typeof__: 'decltype',
   PRId64: '"ld"',
   PRIu64: '"lu"',
   SCNd64: '"ld"',

@@ -29,6 +29,11 @@ export class Deadline {
     return POLL_INTERVAL;
   }
 
+  /** Gives the run its full time, whatever compiling took. */
+  restart(): void {
+    this.endTime = Date.now() + this.timeoutMs;
+  }
+
   /** Leaves out time that the program did not cause, such as recording the trace. */
   extend(durationMs: number): void {
     this.endTime += durationMs;

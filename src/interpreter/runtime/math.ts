@@ -1,4 +1,5 @@
 /** `<cmath>`, where it differs from JavaScript's `Math`. */
+import { computeLogarithm } from './logarithm';
 
 /** Halves round away from zero. */
 function round(value: number): number {
@@ -47,7 +48,6 @@ const {
   fround,
   hypot,
   imul,
-  log,
   log1p,
   sin,
   sinh,
@@ -74,7 +74,6 @@ export const math = {
     fround,
     hypot,
     imul,
-    log,
     log1p,
     sin,
     sinh,
@@ -83,6 +82,7 @@ export const math = {
     tanh,
     trunc,
   },
+  log: computeLogarithm,
   round,
   roundToEven,
   pow,

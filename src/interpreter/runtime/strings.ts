@@ -63,6 +63,8 @@ export function createStrings(memory: Memory) {
   return {
     fromChar: (code: number) => CHARACTERS[code & 0xff],
 
+    cutAtZero: (text: string) => (text.includes('\0') ? text.slice(0, text.indexOf('\0')) : text),
+
     fromElements: (elements: Vector) => convertToText(elements.data, 0, elements.size),
 
     concat(left: string, right: string): string {

@@ -7,17 +7,11 @@ import type {
   Specifier,
   VariablesNode,
 } from '../../parser/ast';
-import { type Expression, createExpression, createIntrinsic } from '../../typedTree/expressions';
-import { type Statement, visitOperands, type StatementOf } from '../../typedTree/statements';
+import { type Expression } from '../../typedTree/expressions';
+import { type Statement, type StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
-import {
-  getLeafType,
-  isArithmetic,
-  isObjectType,
-  isSameType,
-  containsType,
-} from '../../typedTree/typeQueries';
-import { type QualifiedType, VOID } from '../../typedTree/types';
+import { getLeafType, isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
+import { type QualifiedType } from '../../typedTree/types';
 import { containsAuto, deduceAuto, getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { isCharacterArrayLiteral } from '../conversions/aggregates';
@@ -26,14 +20,9 @@ import { convertForStorage } from '../conversions/implicit';
 import { checkExpression, checkExpressions, createList } from '../expressions/expressions';
 import { getLibraryType } from '../library/types';
 import { findQualifierScope, rejectReservedName, lookUpName, requireLibraryName } from '../names';
-import {
-  toOwned,
-  restoreExtremumLvalue,
-  createDefault,
-  createTraits,
-  referToVariable,
-} from '../values';
+import { toOwned, restoreExtremumLvalue } from '../values';
 import { declareEntity } from './declarations';
+import { splitSelfReference } from './selfReference';
 import { defineBaseType, resolveType } from './typeResolution';
 
 /** `values` are those of `= value`, `(a, b)` or `{…}`. */
@@ -158,38 +147,6 @@ function defineVariable(
   if (type.kind === 'array' && !isReference) variable.type = value.type;
   checker.undefinedVariables.delete(variable);
   return { kind: 'declaration', line, variable, value };
-}
-
-/** In `Node head = {1, &head};` the variable must exist before its initializer runs. */
-function splitSelfReference(declaration: StatementOf<'declaration'>): Statement[] {
-  const { variable, value, line } = declaration;
-  const { type } = variable;
-  let refersToItself = false;
-  visitOperands(
-    value,
-    operand => (refersToItself ||= operand.kind === 'variable' && operand.variable === variable)
-  );
-  if (!refersToItself) return [declaration];
-  const hasSpecialMembers = containsType(
-    type,
-    part =>
-      part.kind === 'class' &&
-      !!(part.constructors.length || part.destructor || part.copyAssignment)
-  );
-  if (variable.isReference || hasSpecialMembers)
-    rejectUnsupported(line, 'a variable in its own initializer');
-  const operands = [referToVariable(variable, line), value];
-  const assignment =
-    type.kind === 'array'
-      ? createIntrinsic('memory.assignArray($0,$1,$2)', VOID, line, [
-          ...operands,
-          createTraits(getLeafType(type), line),
-        ])
-      : createExpression({ kind: 'assign' }, type, line, operands);
-  return [
-    { ...declaration, value: createDefault(type, line), isSynthetic: true },
-    { kind: 'expression', line, value: assignment },
-  ];
 }
 
 function applyConstexpr(declared: QualifiedType, specifiers: Specifier[]): QualifiedType {

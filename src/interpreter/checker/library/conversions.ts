@@ -1,5 +1,6 @@
 /** Conversions that involve strings and other library classes. */
 import { getLibraryClass } from '../../library/classes';
+import { C_STRING_CODE } from '../../library/strings';
 import {
   createExpression,
   createPureIntrinsic,
@@ -44,6 +45,11 @@ function toText(checker: Checker, value: Expression): Expression {
   const { line } = value;
   if (value.kind === 'bytes') return createText(value.bytes.split('\0')[0], line);
   if (value.kind === 'intrinsic' && value.template.code === CREATE_STRING) return value.operands[0];
+  if (value.kind === 'intrinsic' && value.template.code === C_STRING_CODE) {
+    return createPureIntrinsic('strings.cutAtZero($0)', TEXT, line, [
+      toText(checker, value.operands[0]),
+    ]);
+  }
   if (isCString(value))
     return createPureIntrinsic('cstrings.read($0,$line)', TEXT, line, [toValue(checker, value)]);
   return createPureIntrinsic('$0.getText()', TEXT, line, [value]);

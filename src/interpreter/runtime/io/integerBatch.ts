@@ -2,7 +2,7 @@ import type { InputBuffer } from './inputBuffer';
 
 const MIN_BATCH_LENGTH = 24;
 const MAX_BATCH_LENGTH = 8192;
-const NOT_PLAIN = /[^\d \n-]/;
+const PLAIN_PREFIX = /^[\d \n-]*/;
 
 /**
  * The fast path for reading many decimal integers. Hermes pays a native call for each
@@ -46,9 +46,8 @@ export class IntegerBatch {
   private split({ bytes, position }: InputBuffer): void {
     this.length =
       position === this.position ? Math.min(this.length * 2, MAX_BATCH_LENGTH) : MIN_BATCH_LENGTH;
-    const text = bytes.slice(position, position + this.length);
-    const end = text.search(NOT_PLAIN);
-    this.words = (end < 0 ? text : text.slice(0, end)).split('\n').join(' ').split(' ');
+    const text = PLAIN_PREFIX.exec(bytes.slice(position, position + this.length))?.[0] ?? '';
+    this.words = text.split('\n').join(' ').split(' ');
     // The last word may continue past the batch.
     this.words.pop();
     this.wordIndex = 0;
