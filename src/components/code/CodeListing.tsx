@@ -42,23 +42,29 @@ type Props = {
   code: string;
   /** A 1-based line number. */
   highlightedLine?: number;
+  /** Renders only the lines from `startIndex` up to, but excluding, `endIndex`. Both are 0-based. */
+  startIndex?: number;
+  endIndex?: number;
 };
 
 /** Numbered, coloured C++ that scrolls sideways and never wraps. */
-export function CodeListing({ code, highlightedLine }: Props) {
+export function CodeListing({ code, highlightedLine, startIndex = 0, endIndex }: Props) {
   const styles = useStyles();
   const lines = useMemo(() => tokenizeListing(code), [code]);
   const digitCount = String(lines.length).length;
   return (
     <HorizontalScroll style={styles.listing}>
-      {lines.map((tokens, index) => (
-        <ListingLine
-          key={index}
-          tokens={tokens}
-          numberText={String(index + 1).padStart(digitCount, '\u00A0')}
-          isHighlighted={index + 1 === highlightedLine}
-        />
-      ))}
+      {lines.slice(startIndex, endIndex).map((tokens, index) => {
+        const lineNumber = startIndex + index + 1;
+        return (
+          <ListingLine
+            key={lineNumber}
+            tokens={tokens}
+            numberText={String(lineNumber).padStart(digitCount, '\u00A0')}
+            isHighlighted={lineNumber === highlightedLine}
+          />
+        );
+      })}
     </HorizontalScroll>
   );
 }
