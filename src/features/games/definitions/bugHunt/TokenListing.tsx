@@ -13,16 +13,29 @@ import type { Token } from './rules';
 const MAX_FONT_SIZE = 18;
 const GUTTER_WIDTH = 32;
 /** What a chip adds to the width of its text. */
-const CHIP_MARGIN = 13;
+const CHIP_MARGIN = 14;
+const TARGET_PADDING = 2;
 
-/** The largest font size at which every line fits `width`. */
-function getFittingFontSize(lines: Token[][], width: number): number {
-  const sizes = lines.map(tokens => {
-    const chipCount = tokens.filter(token => token.isSelectable).length;
-    const characterCount = tokens.map(token => token.text).join('').length;
-    return (width - GUTTER_WIDTH - chipCount * CHIP_MARGIN) / (characterCount * CHARACTER_WIDTH);
-  });
-  return Math.floor(Math.min(MAX_FONT_SIZE, ...sizes));
+/** A space beside a chip is not drawn, because the chip's margin separates the tokens. */
+function isSpaceBesideChip(tokens: Token[], index: number): boolean {
+  if (index === 0 || tokens[index].kind !== 'whitespace') return false;
+  return tokens[index - 1].isSelectable || tokens[index + 1].isSelectable;
+}
+
+function measureLineWidth(tokens: Token[], fontSize: number): number {
+  return tokens.reduce((width, { text, isSelectable }, index) => {
+    if (isSpaceBesideChip(tokens, index)) return width;
+    const textWidth = text.length * fontSize * CHARACTER_WIDTH;
+    return width + (isSelectable ? Math.max(MIN_TARGET_SIZE, textWidth + CHIP_MARGIN) : textWidth);
+  }, GUTTER_WIDTH);
+}
+
+/** The largest font size at which every line fits `width`, and at least `minFontSize`. */
+function getFittingFontSize(lines: Token[][], width: number, minFontSize: number): number {
+  for (let fontSize = MAX_FONT_SIZE; fontSize > minFontSize; fontSize--) {
+    if (lines.every(tokens => measureLineWidth(tokens, fontSize) <= width)) return fontSize;
+  }
+  return minFontSize;
 }
 
 type ChipProps = {
@@ -78,7 +91,7 @@ export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPress
   const styles = useStyles();
   const { typography } = useTheme();
   const { width } = useBoardSize();
-  const fontSize = Math.max(typography.code.fontSize, getFittingFontSize(lines, width));
+  const fontSize = getFittingFontSize(lines, width, typography.code.fontSize);
   const textStyle = { fontSize, lineHeight: Math.round(fontSize * 1.5) };
 
   function renderToken(token: Token, index: number, tokens: Token[], lineNumber: number) {
@@ -96,9 +109,7 @@ export function TokenListing({ lines, ruledOutIds, isBugLineMarked, fix, onPress
       );
     }
     if (token.kind === 'whitespace') {
-      const isBesideChip =
-        index > 0 && (tokens[index - 1].isSelectable || tokens[index + 1].isSelectable);
-      return isBesideChip ? null : (
+      return isSpaceBesideChip(tokens, index) ? null : (
         <View key={token.id} style={{ width: token.text.length * fontSize * CHARACTER_WIDTH }} />
       );
     }
@@ -135,9 +146,13 @@ const useStyles = createStyles(({ colors }) => ({
   line: { minHeight: 28, paddingHorizontal: 2, borderLeftWidth: 3, borderLeftColor: 'transparent' },
   marked: { backgroundColor: colors.warningTint, borderLeftColor: colors.incorrect },
   lineNumber: { marginRight: 6 },
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: 2 },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: TARGET_PADDING,
+  },
   chip: {
-    minWidth: 24,
+    minWidth: MIN_TARGET_SIZE - 2 * TARGET_PADDING,
     minHeight: 34,
     alignItems: 'center',
     justifyContent: 'center',
