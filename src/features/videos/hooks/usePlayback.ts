@@ -43,6 +43,7 @@ export function usePlayback({ uri, startSec, durationSec, isConnected, onRetry }
   const [positionSec, setPositionSec] = useState(startSec);
   const [rate, setRate] = useState(1);
   const isFocused = useIsFocused();
+  const isAtEnd = positionSec >= durationSec - END_TOLERANCE_SEC;
 
   function seekTo(targetSec: number) {
     const currentTime = Math.min(durationSec, Math.max(0, targetSec));
@@ -51,12 +52,15 @@ export function usePlayback({ uri, startSec, durationSec, isConnected, onRetry }
   }
 
   useEventListener(player, 'playingChange', event => setIsPlaying(event.isPlaying));
+  // The native controls of fullscreen mode can change the rate too.
+  useEventListener(player, 'playbackRateChange', event => setRate(event.playbackRate));
   useEventListener(player, 'timeUpdate', event => {
     if (state === 'ready') setPositionSec(event.currentTime);
   });
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') setState('failed');
-    if (status === 'loading' && state === 'ready') setState('buffering');
+    // iOS reports an empty buffer as `loading`, even when nothing is left to load.
+    if (status === 'loading' && state === 'ready' && !isAtEnd) setState('buffering');
     // A seek to the end goes from `loading` to `idle`.
     if (status === 'idle' && state === 'buffering') setState('ready');
     if (status === 'readyToPlay') {
@@ -93,7 +97,7 @@ export function usePlayback({ uri, startSec, durationSec, isConnected, onRetry }
     if (!isFocused && isPlaying) player.pause();
   }, [isFocused, isPlaying, player]);
 
-  const hasEnded = !isPlaying && positionSec >= durationSec - END_TOLERANCE_SEC;
+  const hasEnded = !isPlaying && isAtEnd;
 
   function togglePlaying() {
     if (isPlaying) return player.pause();
