@@ -1,4 +1,5 @@
-import { createRange, replaceAt } from '../../src/features/games/arrays';
+import { createRange } from '../../src/domain/range';
+import { replaceAt } from '../../src/features/games/arrays';
 import { arePeers, EMPTY, locateCell } from '../../src/features/games/definitions/numberGrid/rules';
 
 function listCandidates(size, values, cellIndex) {

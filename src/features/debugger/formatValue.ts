@@ -1,6 +1,6 @@
 import type { TraceValue } from '@/interpreter/types';
 
-export const UNASSIGNED_TEXT = '?';
+const UNASSIGNED_TEXT = '?';
 
 function formatList(texts: string[], length: number): string {
   return `{${[...texts, ...(length > texts.length ? ['…'] : [])].join(', ')}}`;

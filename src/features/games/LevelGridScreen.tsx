@@ -18,9 +18,9 @@ import {
   useSinglePress,
 } from '@/components/ui';
 import { useGameProgress } from '@/database/gameProgress';
+import { createRange } from '@/domain/range';
 import { spacing } from '@/theme';
 
-import { createRange } from './arrays';
 import { GameArtwork } from './components/GameArtwork';
 import { HowToSheet } from './components/HowTo';
 import { LevelTile } from './components/LevelTile';

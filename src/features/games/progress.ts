@@ -1,7 +1,7 @@
 import type { GameProgress } from '@/database/gameProgress';
 
 export const LEVEL_COUNT = 15;
-export const LEVEL_NUMBERS = Array.from({ length: LEVEL_COUNT }, (_, index) => index + 1);
+const LEVEL_NUMBERS = Array.from({ length: LEVEL_COUNT }, (_, index) => index + 1);
 
 export type LevelStatus = { levelNumber: number; isLocked: boolean; best?: GameProgress };
 

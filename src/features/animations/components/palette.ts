@@ -2,7 +2,7 @@ import { gradients, type Colors } from '@/theme';
 
 import type { ShapeTone } from '../scene/shapes';
 
-export type ToneColors = {
+type ToneColors = {
   fill: string;
   /** Text on `fill`. */
   content: string;

@@ -1,10 +1,11 @@
 import { formatCount } from '@/domain/formatting';
+import { createRange } from '@/domain/range';
 
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createListField, MAX_ARRAY_LENGTH } from '../input/fields';
 import { createHeader } from '../listings';
 import { createItems, drawSlots, formatItems, type Item } from '../scene/arrays';
-import { createRange, getPointBelow, layOutRow } from '../scene/layout';
+import { getPointBelow, layOutRow } from '../scene/layout';
 import { drawBox, drawLabel, drawMovingBox, type Shape } from '../scene/shapes';
 
 const listing = `${createHeader()}

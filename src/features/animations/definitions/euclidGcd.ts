@@ -1,9 +1,10 @@
 import { formatCount } from '@/domain/formatting';
+import { createRange } from '@/domain/range';
 
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField } from '../input/fields';
 import { createHeader } from '../listings';
-import { createRange, createRect, getCentre, getPointAbove } from '../scene/layout';
+import { createRect, getCentre, getPointAbove } from '../scene/layout';
 import {
   drawBox,
   drawLabel,

@@ -1,10 +1,11 @@
 import { formatCount } from '@/domain/formatting';
+import { createRange } from '@/domain/range';
 
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createGridField, WALL } from '../input/fields';
 import { createHeader } from '../listings';
 import { createTable, drawHeadings, drawTable, formatCell } from '../scene/grids';
-import { createRange, isSameCell, layOutGrid, type Cell } from '../scene/layout';
+import { isSameCell, layOutGrid, type Cell } from '../scene/layout';
 import type { ShapeTone } from '../scene/shapes';
 
 const listing = `${createHeader()}

@@ -1,5 +1,6 @@
 import { formatCount } from '@/domain/formatting';
 import { pickInteger } from '@/domain/random';
+import { createRange } from '@/domain/range';
 
 import { defineAnimation, type Step } from '../defineAnimation';
 import {
@@ -11,7 +12,6 @@ import {
   type Field,
 } from '../input/fields';
 import { createHeader } from '../listings';
-import { createRange } from '../scene/layout';
 import { drawLabel, drawLine, drawMovingBox, type Shape, type ShapeTone } from '../scene/shapes';
 
 const listing = `${createHeader('algorithm')}

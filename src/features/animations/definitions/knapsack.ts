@@ -1,8 +1,10 @@
+import { createRange } from '@/domain/range';
+
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField, createListField } from '../input/fields';
 import { createHeader } from '../listings';
 import { createTable, drawHeadings, drawTable, type TableFocus } from '../scene/grids';
-import { createRange, isSameCell, layOutGrid, type Cell } from '../scene/layout';
+import { isSameCell, layOutGrid, type Cell } from '../scene/layout';
 import { drawLabel } from '../scene/shapes';
 
 const listing = `${createHeader('algorithm')}

@@ -1,8 +1,10 @@
+import { createRange } from '@/domain/range';
+
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField } from '../input/fields';
 import { createHeader } from '../listings';
 import { drawHeadings, formatCell } from '../scene/grids';
-import { createRange, getCentre, isSameCell, layOutGrid, type Cell } from '../scene/layout';
+import { getCentre, isSameCell, layOutGrid, type Cell } from '../scene/layout';
 import {
   drawBox,
   drawLabel,

@@ -1,8 +1,10 @@
+import { createRange } from '@/domain/range';
+
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField } from '../input/fields';
 import { createHeader } from '../listings';
 import { drawTable, type Table, type TableFocus } from '../scene/grids';
-import { createRange, layOutGrid, type GridLayout } from '../scene/layout';
+import { layOutGrid, type GridLayout } from '../scene/layout';
 
 const listing = `${createHeader()}
 int t[30][30];

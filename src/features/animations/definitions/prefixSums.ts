@@ -1,9 +1,11 @@
+import { createRange } from '@/domain/range';
+
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField, createListField, MAX_ARRAY_LENGTH } from '../input/fields';
 import { createHeader, formatOperand } from '../listings';
 import { drawCells, drawIndices, drawPointers, drawRowName, drawSpan } from '../scene/arrays';
 import { drawBoxArrow, drawTable } from '../scene/grids';
-import { createRange, layOutRow, type RowLayout } from '../scene/layout';
+import { layOutRow, type RowLayout } from '../scene/layout';
 import { drawFormula, type Shape, type ShapeTone } from '../scene/shapes';
 
 const listing = `${createHeader()}

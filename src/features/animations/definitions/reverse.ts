@@ -1,8 +1,10 @@
+import { createRange } from '@/domain/range';
+
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createListField } from '../input/fields';
 import { createHeader, PRINT_ARRAY, READ_ARRAY } from '../listings';
 import { createItems, drawIndices, drawPointers, formatItems, swapItems } from '../scene/arrays';
-import { createRange, getPointAbove, layOutRow } from '../scene/layout';
+import { getPointAbove, layOutRow } from '../scene/layout';
 import { drawLine, drawMovingBox } from '../scene/shapes';
 
 const listing = `${createHeader('algorithm')}

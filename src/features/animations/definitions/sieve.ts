@@ -1,9 +1,10 @@
 import { formatCount } from '@/domain/formatting';
+import { createRange } from '@/domain/range';
 
 import { defineAnimation, type Step } from '../defineAnimation';
 import { createIntegerField } from '../input/fields';
 import { createHeader } from '../listings';
-import { createRange, layOutGrid } from '../scene/layout';
+import { layOutGrid } from '../scene/layout';
 import { drawBox, drawLine, drawMovingBox, type Shape } from '../scene/shapes';
 
 const listing = `${createHeader()}

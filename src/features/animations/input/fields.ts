@@ -30,9 +30,9 @@ export type Field<Value> = {
   createRandomText(random: Random, earlierTexts: InputTexts): string;
 };
 
-export type IntegerRange = { minimum: number; maximum: number };
+type IntegerRange = { minimum: number; maximum: number };
 
-export const VALUE_RANGE = { minimum: -99, maximum: 99 };
+const VALUE_RANGE = { minimum: -99, maximum: 99 };
 export const MAX_ARRAY_LENGTH = 12;
 const MAX_QUOTED_LENGTH = 16;
 

@@ -1,4 +1,6 @@
-import { createRange, getCentre, getPointBelow, layOutRow, type RowLayout } from './layout';
+import { createRange } from '@/domain/range';
+
+import { getCentre, getPointBelow, layOutRow, type RowLayout } from './layout';
 import {
   drawBox,
   drawLabel,

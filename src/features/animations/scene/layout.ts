@@ -1,9 +1,5 @@
 import { SCENE_WIDTH, type Point, type Rect } from './shapes';
 
-export function createRange(length: number): number[] {
-  return Array.from({ length }, (_, index) => index);
-}
-
 export function getCentre({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -38,7 +38,7 @@ export type BoxShape = Rect &
     arcHeight?: number;
   }>;
 
-export type LabelShape = Point &
+type LabelShape = Point &
   Readonly<{
     kind: 'label';
     id: string;

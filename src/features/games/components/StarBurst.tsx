@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { createRange } from '@/domain/range';
 import { durationMs } from '@/theme';
 
-import { createRange } from '../arrays';
 import { SHAPES } from '../shapes';
 import { MAX_STARS } from '../stars';
 import { Pop, useMountProgress } from './motion';

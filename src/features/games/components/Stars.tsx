@@ -1,7 +1,7 @@
 import { Row } from '@/components/ui';
+import { createRange } from '@/domain/range';
 import { useTheme } from '@/theme';
 
-import { createRange } from '../arrays';
 import { MAX_STARS } from '../stars';
 import { ShapeGlyph } from './ShapeGlyph';
 

@@ -1,6 +1,7 @@
+import { createRange } from '@/domain/range';
+
 import { listLevelCases } from '../../../../../tests/games/levelCases';
 import { runStatements } from '../../../../../tests/games/runStatements';
-import { createRange } from '../../arrays';
 import { LEVELS } from './levels';
 import { JUMP_KEYWORDS, tokenizeLevel, VALUE_KEYWORDS } from './rules';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Icon, Row } from '@/components/ui';
+import { createRange } from '@/domain/range';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { createRange } from '../../arrays';
 import { BoardText } from '../../components/boardParts';
 import { Pop } from '../../components/motion';
 import { ShapeGlyph } from '../../components/ShapeGlyph';

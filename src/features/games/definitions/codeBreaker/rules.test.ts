@@ -1,5 +1,6 @@
+import { createRange } from '@/domain/range';
+
 import { createSeeds, listLevelCases } from '../../../../../tests/games/levelCases';
-import { createRange } from '../../arrays';
 import { LEVELS } from './levels';
 import { createSecret, getStarRule, scoreGuess } from './rules';
 

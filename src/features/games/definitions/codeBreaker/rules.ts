@@ -1,6 +1,6 @@
 import { createRandom, pickInteger, shuffleValues } from '@/domain/random';
+import { createRange } from '@/domain/range';
 
-import { createRange } from '../../arrays';
 import type { StarRule } from '../../stars';
 
 export type Level = {

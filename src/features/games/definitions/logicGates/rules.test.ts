@@ -1,5 +1,6 @@
+import { createRange } from '@/domain/range';
+
 import { listLevelCases } from '../../../../../tests/games/levelCases';
-import { createRange } from '../../arrays';
 import { LEVELS } from './levels';
 import {
   computeSignals,

@@ -11,7 +11,7 @@ const OPERATIONS = {
 export type GateKind = keyof typeof OPERATIONS;
 
 /** The kind, and the indexes of its inputs in the layer before. */
-export type Gate = [kind: GateKind, firstInput: number, secondInput?: number];
+type Gate = [kind: GateKind, firstInput: number, secondInput?: number];
 
 export type Level = {
   /** From the switches, which all start off, to the lamps: one for each gate of the last layer. */

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, playResultHaptic, playSelectionHaptic, Row } from '@/components/ui';
+import { createRange } from '@/domain/range';
 import { spacing } from '@/theme';
 
-import { createRange } from '../../arrays';
 import { BoardLayout } from '../../components/BoardLayout';
 import { BoardPanel, BoardText, CellGrid, InputKey } from '../../components/boardParts';
 import { useCellSize } from '../../hooks/useBoardSize';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Row, Touchable } from '@/components/ui';
+import { createRange } from '@/domain/range';
 import { createStyles, radius } from '@/theme';
 
-import { createRange } from '../../arrays';
 import { BoardText, ResultMark } from '../../components/boardParts';
 import { Pop } from '../../components/motion';
 import { BOX_HEIGHT, EMPTY, locateCell, type Cell, type Puzzle } from './rules';

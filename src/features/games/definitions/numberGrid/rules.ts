@@ -1,4 +1,6 @@
-import { createRange, replaceAt } from '../../arrays';
+import { createRange } from '@/domain/range';
+
+import { replaceAt } from '../../arrays';
 import type { StarRule } from '../../stars';
 
 /** Digits in reading order, with a space between rows. A `.` in `givens` is an empty cell. */

@@ -2,9 +2,9 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Row } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
+import { createRange } from '@/domain/range';
 import { useTheme } from '@/theme';
 
-import { createRange } from '../../arrays';
 import { BoardText } from '../../components/boardParts';
 import { ShapeGlyph } from '../../components/ShapeGlyph';
 import { TURN_COUNT, type Tile } from './patterns';

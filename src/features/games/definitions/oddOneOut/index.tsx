@@ -1,8 +1,8 @@
 import { G, Path, Rect } from 'react-native-svg';
 
+import { createRange } from '@/domain/range';
 import { gradients, lightColors } from '@/theme';
 
-import { createRange } from '../../arrays';
 import { SHAPE_PATHS } from '../../components/ShapeGlyph';
 import type { GameDefinition } from '../../types';
 import { Board } from './Board';

@@ -1,6 +1,7 @@
 import { pickInteger, shuffleValues, type Random } from '@/domain/random';
+import { createRange } from '@/domain/range';
 
-import { createRange, replaceAt } from '../../arrays';
+import { replaceAt } from '../../arrays';
 import { SHAPES, type Shape } from '../../shapes';
 
 export type Tile =

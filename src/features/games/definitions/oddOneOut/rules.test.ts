@@ -1,5 +1,6 @@
+import { createRange } from '@/domain/range';
+
 import { createSeeds, listLevelCases } from '../../../../../tests/games/levelCases';
-import { createRange } from '../../arrays';
 import { LEVELS } from './levels';
 import { mirrorSprite, rotateSprite, TURN_COUNT } from './patterns';
 import { createRounds } from './rules';

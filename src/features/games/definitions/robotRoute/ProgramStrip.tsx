@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Gradient, Icon, Row, Text, Touchable } from '@/components/ui';
+import { createRange } from '@/domain/range';
 import { createStyles, MIN_TARGET_SIZE, radius } from '@/theme';
 
-import { createRange } from '../../arrays';
 import { BoardText } from '../../components/boardParts';
 import { Pop } from '../../components/motion';
 import { countBlocks, getOpenDepth, type Program } from './program';

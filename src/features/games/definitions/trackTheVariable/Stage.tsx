@@ -18,7 +18,7 @@ const ARC_HEIGHT = { min: 56, max: 150 };
 
 export type Box = Omit<ComponentProps<typeof VariableBox>, 'name' | 'size'>;
 
-export type Movement = {
+type Movement = {
   statement: Statement;
   statementIndex: number;
   /** The values before the statement, when they may be shown. */

@@ -1,6 +1,7 @@
 import { createRandom, shuffleValues, type Random } from '@/domain/random';
+import { createRange } from '@/domain/range';
 
-import { createRange, replaceAt } from '../../arrays';
+import { replaceAt } from '../../arrays';
 import type { StarRule } from '../../stars';
 
 export type Level = {
