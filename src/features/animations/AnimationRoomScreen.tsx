@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header, Screen, screenStyles, SectionTitle, Text } from '@/components/ui';
+import { createRange } from '@/domain/range';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
 import { AnimationCard } from './components/AnimationCard';
 import { ANIMATION_GROUPS, type AnimationGroup } from './groups';
-import { createRange } from './scene/layout';
 
 /** One line of cards, starting at `firstIndex` in its group. */
 type CardRow = { group: AnimationGroup; firstIndex: number };
@@ -46,7 +45,10 @@ export function AnimationRoomScreen() {
   return (
     <Screen>
       <Header title="Animation Room" />
-      <FlashList
+      {/* FlashList measures its rows again in a hidden browser view, and loses its offset. */}
+      <FlatList
+        initialNumToRender={5}
+        maxToRenderPerBatch={2}
         data={createRows(columnCount)}
         keyExtractor={({ group, firstIndex }) => `${group.title}-${firstIndex}`}
         renderItem={({ item }) => renderRow(item)}

@@ -69,7 +69,7 @@ export const AnimationCard = memo(function AnimationCard({ animation, gradient }
 });
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   preview: { height: 104, padding: spacing.md, pointerEvents: 'none' },
   text: { gap: 2, padding: spacing.md },
 });

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { CodeWindowAction } from '@/components/code/CodeWindow';
 import { HorizontalScroll } from '@/components/code/HorizontalScroll';
@@ -36,6 +36,11 @@ export function AnimationPlayer({ animation }: { animation: Animation }) {
   const { line, caption, shapes, output } = frames[playback.stepIndex];
   const { id, title, code } = animation;
 
+  // VoiceOver ignores `aria-live`. During playback the captions change faster than speech.
+  useEffect(() => {
+    if (!playback.isPlaying) AccessibilityInfo.announceForAccessibility(caption);
+  }, [caption, playback.isPlaying]);
+
   function startEditing() {
     playback.pause();
     setIsEditing(true);
@@ -63,7 +68,6 @@ export function AnimationPlayer({ animation }: { animation: Animation }) {
             <Text
               variant="captionStrong"
               isCentered
-              aria-live={playback.isPlaying ? 'off' : 'polite'}
               maxFontSizeMultiplier={MAX_CAPTION_SCALE}
               style={!isCompact && styles.captionText}
             >
