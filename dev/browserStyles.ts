@@ -4,6 +4,6 @@ import { darkColors } from '@/theme';
 export function addBrowserStyles(): void {
   const style = document.createElement('style');
   style.textContent = `
-    textarea[aria-label='Program code'] { caret-color: ${darkColors.accent}; outline: none; overflow: hidden }`;
+    textarea[aria-label='Code'] { caret-color: ${darkColors.accent}; outline: none; overflow: hidden }`;
   document.head.append(style);
 }
