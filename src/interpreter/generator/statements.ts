@@ -104,6 +104,28 @@ function emitTry(emitter: Emitter, { body, handlers }: StatementOf<'try'>): stri
   return `try{${emitStatement(emitter, body)}}catch(error){${caught}=error;${branches.join('')}throw error}`;
 }
 
+/** An `else if` chain becomes a flat list, because the host's parser limits nesting more than ours. */
+function emitIf(emitter: Emitter, first: StatementOf<'if'>): string {
+  const branches: { test: string; body: string }[] = [];
+  let rest: Statement | undefined = first;
+  while (rest?.kind === 'if') {
+    branches.push({
+      test: emitTest(emitter, rest.condition),
+      body: emitStatement(emitter, rest.whenTrue),
+    });
+    const next: Statement | undefined = rest.whenFalse;
+    rest =
+      next?.kind === 'block' && next.body.length === 1 && next.body[0].kind === 'if'
+        ? next.body[0]
+        : next;
+  }
+  const otherwise = rest ? emitStatement(emitter, rest) : '';
+  if (branches.length === 1)
+    return `if(${branches[0].test}){${branches[0].body}}else{${otherwise}}`;
+  const label = emitter.createName('l');
+  return `${label}:{${branches.map(({ test, body }) => `if(${test}){${body}break ${label}}`).join('')}${otherwise}}`;
+}
+
 function emitReturn(emitter: Emitter, statement: StatementOf<'return'>): string {
   const { value, line, isSynthetic } = statement;
   const emitCode = () => {
@@ -131,11 +153,8 @@ export function emitStatement(emitter: Emitter, statement: Statement): string {
         hasLabel ? emitLabelledBlock(emitter, body, line) : emitStatements(emitter, body)
       );
     }
-    case 'if': {
-      const { condition, whenTrue, whenFalse } = statement;
-      const code = `if(${emitTest(emitter, condition)}){${emitStatement(emitter, whenTrue)}}`;
-      return whenFalse ? `${code}else{${emitStatement(emitter, whenFalse)}}` : code;
-    }
+    case 'if':
+      return emitIf(emitter, statement);
     case 'loop':
       return emitLoop(emitter, statement);
     case 'switch':

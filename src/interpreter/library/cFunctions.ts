@@ -92,6 +92,10 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     'void abort()': 'process.abort($line)',
     'int system(text)': 'process.runCommand($0,$line)',
   },
+  cstdint: {
+    'long INT64_C(long) const': '$0',
+    'unsigned long UINT64_C(unsigned long) const': '$0',
+  },
   ctime: {
     'long time(long*)': 'process.getTime()',
     'long clock()': 'process.getClock()',
@@ -145,6 +149,8 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     'FILE* fopen(text, text)': 'stdio.open($0,$1)',
     'FILE* freopen(text, text, FILE*)': 'stdio.reopen($2,$line)',
     'int fclose(FILE*)': 'stdio.close($0,$line)',
+    'int setvbuf(FILE*, char*, int, index)': '0',
+    'void setbuf(FILE*, char*)': '0',
     'int fflush(FILE*)': 'stdio.flush($0)',
     'int feof(FILE*) const': 'stdio.hasReachedEnd($0,$line)',
   },

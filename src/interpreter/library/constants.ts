@@ -64,7 +64,7 @@ export const LIBRARY_CONSTANTS: ReadonlyMap<string, LibraryConstant> = new Map([
     ends: 'manipulators.endString',
     flush: 'manipulators.flush',
   }),
-  ...describeConstants('cstdio', 'int', { EOF: -1, BUFSIZ: 8192 }),
+  ...describeConstants('cstdio', 'int', { EOF: -1, BUFSIZ: 8192, _IOFBF: 0, _IOLBF: 1, _IONBF: 2 }),
   ...describeConstants('cstdio', 'FILE*', {
     stdin: 'stdio.stdin',
     stdout: 'stdio.stdout',

@@ -68,7 +68,7 @@ INCLUDED_HEADERS['malloc.h'] = ['cstdlib'];
 
 /** Contest templates include these without using them. Using a name from one is still unsupported. */
 const TOLERATED_HEADERS =
-  `cerrno cfenv chrono ciso646 clocale complex csetjmp csignal cstdarg cwchar cwctype errno.h ios iosfwd
+  `cerrno cfenv chrono ciso646 clocale complex csetjmp csignal cstdarg cwchar cwctype errno.h ios iosfwd iso646.h
   locale locale.h random stdarg.h streambuf strings.h type_traits typeinfo unistd.h valarray`.split(
     /\s+/
   );

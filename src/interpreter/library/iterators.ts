@@ -65,6 +65,9 @@ const FUNCTION_OBJECT_OPERATORS = {
   plus: '+',
   minus: '-',
   multiplies: '*',
+  bit_and: '&',
+  bit_or: '|',
+  bit_xor: '^',
 };
 
 export const HANDLE_CLASSES: LibraryClasses = {

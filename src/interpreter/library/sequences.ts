@@ -165,6 +165,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     members: {
       ...COUNTED,
       'Self create(Less)': '$0.setOrdering($1)',
+      'Self create(Less, Vector)': '$0.setOrdering($1).assignElements($2)',
       'Self create(Elements)': '$0.assignElements($1)',
       'const T& top() const': {
         code: '($0.data[0]??fail.emptyContainer("top",$line))',

@@ -13,6 +13,10 @@ const SEARCH_METHODS = {
 
 const SEARCHES: OperationTable = Object.fromEntries(
   Object.entries(SEARCH_METHODS).flatMap(([name, method]) => [
+    [
+      `unsigned long ${name}(const char*, index, index) const`,
+      `strings.${method}($0.getText(),cstrings.readBytes($1,$3,$line),$2)`,
+    ],
     [`unsigned long ${name}(text, index?) const`, `strings.${method}($0.getText(),$1,$2)`],
     [
       `unsigned long ${name}(char, index?) const`,
@@ -66,6 +70,8 @@ const STRING_MEMBERS: OperationTable = {
   'const char* c_str() const': C_STRING_CODE,
   'const char* data() const': C_STRING_CODE,
   'text substr(index?, index?) const': '$0.substring($1,$2,$line)',
+  'size_t copy(char*, index, index?)':
+    '(cstrings.writeBytes($1,$t=$0.substring($3,$2,$line),$line),$t.length)',
   'int compare(text) const': 'strings.compare($0.getText(),$1)',
   'int compare(index, index, text, index?, index?) const':
     'strings.compare($0.substring($1,$2,$line),strings.slice($3,$4,$5,$line))',
@@ -130,7 +136,7 @@ export const STRING_CLASSES: LibraryClasses = {
     header: 'string',
     size: 32,
     create: 'new ByteString(memory,"")',
-    unsupportedMembers: 'capacity copy starts_with ends_with',
+    unsupportedMembers: 'capacity starts_with ends_with',
     members: STRING_MEMBERS,
   },
 };

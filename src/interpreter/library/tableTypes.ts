@@ -11,6 +11,7 @@
  *   Self        the class; as the result, `Self&` yields the object that the call was made on
  *   Element     `T`, or `pair<K, V>` in a map
  *   Elements    a `{ }` list or a pair of iterators, passed as a temporary Vector
+ *   Vector      `vector<T>`
  *   iterator, reverse_iterator
  *   index       any integer, passed as a JavaScript number; `npos` is -1
  *   size_t      a count that fits a container

@@ -1,8 +1,8 @@
 /** Standard names that the runner lacks. Using one is valid C++, so it must not read as a mistake. */
 
 const TYPE_NAMES = new Set(
-  `allocator any atomic auto_ptr basic_string bernoulli_distribution binary_function bit_and bit_or
-  bit_xor chrono complex condition_variable default_random_engine div_t divides enable_if filebuf
+  `allocator any atomic auto_ptr basic_string bernoulli_distribution binary_function
+  chrono complex condition_variable default_random_engine div_t divides enable_if filebuf
   forward_list future hash ios_base_failure is_same istream_iterator istreambuf_iterator
   iterator_traits locale lock_guard logical_and logical_or minstd_rand modulus mt19937 mt19937_64
   mutex negate normal_distribution not_equal_to nullptr_t optional random_device
@@ -18,9 +18,9 @@ const OTHER_NAMES = new Set(
   ferror find_end find_first_of fma forward frexp fseek ftell generate_n getenv gmtime ignore
   is_heap is_partitioned is_permutation is_sorted_until isascii ldiv lgamma localtime logb lrint
   llrint make_reverse_iterator memchr bzero mismatch mktime move_backward nan NAN nextafter
-  nothrow partial_sort_copy partition partition_point perror quoted random rbegin realloc
-  reduce ref remainder remove_copy remove_copy_if rename rend replace_copy rewind rotate_copy search
-  search_n set_symmetric_difference setbuf setlocale setvbuf shuffle signbit sleep stable_partition
+  nothrow partial_sort_copy partition_point perror quoted random rbegin realloc
+  reduce ref remainder remove_copy remove_copy_if rename rend replace_copy rewind rotate_copy
+  search_n set_symmetric_difference setlocale shuffle signbit sleep stable_partition
   strdup strerror strftime strncasecmp strnlen strpbrk strtof strtoul strtoull swab terminate tgamma
   toascii unique_copy usleep wcin wcout front_inserter cbegin cend
   LDBL_MAX LDBL_MIN DBL_DIG FLT_DIG SEEK_SET SEEK_END`.split(/\s+/)

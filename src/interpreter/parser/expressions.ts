@@ -99,14 +99,22 @@ function parseListItem(parser: Parser): ExpressionNode {
   return parser.accept('...') ? { kind: 'packExpansion', line: value.line, pattern: value } : value;
 }
 
-/** braced-list: '{' (('.' identifier '=')? item),* ','? '}' */
+/** designator: '.' identifier '=' | identifier ':' */
+function parseDesignator(parser: Parser): string | undefined {
+  const isDotted = parser.accept('.');
+  if (!isDotted && !(parser.isAtKind('identifier') && parser.peek(1).text === ':'))
+    return undefined;
+  const name = parser.expectIdentifier();
+  parser.expect(isDotted ? '=' : ':');
+  return name;
+}
+
+/** braced-list: '{' (designator? item),* ','? '}' */
 export function parseBracedList(parser: Parser): ExpressionNode {
   const opening = parser.expect('{');
   const designators: (string | undefined)[] = [];
   const parseItem = () => {
-    const designator = parser.accept('.') ? parser.expectIdentifier() : undefined;
-    if (designator) parser.expect('=');
-    designators.push(designator);
+    designators.push(parseDesignator(parser));
     return parseListItem(parser);
   };
   const values = parser.parseNested(() => parser.parseList(opening, parseItem));

@@ -16,7 +16,7 @@ const FRAME_BYTES = 48;
 const HOST_FRAME_BYTES = 400;
 
 /** Deeper recursion counts as endless. Its frames would take most of the host's memory. */
-const MAX_DEPTH = 330_000;
+const MAX_DEPTH = 300_000;
 
 /** Runs deep recursion on the heap, because a phone's stack holds only about 5,000 calls. */
 export class CallStack {

@@ -48,6 +48,13 @@ export function checkSpan(first: Pointer, count: number, line: number): void {
 export function subtract(left: Pointer, right: Pointer, line: number): number {
   if (left.storage === right.storage && typeof left.index === 'number')
     return left.index - right.index;
+  // Contest programs subtract the addresses of two variables to report their memory use on `cerr`.
+  if (
+    left.storage.length === 1 &&
+    right.storage.length === 1 &&
+    typeof left.storage[0] === 'number'
+  )
+    return 0;
   // `this` and the address of a reference know only their object, so its slot has to be found.
   const object = left.storage[left.index];
   const index =

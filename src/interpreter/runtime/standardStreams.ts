@@ -1,5 +1,5 @@
 import { rejectUnsupported, UNKNOWN_LINE } from '../diagnostics/programError';
-import { createStdinBuffer, InputBuffer, OutputBuffer } from './io';
+import { createStdinBuffer, InputBuffer, OutputBuffer, type InputStream } from './io';
 import { Stream } from './streams';
 
 /** The buffer sizes of glibc's stdout on a pipe, and of libstdc++'s own stream buffers. */
@@ -27,7 +27,7 @@ export class StandardStreams {
   readonly stdin: Stream;
   readonly stdout = new Stream(new InputBuffer(''), this.outputBuffer);
   private isSynchronized = true;
-  private inputReader?: Stream;
+  private inputReader?: InputStream;
   /** True for a program that also uses `<cstdio>`; otherwise synchronization makes no difference. */
   mixesStdio = false;
 
@@ -50,14 +50,14 @@ export class StandardStreams {
     const { input } = this.cin;
     const getInput = () => {
       if (this.cin.isTied) this.cout.flush();
-      this.claimInput(this.cin, UNKNOWN_LINE);
+      this.claimInput(input, UNKNOWN_LINE);
       return input;
     };
     Object.defineProperty(this.cin, 'input', { get: getInput });
   }
 
   noteStdioRead(line: number): void {
-    if (!this.isSynchronized) this.claimInput(this.stdin, line);
+    if (!this.isSynchronized) this.claimInput(this.stdin.input, line);
   }
 
   /** `fclose(stdout)` also loses whatever `cout` has not yet written. */
@@ -71,10 +71,13 @@ export class StandardStreams {
     this.stdout.flush();
   }
 
-  private claimInput(reader: Stream, line: number): void {
-    this.inputReader ??= reader;
-    if (this.inputReader !== reader) {
+  private claimInput(input: InputStream, line: number): void {
+    this.inputReader ??= input;
+    if (this.inputReader === input) return;
+    // The first reader has buffered all of a short input, so this one finds nothing.
+    if (this.inputBuffer.bytes.length > STDIO_BUFFER_LENGTH) {
       rejectUnsupported(line, 'reading with both `cin` and `scanf` after `sync_with_stdio(false)`');
     }
+    input.buffer = new InputBuffer('');
   }
 }

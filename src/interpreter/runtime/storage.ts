@@ -54,9 +54,19 @@ export function isTypedStorage(storage: object): storage is TypedStorage {
   return ArrayBuffer.isView(storage);
 }
 
+/** A long array is joined from chunks in one step, which leaves no large garbage behind. */
+const CHUNK_LENGTH = 16384;
+
 /** Doubling with `concat` copies natively, several times faster on Hermes than `fill`. */
 export function createFilledArray(length: number, value: Value): Value[] {
   if (length <= 2) return length === 0 ? [] : length === 1 ? [value] : [value, value];
+  if (length > CHUNK_LENGTH * 2) {
+    const chunks = createFilledArray(
+      Math.floor(length / CHUNK_LENGTH),
+      createFilledArray(CHUNK_LENGTH, value)
+    );
+    return createFilledArray(length % CHUNK_LENGTH, value).concat(...chunks);
+  }
   let array = [value, value, value, value];
   while (array.length * 2 <= length) array = array.concat(array);
   if (array.length < length) return array.concat(array.slice(0, length - array.length));

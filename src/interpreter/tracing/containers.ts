@@ -3,7 +3,7 @@ import { LinkedList } from '../runtime/containers/linkedList';
 import { SortedContainer } from '../runtime/containers/sortedContainer';
 import { Vector } from '../runtime/containers/vector';
 import type { Value } from '../runtime/storage';
-import type { Elements } from './snapshot';
+import type { Elements } from './liveValues';
 
 /** Gives access to a container's first `limit` elements, in iteration order. */
 export function listContainerElements(container: Value, limit: number): Elements {

@@ -3,7 +3,7 @@ import { Vector } from '../runtime/containers/vector';
 import type { Pointer } from '../runtime/storage';
 import { getLeafCount, isObjectType, listAllFields } from '../typedTree/typeQueries';
 import type { Type } from '../typedTree/types';
-import type { VisibleVariable } from './snapshot';
+import type { VisibleVariable } from './liveValues';
 
 /** Turns an offset in flat storage into `[row][column]`, stopping at the pointer's own type. */
 function formatIndices(type: Type, offset: number, target: Type): string {

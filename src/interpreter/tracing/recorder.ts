@@ -6,8 +6,9 @@ import { decodeUtf8 } from '../runtime/io';
 import type { Value } from '../runtime/storage';
 import { getQualifiedName } from '../typedTree/types';
 import type { TraceFrame, TraceStep, TraceVariable } from '../types';
+import { readVariable, UNASSIGNED_MARKERS, type VisibleVariable } from './liveValues';
 import { share, shareList } from './sharing';
-import { readVariable, Snapshot, UNASSIGNED_MARKERS, type VisibleVariable } from './snapshot';
+import { Snapshot } from './snapshot';
 import type { TraceMap, TraceSlot } from './traceMap';
 
 /** Deep recursion shows its innermost calls. */

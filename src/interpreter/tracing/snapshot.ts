@@ -1,10 +1,10 @@
-/** Copies live values into plain data. Nothing here may change the program's state. */
+/** Copies live values into plain data. */
 import { Bitset } from '../runtime/containers/bitset';
 import { ByteString } from '../runtime/containers/byteString';
 import type { ListNode } from '../runtime/containers/nodes';
 import { decodeUtf8 } from '../runtime/io';
 import { NULL, type Pointer, type Storage, type Value } from '../runtime/storage';
-import type { ClassType, Variable } from '../typedTree/symbols';
+import type { ClassType } from '../typedTree/symbols';
 import {
   getLeafCount,
   isLibraryClass,
@@ -14,23 +14,17 @@ import {
 import type { ArrayType, LibraryType, Type } from '../typedTree/types';
 import type { TraceValue } from '../types';
 import { listContainerElements } from './containers';
+import {
+  ArrayView,
+  followStoredReference,
+  isUnassigned,
+  readElement,
+  type Elements,
+  type VisibleVariable,
+} from './liveValues';
 import { findTargetName } from './pointerTargets';
 import { formatByte, formatScalar } from './scalars';
 import { share, shareList } from './sharing';
-import type { TraceSlot } from './traceMap';
-
-export type VisibleVariable = { variable: Variable; value: Value; box?: Storage };
-
-/** The elements of an array or container: `getValue` takes an index below `length`. */
-export type Elements = { length: number; getValue: (index: number) => Value };
-
-/** Each marker acts as zero. No integer is ever -0, and no program needs the smallest `double`. */
-export const UNASSIGNED_MARKERS = {
-  integer: -0,
-  enum: -0,
-  float: Number.MIN_VALUE,
-  pointer: { storage: NULL.storage, index: 0 },
-};
 
 /** How many elements are shown at each level of nesting. */
 const ELEMENT_LIMITS = [64, 16, 6, 3];
@@ -38,49 +32,6 @@ const MAX_GRID_SIDE = 16;
 const MAX_STRING_LENGTH = 64;
 
 const UNASSIGNED: TraceValue = { kind: 'unassigned' };
-
-/** A row or a whole array within flat storage. */
-class ArrayView {
-  constructor(
-    readonly storage: Storage,
-    readonly offset: number
-  ) {}
-}
-
-function followStoredReference(stored: Value, type: Type): Value {
-  if (isObjectType(type) || typeof stored !== 'object') return stored;
-  const { storage, index } = stored as Pointer;
-  return type.kind === 'array' ? new ArrayView(storage, index) : storage[index];
-}
-
-export function readVariable({ variable, isBoxed }: TraceSlot, stored: Value): VisibleVariable {
-  if (variable.isReference)
-    return { variable, value: followStoredReference(stored, variable.type) };
-  const box = isBoxed ? (stored as Storage | undefined) : undefined;
-  return { variable, value: box ? box[0] : stored, box };
-}
-
-function isUnassigned(value: Value, type: Type): boolean {
-  if (
-    value === undefined ||
-    ((isObjectType(type) || type.kind === 'array') && typeof value !== 'object')
-  )
-    return true;
-  return type.kind === 'float'
-    ? value === UNASSIGNED_MARKERS.float
-    : Object.is(value, -0) || value === UNASSIGNED_MARKERS.pointer;
-}
-
-/** An object that is not yet created shows as the default one that it would be. */
-function readElement(storage: Storage, index: number): Value {
-  const { lazyTraits } = storage;
-  return (
-    storage[index] ??
-    (lazyTraits?.isZeroed && lazyTraits.size <= 1024 && index >= 0 && index < storage.length
-      ? lazyTraits.create()
-      : undefined)
-  );
-}
 
 export class Snapshot {
   constructor(private readonly variables: VisibleVariable[]) {}

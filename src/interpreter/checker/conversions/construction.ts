@@ -121,7 +121,7 @@ export function findConstruction(
   const copy = findCopy(checker, type, items);
   if (copy) return copy;
   if (type.kind === 'library')
-    return findLibraryConstruction(checker, type, items, line, list, isConversion);
+    return findLibraryConstruction(checker, type, items, line, list, style);
   if (type.kind !== 'class') {
     if (items.length > 1 || items[0].kind === 'list') return undefined;
     return list

@@ -21,7 +21,11 @@ import { rejectCall } from '../calls/overloads';
 import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { findAggregateInitialization } from '../conversions/aggregates';
-import { construct, findListElementConversion } from '../conversions/construction';
+import {
+  construct,
+  findListElementConversion,
+  type ConstructionStyle,
+} from '../conversions/construction';
 import { Rank, type Conversion } from '../conversions/implicit';
 import { createTraits, reinterpret, toOwned, toValue } from '../values';
 import { callPreludeFunction } from './prelude';
@@ -236,7 +240,7 @@ export function findLibraryConstruction(
   items: Expression[],
   line: number,
   list: Expression | undefined,
-  isConversion: boolean
+  style: ConstructionStyle
 ): Conversion | undefined {
   if (type.className === 'initializer_list')
     return list && findListConversion(checker, type, items, line);
@@ -252,7 +256,15 @@ export function findLibraryConstruction(
     elementsType?.kind === 'library' &&
     findListConversion(checker, elementsType, items, line);
 
-  if (!elements && list && items.length === 1 && type.className !== 'string' && takesElements)
+  // The constructor that takes a size is `explicit`.
+  if (
+    !elements &&
+    list &&
+    style === 'implicit' &&
+    items.length === 1 &&
+    type.className !== 'string' &&
+    takesElements
+  )
     return undefined;
   const object = createExpression({ kind: 'default', isZeroed: true }, type, line);
   if (elements)
@@ -260,6 +272,14 @@ export function findLibraryConstruction(
       rank: Rank.userDefined,
       apply: () => callLibraryMember(checker, object, 'create', [elements.apply()], line),
     };
-  const match = matchMembers(checker, type, object, 'create', items, line, !isConversion);
+  const match = matchMembers(
+    checker,
+    type,
+    object,
+    'create',
+    items,
+    line,
+    style === 'explicit' || list !== undefined
+  );
   return match && { rank: Rank.userDefined, apply: match.apply };
 }

@@ -13,6 +13,7 @@ import { needsDestructor } from '../../typedTree/typeQueries';
 import { BOOL, byValue, VOID, type Type } from '../../typedTree/types';
 import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
+import { findConstruction } from '../conversions/construction';
 import { convertToCondition, findConversion, Rank, type Conversion } from '../conversions/implicit';
 import { completeLayout, createClass } from '../declarations/classes';
 import { checkAssignment } from '../expressions/assignment';
@@ -107,7 +108,12 @@ export function findTupleConstruction(
   if (values.length !== type.fields.length)
     return values.length === 1 ? findTupleConversion(checker, values[0], type) : undefined;
   const conversions = values.flatMap(
-    (value, index) => findConversion(checker, value, type.fields[index].type) ?? []
+    (value, index) =>
+      findConversion(checker, value, type.fields[index].type) ??
+      (isList
+        ? undefined
+        : findConstruction(checker, type.fields[index].type, [value], line, 'explicit')) ??
+      []
   );
   if (conversions.length < values.length) return undefined;
   return {

@@ -79,6 +79,8 @@ export function resolveTypeWord(checker: Checker, word: string, bindings: TypeBi
       return getElementType(checker, bindings);
     case 'Elements':
       return getLibraryType(checker, 'initializer_list', [resolve('Element')], line);
+    case 'Vector':
+      return getLibraryType(checker, 'vector', [resolve('T')], line);
     case 'iterator':
     case 'reverse_iterator':
       return getIteratorType(checker, bindings, word !== 'iterator');

@@ -10,13 +10,14 @@ function containsBreak(statement: Statement): boolean {
 }
 
 function canCompleteSequence(body: Statement[]): boolean {
-  return body.reduce(
-    (isReachable, statement) =>
+  let isReachable = true;
+  for (const statement of body) {
+    isReachable =
       statement.kind === 'label' ||
       statement.kind === 'case' ||
-      (isReachable && canCompleteNormally(statement)),
-    true
-  );
+      (isReachable && canCompleteNormally(statement));
+  }
+  return isReachable;
 }
 
 /** False only when control certainly cannot reach the end of `statement`. */
@@ -35,7 +36,11 @@ export function canCompleteNormally(statement: Statement): boolean {
     case 'block':
       return canCompleteSequence(statement.body);
     case 'if':
-      return !statement.whenFalse || listChildStatements(statement).some(canCompleteNormally);
+      return (
+        !statement.whenFalse ||
+        canCompleteNormally(statement.whenTrue) ||
+        canCompleteNormally(statement.whenFalse)
+      );
     case 'try':
       return listChildStatements(statement).some(canCompleteNormally);
     case 'loop': {

@@ -170,5 +170,8 @@ export function checkStatement(checker: Checker, node: StatementNode): Statement
 }
 
 export function checkStatements(checker: Checker, nodes: StatementNode[]): Statement[] {
-  return nodes.flatMap(node => checkStatement(checker, node));
+  // Hermes allows far fewer nested calls through a built-in such as `flatMap` than direct ones.
+  const statements: Statement[] = [];
+  for (const node of nodes) statements.push(...checkStatement(checker, node));
+  return statements;
 }

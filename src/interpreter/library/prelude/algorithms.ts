@@ -76,6 +76,8 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     I unique(I first, I last, F equals) { if (first == last) return last; I out = first; while (++first != last) if (!equals(*out, *first)) *++out = *first; return ++out; }
     void reverse(I first, I last) { for (; first != last && first != --last; ++first) swap(*first, *last); }
     I rotate(I first, I middle, I last) { reverse(first, middle); reverse(middle, last); reverse(first, last); return next(first, distance(middle, last)); }
+    I partition(I first, I last, F test) { for (;; ++first) { while (first != last && test(*first)) ++first; while (first != last && first != --last && !test(*last)); if (first == last) return first; swap(*first, *last); } }
+    I search(I first, I last, J part, J partLast) { for (;; ++first) { I a = first; J b = part; while (b != partLast && a != last && *a == *b) ++a, ++b; if (b == partLast) return first; if (a == last) return last; } }
     J swap_ranges(I first, I last, J other) { for (; first != last; ++first, ++other) swap(*first, *other); return other; }
     void random_shuffle(I first, I last) { for (long i = 1; i < last - first; i++) swap(first[i], first[rand() % (i + 1)]); }
     O merge(I a, I aLast, J b, J bLast, O out, C less) { for (; a != aLast && b != bLast; ++out) *out = less(*b, *a) ? *b++ : *a++; return copy(b, bLast, copy(a, aLast, out)); }

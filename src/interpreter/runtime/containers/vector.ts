@@ -16,6 +16,23 @@ const MIN_TYPED_LENGTH = 256;
 /** Shared by every vector without capacity, so nothing is ever stored in it. */
 const NO_STORAGE: Storage = [];
 
+/** Moves the elements from `start` to `end` by `distance`, natively where the engine does that well. */
+function moveElements(data: Storage, start: number, end: number, distance: number): void {
+  if (isTypedStorage(data)) {
+    data.copyWithin(start + distance, start, end);
+  } else if (Array.isArray(data) && Math.abs(distance) === 1 && end - start > 64) {
+    // The slot past the size is spare, so the length can be kept.
+    const { length } = data;
+    if (distance > 0) data.splice(start, 0, undefined);
+    else data.splice(start - 1, 1);
+    data.length = length;
+  } else if (distance > 0) {
+    for (let from = end - 1; from >= start; from--) data[from + distance] = data[from];
+  } else {
+    for (let from = start; from < end; from++) data[from + distance] = data[from];
+  }
+}
+
 /**
  * `vector`, and also `stack`, `array` and `initializer_list`. The capacity grows as libstdc++'s
  * does, so iterators stay valid exactly as long. Slots past `size` hold `undefined`.
@@ -128,7 +145,7 @@ export class Vector extends Sequence {
     if (size + count > this.capacity) this.reallocate(size + Math.max(size, count));
     const { data } = this;
     this.traits.memory.deadline.spend(size - index + count, line);
-    for (let from = size - 1; from >= index; from--) data[from + count] = data[from];
+    moveElements(data, index, size, count);
     for (let offset = 0; offset < count; offset++) data[index + offset] = values[offset];
     this.size += count;
     return { storage: data, index };
@@ -141,7 +158,7 @@ export class Vector extends Sequence {
     if (end > size || end < start) fail.iterator(line);
     const count = end - start;
     this.traits.memory.deadline.spend(size - start, line);
-    for (let from = end; from < size; from++) data[from - count] = data[from];
+    moveElements(data, end, size, -count);
     for (let index = size - count; index < size; index++) data[index] = undefined;
     this.size -= count;
     return first;
