@@ -1,9 +1,9 @@
 /** Compiles and runs C++ with g++, the reference for the interpreter and for all content. */
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 export type CppStandard = 'c++11' | 'c++14' | 'c++17';
@@ -24,10 +24,13 @@ export type GppResult = {
 };
 
 const CACHE_DIRECTORY = path.resolve(__dirname, '../../node_modules/.cache/gpp');
-const MAX_CONCURRENT_JOBS = 2;
+const MAX_CONCURRENT_JOBS = availableParallelism();
 const COMPILE_TIMEOUT_MS = 300_000;
 const RUN_TIMEOUT_MS = 20_000;
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+/** gold links in a quarter of the default linker's time. It is absent from some toolchains. */
+const LINKER_FLAGS = spawnSync('ld.gold', ['--version']).status === 0 ? ['-fuse-ld=gold'] : [];
 
 let compilerVersion: string | undefined;
 let activeJobCount = 0;
@@ -96,11 +99,11 @@ async function compileAndRunUncached(
   const buildDirectory = await mkdtemp(path.join(tmpdir(), 'loopling-gpp-'));
   try {
     await writeFile(path.join(buildDirectory, 'main.cpp'), source);
-    const includeFlags = source.includes('bits/stdc++.h')
-      ? ['-I', await getPrecompiledHeaderDirectory(flags)]
-      : [];
+    // Substituting <bits/stdc++.h> for <iostream> would hide a program's missing #include.
+    const header = source.includes('bits/stdc++.h') ? 'bits/stdc++.h' : 'iostream';
+    const headerDirectory = await getPrecompiledHeaderDirectory(header, flags);
     const compilation = await runCompiler(
-      [...flags, ...includeFlags, 'main.cpp', '-o', 'main'],
+      [...flags, ...LINKER_FLAGS, '-I', headerDirectory, 'main.cpp', '-o', 'main'],
       buildDirectory
     );
     if (compilation.status !== 'success') {
@@ -119,28 +122,33 @@ async function compileAndRunUncached(
   }
 }
 
-/** Returns an include directory in which g++ finds a precompiled `<bits/stdc++.h>` for `flags`. */
-function getPrecompiledHeaderDirectory(flags: string[]): Promise<string> {
-  const directory = path.join(CACHE_DIRECTORY, `headers-${computeCacheKey(flags)}`);
-  const build = precompiledHeaderDirectories.get(directory) ?? precompileHeader(directory, flags);
+/** Returns an include directory in which g++ finds `header` precompiled for `flags`. */
+function getPrecompiledHeaderDirectory(header: string, flags: string[]): Promise<string> {
+  const directory = path.join(CACHE_DIRECTORY, `headers-${computeCacheKey([header, flags])}`);
+  const build =
+    precompiledHeaderDirectories.get(directory) ?? precompileHeader(header, directory, flags);
   precompiledHeaderDirectories.set(directory, build);
   return build;
 }
 
-async function precompileHeader(directory: string, flags: string[]): Promise<string> {
-  const outputPath = path.join(directory, 'bits', 'stdc++.h.gch');
+async function precompileHeader(
+  header: string,
+  directory: string,
+  flags: string[]
+): Promise<string> {
+  const outputPath = path.join(directory, `${header}.gch`);
   if (existsSync(outputPath)) return directory;
 
   await mkdir(path.dirname(outputPath), { recursive: true });
   const temporaryPath = `${outputPath}.${randomUUID()}`;
   const headerPath = `${temporaryPath}.h`;
-  await writeFile(headerPath, '#include <bits/stdc++.h>\n');
+  await writeFile(headerPath, `#include <${header}>\n`);
   const { status, stderr } = await runCompiler(
     [...flags, headerPath, '-o', temporaryPath],
     directory
   );
   await rm(headerPath);
-  if (status !== 'success') throw new Error(`g++ failed to precompile bits/stdc++.h: ${stderr}`);
+  if (status !== 'success') throw new Error(`g++ failed to precompile ${header}: ${stderr}`);
   await rename(temporaryPath, outputPath);
   return directory;
 }

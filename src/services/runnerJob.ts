@@ -1,7 +1,5 @@
 import { stringify } from '@ungap/structured-clone/json';
 
-import { runProgram, traceProgram } from '@/interpreter';
-
 import type { RunRequest } from './codeRunner';
 
 export type RunnerJob = RunRequest & { mode: 'run' | 'trace' };
@@ -14,6 +12,9 @@ export function executeJob(
   { mode, source, stdin }: RunnerJob,
   isCancelled?: () => boolean
 ): string {
+  // The main thread also loads this file, and would evaluate a top-level import at every launch.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { runProgram, traceProgram }: typeof import('@/interpreter') = require('@/interpreter');
   const execute = mode === 'trace' ? traceProgram : runProgram;
   return stringify(execute(source, stdin, { isCancelled }));
 }

@@ -1,12 +1,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { compileAndRunAll } from '../../toolchain/gpp';
 import { createProblem, getErrorMessage, type Location, type Problem } from '../problems';
 import { editYaml, type YamlEdit } from '../source/editYaml';
 import { listExamples, listItems } from '../source/entries';
 import type { Content, SourceFile } from '../source/loadContent';
 import { normaliseText } from '../source/parseYaml';
-import { runWithGpp } from './gppEngine';
 import { describeFailure } from './programChecks';
 import { listTests, type TestEntry } from './testCases';
 import { wrapCode } from './wrapCode';
@@ -47,7 +47,7 @@ export async function recordOutputs(
 
   async function runRecording({ code, key, tests }: Recording): Promise<void> {
     const inputs = tests.map(test => test.input);
-    const runs = await runWithGpp(wrapCode(code), inputs);
+    const runs = await compileAndRunAll(wrapCode(code), inputs);
     for (const [index, run] of runs.entries()) {
       const { file, keyPath, expected } = tests[index];
       if (run.status !== 'success') {

@@ -1,6 +1,6 @@
 export type Point = readonly [x: number, y: number];
 
-export const createRange = (length: number) => Array.from({ length }, (_, index) => index);
+export { createRange } from '../../../src/domain/range';
 
 export const interpolate = (from: number, to: number, progress: number) =>
   from + (to - from) * progress;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BacktickText } from '@/components/markdown/InlineCode';
-import { Notice, Text, type IconName, type Tone } from '@/components/ui';
+import { Notice, Text, useAnnouncement, type IconName, type Tone } from '@/components/ui';
 import type { Diagnostic, RunError, RunErrorKind } from '@/interpreter/types';
 
 type Appearance = { tone: Tone; icon: IconName };
@@ -43,6 +43,7 @@ function DiagnosticNotice({ title, hint, children, ...appearance }: NoticeProps)
 /** Why a program stopped. `children` go below the hint, for actions such as "Go to line". */
 export function RunErrorNotice({ error, children }: { error: RunError; children?: ReactNode }) {
   const title = hasSourceLine(error) ? formatDiagnostic(error) : error.message;
+  useAnnouncement(title);
   return (
     <DiagnosticNotice {...ERROR_APPEARANCES[error.kind]} title={title} hint={error.hint}>
       {children}

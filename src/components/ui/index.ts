@@ -33,6 +33,7 @@ export * from './TextField';
 export * from './Toast';
 export * from './tones';
 export * from './Touchable';
+export * from './useAnnouncement';
 export * from './useGoBack';
 export * from './useIsNarrow';
 export * from './useSinglePress';

@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { CodeWindowAction } from '@/components/code/CodeWindow';
 import { HorizontalScroll } from '@/components/code/HorizontalScroll';
@@ -8,7 +8,15 @@ import { CurrentLineWindow } from '@/components/playback/CurrentLineWindow';
 import { Transport } from '@/components/playback/Transport';
 import { useIsShortWindow } from '@/components/playback/useIsShortWindow';
 import { usePlayback } from '@/components/playback/usePlayback';
-import { Card, Header, IconButton, Screen, screenStyles, Text } from '@/components/ui';
+import {
+  Card,
+  Header,
+  IconButton,
+  Screen,
+  screenStyles,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { createStyles, fonts, spacing } from '@/theme';
 
 import type { Animation } from '../defineAnimation';
@@ -36,10 +44,8 @@ export function AnimationPlayer({ animation }: { animation: Animation }) {
   const { line, caption, shapes, output } = frames[playback.stepIndex];
   const { id, title, code } = animation;
 
-  // VoiceOver ignores `aria-live`. During playback the captions change faster than speech.
-  useEffect(() => {
-    if (!playback.isPlaying) AccessibilityInfo.announceForAccessibility(caption);
-  }, [caption, playback.isPlaying]);
+  // During playback the captions change faster than speech.
+  useAnnouncement(playback.isPlaying ? undefined : caption);
 
   function startEditing() {
     playback.pause();

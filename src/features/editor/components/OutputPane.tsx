@@ -2,7 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { CodeWindowAction, CopyAction } from '@/components/code/CodeWindow';
 import { hasSourceLine, RunErrorNotice, RunWarningNotice } from '@/components/code/RunErrorNotice';
-import { Button, Icon, Row, Text, type IconName } from '@/components/ui';
+import { Button, Icon, Row, Text, type IconName, useAnnouncement } from '@/components/ui';
 import type { RunResult } from '@/interpreter/types';
 import { createStyles, MIN_TARGET_SIZE, radius, spacing, useTheme, type ColorRole } from '@/theme';
 
@@ -46,6 +46,8 @@ export function OutputPane({ store, run, isExpanded, onToggleExpanded }: Props) 
   const styles = useStyles();
   const { colors } = useTheme();
   const { state } = run;
+  // RunErrorNotice announces a run that ends in an error.
+  useAnnouncement(state.status === 'finished' && !state.result.error ? 'Finished' : undefined);
 
   if (state.status !== 'finished') {
     const isRunning = state.status === 'running';
@@ -73,7 +75,7 @@ export function OutputPane({ store, run, isExpanded, onToggleExpanded }: Props) 
     <View style={[styles.pane, isErrorOnly && styles.bare]}>
       {!isErrorOnly && (
         <Row gap={spacing.md} style={styles.status}>
-          <Row gap={6} aria-live="polite" style={styles.statusText}>
+          <Row gap={6} style={styles.statusText}>
             <Icon name={status.icon} size={14} color={status.color} />
             <Text variant="captionStrong" color={status.color} style={styles.statusText}>
               {status.label}

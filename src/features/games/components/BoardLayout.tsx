@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Badge,
@@ -12,6 +12,7 @@ import {
   Screen,
   ScrollBody,
   Text,
+  useAnnouncement,
 } from '@/components/ui';
 import { formatClockTime } from '@/domain/formatting';
 
@@ -73,9 +74,7 @@ export function BoardLayout({ cost, isWon, canHint = true, undo, mainAction, ...
   const hasProgress = !isWon && (props.hasProgress ?? cost > 0);
   useEffect(() => setHasProgress(hasProgress), [hasProgress, setHasProgress]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   function showHint() {
     playSelectionHaptic();

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
 import type { Ref } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getVideoPoster } from '@/catalog';
-import { Button, Text } from '@/components/ui';
+import { Button, Text, useAnnouncement } from '@/components/ui';
 import { createStyles, darkColors, MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
 import type { Playback } from '../hooks/usePlayback';
@@ -19,13 +19,17 @@ type Props = {
 
 export function VideoSurface({ videoId, playback, isOffline, viewRef }: Props) {
   const styles = useStyles();
+  // Yoga derives the height from the width before it applies a maxWidth.
+  const windowWidth = useWindowDimensions().width;
   const { state } = playback;
   const isWaiting = state === 'loading' || state === 'buffering';
   const hasFailed = state === 'failed' || (isWaiting && isOffline);
+  const failureTitle = isOffline ? 'No connection' : 'This video couldn’t play';
+  useAnnouncement(hasFailed ? failureTitle : undefined);
 
   return (
     <View style={styles.backdrop}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { width: Math.min(windowWidth, MAX_CONTENT_WIDTH) }]}>
         {/* The native controls would cover the captions. Fullscreen always has them. */}
         <VideoView
           ref={viewRef}
@@ -53,9 +57,9 @@ export function VideoSurface({ videoId, playback, isOffline, viewRef }: Props) {
           </View>
         )}
         {hasFailed && (
-          <View aria-live="polite" style={[styles.overlay, styles.failure]}>
+          <View style={[styles.overlay, styles.failure]}>
             <Text variant="subheading" color="onFill" isCentered maxFontSizeMultiplier={1.2}>
-              {isOffline ? 'No connection' : 'This video couldn’t play'}
+              {failureTitle}
             </Text>
             <Text variant="caption" color="onFill" isCentered maxFontSizeMultiplier={1.2}>
               You can still read the transcript below.
@@ -77,7 +81,7 @@ export function VideoSurface({ videoId, playback, isOffline, viewRef }: Props) {
 /** The videos have a dark background in both colour schemes. */
 const useStyles = createStyles(() => ({
   backdrop: { alignItems: 'center', backgroundColor: darkColors.codeBackground },
-  frame: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, aspectRatio: 16 / 9 },
+  frame: { aspectRatio: 16 / 9 },
   video: { width: '100%', height: '100%' },
   overlay: {
     position: 'absolute',
