@@ -39,8 +39,9 @@ const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 const SHAKE_STEP_MS = 55;
 const ICON_SIZE = 20;
 
-/** Code up to this length fits an option at the size of prose. */
+/** Code up to this length fits an option at this size, which is larger than a listing's default. */
 const SHORT_CODE_LENGTH = 24;
+const SHORT_CODE_FONT_SIZE = 15;
 
 type Props = {
   letter: string;
@@ -52,7 +53,7 @@ type Props = {
 };
 
 export function OptionButton({ letter, option, state, isChosen, isDisabled, onPress }: Props) {
-  const { colors, fontSize } = useTheme();
+  const { colors, typography } = useTheme();
   const { fill, content, icon, labelSuffix = '' } = APPEARANCES[state];
 
   const offset = useSharedValue(0);
@@ -84,7 +85,11 @@ export function OptionButton({ letter, option, state, isChosen, isDisabled, onPr
               <Text
                 variant="code"
                 color={content}
-                style={isShortCode && { fontSize: fontSize - 1 }}
+                style={
+                  isShortCode && {
+                    fontSize: Math.max(typography.code.fontSize, SHORT_CODE_FONT_SIZE),
+                  }
+                }
               >
                 {spokenText}
               </Text>

@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   name: { minWidth: 42 },
   value: { minWidth: 48, textAlign: 'right', fontVariant: ['tabular-nums'] },
   inlineSpeed: { flex: 1, marginLeft: spacing.xs },
-  inlineLabel: { position: 'absolute', bottom: -spacing.sm, left: 0, right: 0, fontSize: 12 },
+  inlineLabel: { position: 'absolute', top: -spacing.sm, left: 0, right: 0, fontSize: 12 },
 });

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getItem } from '@/catalog';
 import type { Item } from '@/catalog/types';
@@ -68,11 +69,11 @@ export const MistakeCard = memo(function MistakeCard({ mistake, onMarkMastered, 
           Right {consecutiveCorrectCount} of {MASTERY_CORRECT_COUNT} times in a row
         </Text>
       )}
-      <Row isWrapping>
+      <Row>
         <Button
           label="Retry"
           isCompact
-          isFlexible
+          style={styles.retry}
           onPress={() => router.navigate({ pathname: '/retry', params: { itemIds: item.id } })}
         />
         {state === 'active' && (
@@ -94,3 +95,5 @@ export const MistakeCard = memo(function MistakeCard({ mistake, onMarkMastered, 
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ retry: { flexGrow: 1 } });
