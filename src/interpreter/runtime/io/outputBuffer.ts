@@ -5,7 +5,7 @@ export const MAX_OUTPUT_LINES = 10_000;
 /** Bounds output that has few or no newlines. */
 export const MAX_OUTPUT_BYTES = 1024 * 1024;
 /** Lines are counted once per chunk, so that `write` costs one concatenation. */
-const CHUNK_BYTES = 4096;
+const CHUNK_BYTES = 65536;
 
 /** A destination for byte strings. */
 export interface ByteSink {
