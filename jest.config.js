@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 /** `*.test.tsx` files render components, once under each phone preset. */
@@ -20,6 +22,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // A cold run transforms React Native inside the first test of each file.
   testTimeout: 180_000,
+  // The default leaves a core idle, which on a two-core machine doubles the run time.
+  maxWorkers: Math.min(availableParallelism(), 8),
   projects: [
     {
       displayName: 'node',
