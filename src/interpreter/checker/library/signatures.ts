@@ -24,7 +24,7 @@ import {
 import { findBestMatch, type Candidate } from '../calls/overloads';
 import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
-import { Rank, type Conversion } from '../conversions/implicit';
+import { Rank, type Conversion, isNullConstant } from '../conversions/implicit';
 import { type Scope, type Entity } from '../scope';
 import { bindOnce, createTraits, requireModifiable, toOwned, toValue } from '../values';
 import { createString } from './conversions';
@@ -210,6 +210,15 @@ function hasExactArguments(
   );
 }
 
+/** `{}` and `0` convert to an empty function, which the runtime could not call. */
+function hasNullCallback({ parameterTypes }: LibraryCandidate, values: Expression[]): boolean {
+  return values.some(
+    (value, index) =>
+      parameterTypes[index]?.type.kind === 'function' &&
+      (value.kind === 'list' || isNullConstant(value))
+  );
+}
+
 export function matchCandidates(
   checker: Checker,
   candidates: LibraryCandidate[],
@@ -218,7 +227,9 @@ export function matchCandidates(
   line: number,
   allowsUserDefined = true
 ): LibraryMatch | undefined {
-  const eligible = candidates.filter(candidate => hasExactArguments(candidate, values));
+  const eligible = candidates.filter(
+    candidate => hasExactArguments(candidate, values) && !hasNullCallback(candidate, values)
+  );
   const match = findBestMatch(checker, eligible, values, line, allowsUserDefined);
   return (
     match && {
