@@ -69,6 +69,11 @@ export function getLesson(id: string): Lesson | undefined {
   return getOwnValue(loaders.lessons, id)?.().lesson;
 }
 
+/** Does not load the items' files. */
+export function getItemIds(): string[] {
+  return Object.keys(loaders.itemTags());
+}
+
 /** Does not load the item's file. */
 export function getItemTags(itemId: string): string[] | undefined {
   return getOwnValue(loaders.itemTags(), itemId);

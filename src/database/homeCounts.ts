@@ -1,7 +1,8 @@
-import { getItemOwner, getVideo } from '@/catalog';
+import { getVideos } from '@/catalog';
 import type { SqlConnection } from '@/services/sqlConnection';
 
 import { useStoredQuery } from './hooks';
+import { IS_KNOWN_ITEM, getKnownItemsJson } from './knownItems';
 
 export type HomeCounts = {
   programCount: number;
@@ -11,24 +12,16 @@ export type HomeCounts = {
 };
 
 export async function getHomeCounts(sql: SqlConnection): Promise<HomeCounts> {
-  // The ids arrive as one string each: a row per mistake would slow the launch of a large profile.
-  const [row] = await sql.getAll<{
-    programCount: number;
-    starCount: number;
-    itemIds: string | null;
-    videoIds: string | null;
-  }>(
+  const [counts] = await sql.getAll<HomeCounts>(
     `SELECT (SELECT count(*) FROM saved_programs) AS programCount,
        (SELECT coalesce(sum(stars), 0) FROM game_progress) AS starCount,
-       (SELECT group_concat(item_id) FROM mistakes WHERE state = 'active') AS itemIds,
-       (SELECT group_concat(video_id) FROM video_downloads) AS videoIds`
+       (SELECT count(*) FILTER (WHERE state = 'active') FROM mistakes
+        WHERE ${IS_KNOWN_ITEM}) AS activeMistakeCount,
+       (SELECT count(*) FROM video_downloads
+        WHERE video_id IN (SELECT value FROM json_each(?))) AS downloadCount`,
+    [getKnownItemsJson(), JSON.stringify(getVideos().map(video => video.id))]
   );
-  return {
-    programCount: row.programCount,
-    starCount: row.starCount,
-    activeMistakeCount: row.itemIds?.split(',').filter(id => getItemOwner(id)).length ?? 0,
-    downloadCount: row.videoIds?.split(',').filter(id => getVideo(id)).length ?? 0,
-  };
+  return counts;
 }
 
 export function useHomeCounts({ enabled }: { enabled: boolean }) {

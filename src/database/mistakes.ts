@@ -1,8 +1,8 @@
-import { getItemOwner } from '@/catalog';
 import { applyRetry, applyWrongAnswer, type ItemAnswer, type Mistake } from '@/domain/mastery';
 import type { SqlConnection } from '@/services/sqlConnection';
 
 import { useStoredMutation, useStoredQuery } from './hooks';
+import { IS_KNOWN_ITEM, getKnownItemsJson } from './knownItems';
 import type { TableName } from './migrations';
 import { recordStudy } from './studyDays';
 
@@ -21,9 +21,10 @@ export async function getMistake(sql: SqlConnection, itemId: string): Promise<Mi
 }
 
 /** Newest first, without the mistakes whose item is no longer in the catalogue. */
-export async function listMistakes(sql: SqlConnection): Promise<Mistake[]> {
-  const mistakes = await sql.getAll<Mistake>(`${SELECT_MISTAKES} ORDER BY added_at DESC, item_id`);
-  return mistakes.filter(mistake => getItemOwner(mistake.itemId) !== undefined);
+export function listMistakes(sql: SqlConnection): Promise<Mistake[]> {
+  return sql.getAll(`${SELECT_MISTAKES} WHERE ${IS_KNOWN_ITEM} ORDER BY added_at DESC, item_id`, [
+    getKnownItemsJson(),
+  ]);
 }
 
 export async function saveMistake(sql: SqlConnection, mistake: Mistake): Promise<void> {

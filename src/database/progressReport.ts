@@ -1,9 +1,10 @@
-import { getItemOwner, getPaper } from '@/catalog';
+import { getPaper } from '@/catalog';
 import type { Paper } from '@/catalog/types';
 import { countTopics, type TopicCount } from '@/domain/topics';
 import type { SqlConnection } from '@/services/sqlConnection';
 
 import { useStoredQuery } from './hooks';
+import { IS_KNOWN_ITEM, getKnownItemsJson } from './knownItems';
 import { getTrackStatuses, type TrackStatuses } from './lessonProgress';
 
 const WEAK_TOPIC_COUNT = 5;
@@ -20,9 +21,16 @@ export type ProgressReport = {
   weakTopics: TopicCount[];
 };
 
-async function getItemIds(sql: SqlConnection, statement: string, state: string): Promise<string[]> {
-  const rows = await sql.getAll<{ itemId: string }>(statement, [state]);
-  return rows.map(row => row.itemId).filter(itemId => getItemOwner(itemId));
+async function listItemIds(
+  sql: SqlConnection,
+  table: 'program_progress' | 'mistakes',
+  state: string
+) {
+  const rows = await sql.getAll<{ itemId: string }>(
+    `SELECT item_id AS itemId FROM ${table} WHERE state = ? AND ${IS_KNOWN_ITEM}`,
+    [state, getKnownItemsJson()]
+  );
+  return rows.map(row => row.itemId);
 }
 
 async function getFirstMockScores(sql: SqlConnection): Promise<MockScore[]> {
@@ -39,14 +47,12 @@ async function getFirstMockScores(sql: SqlConnection): Promise<MockScore[]> {
 }
 
 export async function getProgressReport(sql: SqlConnection): Promise<ProgressReport> {
-  const selectPrograms = 'SELECT item_id AS itemId FROM program_progress WHERE state = ?';
-  const selectMistakes = 'SELECT item_id AS itemId FROM mistakes WHERE state = ?';
   return {
     tracks: await getTrackStatuses(sql),
-    solvedProgramCount: (await getItemIds(sql, selectPrograms, 'solved')).length,
-    skippedProgramCount: (await getItemIds(sql, selectPrograms, 'skipped')).length,
+    solvedProgramCount: (await listItemIds(sql, 'program_progress', 'solved')).length,
+    skippedProgramCount: (await listItemIds(sql, 'program_progress', 'skipped')).length,
     firstMockScores: await getFirstMockScores(sql),
-    weakTopics: countTopics(await getItemIds(sql, selectMistakes, 'active')).slice(
+    weakTopics: countTopics(await listItemIds(sql, 'mistakes', 'active')).slice(
       0,
       WEAK_TOPIC_COUNT
     ),

@@ -8,6 +8,8 @@ import { usePastAttempts, type PastAttempt } from '@/database/attemptHistory';
 
 import { ScoreRing } from './ScoreRing';
 
+/** Few enough that a long history does not slow the screen's opening. */
+const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 10;
 
 const KIND_TITLES: Record<PastAttempt['kind'], string> = {
@@ -39,7 +41,7 @@ function AttemptRow({ attempt, paperTitle }: { attempt: PastAttempt; paperTitle?
 
 /** The submitted and abandoned attempts at `papers`. Renders nothing when there are none. */
 export function AttemptHistory({ papers }: { papers: Paper[] }) {
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
   // The extra row tells whether there are more.
   const query = usePastAttempts(
     papers.map(paper => paper.id),
