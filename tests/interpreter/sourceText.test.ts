@@ -50,3 +50,11 @@ test('freopen keeps stdin and stdout on the input box and output pane', () => {
     'freopen("a.in", "r", stdin); freopen("a.out", "w", stdout); int n; cin >> n; cout << n;';
   expect(runProgram(createProgram(body), '7').stdout).toBe('7');
 });
+
+test.each(['#define\u00a0N 5', '#\u00a0define N 5'])(
+  'a no-break space in %j is reported with its replacement',
+  directive => {
+    const { error } = runProgram(`${directive}\nint main() {}`, '');
+    expect(error).toMatchObject({ kind: 'compile', line: 1, fix: { from: '\u00a0', to: ' ' } });
+  }
+);

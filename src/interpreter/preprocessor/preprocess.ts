@@ -68,6 +68,7 @@ class Preprocessor {
 
   private runDirective(directive: Token, operands: Token[]): void {
     const { text: name, line } = directive;
+    if (directive.kind === 'invalid' && this.isActive()) rejectInvalidToken(directive);
     if (name === 'if' || name === 'ifdef' || name === 'ifndef') {
       const isEnclosingActive = this.isActive();
       const isActive = isEnclosingActive && this.testCondition(directive, operands);
@@ -120,6 +121,7 @@ class Preprocessor {
   }
 
   private defineMacro([name, ...rest]: Token[], line: number): void {
+    if (name?.kind === 'invalid') rejectInvalidToken(name);
     if (name?.kind !== 'identifier' && name?.kind !== 'keyword') {
       reject(line, messages.incompleteDirective('define'));
     }
