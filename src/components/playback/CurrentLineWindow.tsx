@@ -22,6 +22,8 @@ type Props = {
 export function CurrentLineWindow({ code, line, action, children }: Props) {
   const scrollView = useRef<ScrollViewInstance>(null);
   const scrollOffset = useRef(0);
+  /** Where an animated scroll that is under way will end. */
+  const targetOffset = useRef<number>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [lineHeight, setLineHeight] = useState(0);
   const [startIndex, setStartIndex] = useState(0);
@@ -32,12 +34,13 @@ export function CurrentLineWindow({ code, line, action, children }: Props) {
 
   useEffect(() => {
     const centredOffset = LISTING_PADDING + (line - 0.5) * lineHeight - viewportHeight / 2;
-    const distance = Math.abs(centredOffset - scrollOffset.current);
+    const distance = Math.abs(centredOffset - (targetOffset.current ?? scrollOffset.current));
     // The listing stays still while `line` and its neighbours are visible, as in a short loop.
     if (distance < viewportHeight / 2 - 1.5 * lineHeight) return;
     const maxOffset = 2 * LISTING_PADDING + lineCount * lineHeight - viewportHeight;
+    targetOffset.current = Math.max(0, Math.min(centredOffset, maxOffset));
     scrollView.current?.scrollTo({
-      y: Math.max(0, Math.min(centredOffset, maxOffset)),
+      y: targetOffset.current,
       // Animating a long jump would render every line on the way.
       animated: !isMotionReduced && distance < renderedCount * lineHeight,
     });
@@ -45,6 +48,7 @@ export function CurrentLineWindow({ code, line, action, children }: Props) {
 
   function handleScroll(offset: number) {
     scrollOffset.current = offset;
+    if (Math.abs(offset - (targetOffset.current ?? offset)) < 1) targetOffset.current = null;
     if (lineHeight === 0) return;
     const centreIndex = (offset + viewportHeight / 2) / lineHeight;
     setStartIndex(Math.max(0, Math.min(hiddenCount, Math.round(centreIndex - renderedCount / 2))));
@@ -61,6 +65,7 @@ export function CurrentLineWindow({ code, line, action, children }: Props) {
         ref={scrollView}
         scrollEventThrottle={16}
         onScroll={event => handleScroll(event.nativeEvent.contentOffset.y)}
+        onScrollBeginDrag={() => (targetOffset.current = null)}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         contentContainerStyle={{
           paddingTop: startIndex * lineHeight,
