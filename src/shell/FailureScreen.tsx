@@ -6,15 +6,16 @@ import { useColorScheme } from 'react-native';
 import { ErrorState, Screen } from '@/components/ui';
 import { ThemeProvider } from '@/theme';
 
+import { useAreFontsReady } from './useAreFontsReady';
+
 /** A full-screen error that needs no provider, because the failure may be in one of them. */
 export function FailureScreen(props: ComponentProps<typeof ErrorState>) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const areFontsReady = useAreFontsReady();
   useEffect(() => hideSplashScreen(), []);
   return (
     <ThemeProvider scheme={scheme}>
-      <Screen>
-        <ErrorState {...props} />
-      </Screen>
+      <Screen>{areFontsReady && <ErrorState {...props} />}</Screen>
     </ThemeProvider>
   );
 }

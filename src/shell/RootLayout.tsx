@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import {
   DarkTheme,
   DefaultTheme,
@@ -12,16 +11,16 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { iconFontAssets, ToastProvider } from '@/components/ui';
+import { ToastProvider } from '@/components/ui';
 import { useSettings } from '@/database/settings';
 import { MockSupervisor } from '@/features/exams/MockSupervisor';
 import { EntitlementRefresher } from '@/features/subscription/EntitlementRefresher';
 import { VideoDownloadsProvider } from '@/features/videos/VideoDownloadsProvider';
 import { ThemeProvider, useTheme } from '@/theme';
-import { fontAssets } from '@/theme/fontAssets';
 
 import { DatabaseProvider } from './DatabaseProvider';
 import { QueryProvider } from './QueryProvider';
+import { useAreFontsReady } from './useAreFontsReady';
 
 /** Puts the tabs below a screen that a deep link opens, so that Back leads to Home. */
 export const routeSettings = { anchor: '(tabs)' };
@@ -41,8 +40,7 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 function RootStack() {
   const navigationTheme = useNavigationTheme();
   const settings = useSettings();
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
-  const isReady = !settings.isPending && (areFontsLoaded || fontError !== null);
+  const isReady = useAreFontsReady() && !settings.isPending;
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

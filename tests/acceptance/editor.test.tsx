@@ -120,6 +120,17 @@ describe('the Editor', () => {
     expect(getEditorCode()).toBe('// edited');
   });
 
+  test('a draft that cannot be saved is reported, and stays in the editor', async () => {
+    const app = await launchApp('/editor');
+    await fill('Code', '// stored');
+    await app.sql.execute('PRAGMA query_only = ON');
+    await fill('Code', '// not stored');
+
+    expect(screen.getByText(/saved/)).toBeOnTheScreen();
+    expect(getEditorCode()).toBe('// not stored');
+    expect((await getDraft(app.sql, SCRATCH_DRAFT_KEY)).code).toBe('// stored');
+  });
+
   test('opening it writes no draft', async () => {
     const app = await launchApp('/editor');
 

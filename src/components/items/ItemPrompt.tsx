@@ -1,8 +1,9 @@
 import type { Item } from '@/catalog/types';
 import { CodeWindow } from '@/components/code/CodeWindow';
 import { ConsoleText } from '@/components/code/ConsoleText';
-import { Diagram } from '@/components/images/Diagram';
 import { Markdown } from '@/components/markdown/Markdown';
+
+import { ItemImages } from './ItemImages';
 
 type Props = { item: Item; isCopyHidden?: boolean };
 
@@ -17,9 +18,7 @@ export function ItemPrompt({ item, isCopyHidden }: Props) {
         <CodeWindow code={item.code} action={isCopyHidden ? false : undefined} />
       )}
       {item.input ? <ConsoleText label="Input" text={item.input} /> : null}
-      {item.images.map((imageId, index) => (
-        <Diagram key={imageId} imageId={imageId} description={item.imageDescriptions[index]} />
-      ))}
+      <ItemImages item={item} />
     </>
   );
 }

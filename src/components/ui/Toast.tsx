@@ -73,6 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   toast: {
+    width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,7 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.primary,
   },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md },
   action: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));

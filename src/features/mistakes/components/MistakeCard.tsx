@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getItem } from '@/catalog';
 import type { Item } from '@/catalog/types';
 import { CodeWindow } from '@/components/code/CodeWindow';
+import { ItemImages } from '@/components/items/ItemImages';
 import { describeAnswer } from '@/components/items/options';
 import { BacktickText, InlineCode } from '@/components/markdown/InlineCode';
 import { Markdown } from '@/components/markdown/Markdown';
@@ -61,6 +62,7 @@ export const MistakeCard = memo(function MistakeCard({ mistake, onMarkMastered, 
         {item.type === 'program' ? item.title : item.stem}
       </Markdown>
       {item.code !== undefined && <CodeWindow code={getCodePreview(item.code)} action={false} />}
+      <ItemImages item={item} />
       <Text variant="caption" color="secondaryText" numberOfLines={4}>
         Your last answer: <LastAnswer item={item} answer={mistake.lastAnswer} />
       </Text>
