@@ -4,7 +4,7 @@ import { messages } from './diagnostics/catalogue';
 import { reject } from './diagnostics/programError';
 import { tokenize } from './lexer/tokenize';
 import { MAX_SOURCE_LENGTH } from './limits';
-import { parseProgram } from './parser/declarations';
+import { parseProgram } from './parser/parseProgram';
 import { preprocess } from './preprocessor/preprocess';
 import type { Deadline } from './runtime/deadline';
 import type { Program } from './typedTree/symbols';

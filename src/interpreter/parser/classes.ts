@@ -1,9 +1,7 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { Access, ClassNode, EnumNode, TypeNode } from './ast';
-import { parseDeclaration } from './declarations';
 import { parseAssignment } from './expressions';
-import { isAtTypeName, parseName } from './names';
 import type { Parser } from './parser';
 import { isAtTypeKeyword, parseTypeSpecifier } from './typeSpecifiers';
 
@@ -27,7 +25,7 @@ function rejectMissingSemicolon(parser: Parser, closingLine: number): void {
   const isAtNextDeclaration =
     parser.token.line > closingLine &&
     (!(parser.isAtKind('identifier') || parser.isAtKind('punctuation')) ||
-      (isAtTypeName(parser) && !/^[;,[]$/.test(parser.peek(1).text)));
+      (parser.isAtTypeName() && !/^[;,[]$/.test(parser.peek(1).text)));
   if (isAtNextDeclaration || (isAtTypeKeyword(parser) && !parser.isAt('const'))) {
     reject(closingLine, messages.missingSemicolonAfterType());
   }
@@ -40,7 +38,7 @@ function parseBaseClause(parser: Parser, defaultAccess: Access): ClassNode['base
   do {
     const access = acceptAccess(parser) ?? defaultAccess;
     if (parser.isAt('virtual')) rejectUnsupported(parser.token.line, 'virtual base classes');
-    bases.push({ name: parseName(parser), access });
+    bases.push({ name: parser.parseName(), access });
   } while (parser.accept(','));
   return bases;
 }
@@ -62,7 +60,7 @@ export function parseClassSpecifier(parser: Parser): ClassNode {
         access = label;
         parser.expect(':');
       } else if (!parser.accept(';')) {
-        members.push({ access, declaration: parseDeclaration(parser, 'class', name) });
+        members.push({ access, declaration: parser.parseDeclaration('class', name) });
       }
     }
   });
@@ -75,7 +73,7 @@ export function parseEnumSpecifier(parser: Parser): TypeNode {
   const { line } = parser.advance();
   const isScoped = parser.accept('class') || parser.accept('struct');
   if (parser.isAtKind('identifier') && !/^[{:]$/.test(parser.peek(1).text)) {
-    return { kind: 'named', name: parseName(parser) };
+    return { kind: 'named', name: parser.parseName() };
   }
   const name = parseOptionalTypeName(parser);
   const underlyingType = parser.accept(':') ? parseTypeSpecifier(parser) : undefined;

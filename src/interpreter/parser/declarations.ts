@@ -1,18 +1,17 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
-import type { Token } from '../lexer/tokenize';
-import {
-  type BindingNode,
-  type DeclarationNode,
-  type Specifier,
-  type TypeNode,
-  type VariablesNode,
-  type TemplateParameterNode,
+import type {
+  BindingNode,
+  DeclarationNode,
+  Specifier,
+  TemplateParameterNode,
+  TypeNode,
+  VariablesNode,
 } from './ast';
-import { parseDeclarator, parseInitializer, parsePointerOperators } from './declarators';
+import { parseInitializer, parsePointerOperators } from './declarators';
 import { parseArguments, parseInitializerValue } from './expressions';
 import { parseFunctionTail, parseSpecialFunctionHead, type FunctionHead } from './functions';
-import { createName, isAtTypeName, parseName } from './names';
+import { createName } from './names';
 import { Parser } from './parser';
 import {
   acceptSpecifier,
@@ -41,7 +40,7 @@ function parseUsing(parser: Parser): DeclarationNode {
   const isNamespace = parser.accept('namespace');
   const declarations: DeclarationNode[] = [];
   do {
-    const name = parseName(parser, true);
+    const name = parser.parseName(true);
     if (!isNamespace && name.qualifiers.length === 0) reject(line, messages.malformedUsing());
     declarations.push({ kind: 'using', line, name, isNamespace });
   } while (!isNamespace && parser.accept(','));
@@ -143,7 +142,7 @@ function parseDeclarators(parser: Parser, node: VariablesNode, context: Declarat
   const declarations: DeclarationNode[] = [];
   const isTypedef = specifiers.includes('typedef');
   do {
-    const declarator = parseDeclarator(parser, baseType, 'named');
+    const declarator = parser.parseDeclarator(baseType, 'named');
     const { type, name = parser.rejectUnexpected() } = declarator;
     if (type.kind === 'function' && !isTypedef) {
       const parsed = parseFunction(parser, { name, role: 'ordinary', specifiers, type }, context);
@@ -167,7 +166,7 @@ function rejectMisplacedStatement(parser: Parser): void {
   if (STATEMENT_KEYWORDS.test(text)) reject(line, messages.statementOutsideFunction());
   if (parser.isAt('{')) reject(line, messages.blockOutsideFunction());
   if (parser.isAt('include') || parser.isAt('define')) reject(line, messages.missingHash(text));
-  if (!parser.isAtKind('identifier') || isAtTypeKeyword(parser) || isAtTypeName(parser)) return;
+  if (!parser.isAtKind('identifier') || isAtTypeKeyword(parser) || parser.isAtTypeName()) return;
   const next = parser.peek(1);
   if (next.text === 'namespace') reject(line, messages.malformedUsing());
   if (next.text === '(' && !parser.findNameKind(text))
@@ -218,18 +217,10 @@ export function parseDeclaration(
   return mayStandAlone && parser.accept(';') ? node : parseDeclarators(parser, node, context);
 }
 
-function parseDeclarations(parser: Parser): DeclarationNode[] {
+export function parseDeclarations(parser: Parser): DeclarationNode[] {
   const declarations: DeclarationNode[] = [];
   while (!parser.isAtKind('end') && !parser.isAt('}')) {
     if (!parser.accept(';')) declarations.push(parseDeclaration(parser, 'namespace'));
   }
-  return declarations;
-}
-
-/** program: declaration* */
-export function parseProgram(tokens: Token[]): DeclarationNode[] {
-  const parser = new Parser(tokens);
-  const declarations = parseDeclarations(parser);
-  if (!parser.isAtKind('end')) parser.rejectUnexpected();
   return declarations;
 }

@@ -7,11 +7,10 @@ import {
   parseBracedList,
   parseInitializerValue,
 } from './expressions';
-import { parseName } from './names';
 import type { Parser } from './parser';
 import { isAtSpecifier, isAtTypeId, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
 
-type NameMode = 'named' | 'optional' | 'abstract';
+export type NameMode = 'named' | 'optional' | 'abstract';
 type TypeWrapper = (type: TypeNode) => TypeNode;
 
 /** pointer-operators: ('*' 'const'? | '&' | '&&')* */
@@ -107,7 +106,7 @@ export function parseDeclarator(
     }
     if (mode === 'optional' && parser.peek(1).kind === 'identifier') parser.accept('...');
     const hasName = mode === 'named' || (mode === 'optional' && parser.isAtKind('identifier'));
-    const name = hasName ? parseName(parser, true) : undefined;
+    const name = hasName ? parser.parseName(true) : undefined;
     return { name, type: parseDeclaratorSuffixes(parser, type, mode) };
   });
 }

@@ -1,7 +1,6 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { ExpressionNode } from './ast';
-import { parseUnary } from './operands';
 import type { Parser } from './parser';
 
 const PRECEDENCE_LEVELS = [
@@ -36,7 +35,7 @@ export function isAssignmentOperator(operator: string): boolean {
 
 /** binary: unary (binary-operator unary)*, grouped by precedence and from the left */
 function parseBinary(parser: Parser, minPrecedence: number): ExpressionNode {
-  let left = parseUnary(parser);
+  let left = parser.parseUnary();
   for (;;) {
     const precedence = PRECEDENCES.get(parser.token.text) ?? 0;
     if (precedence < minPrecedence) return left;

@@ -13,7 +13,7 @@ import type {
 } from './ast';
 import { parseFunctionSuffix, parsePointerOperators } from './declarators';
 import { parseArguments, parseAssignment, parseBracedList } from './expressions';
-import { createName, parseName } from './names';
+import { createName } from './names';
 import type { Parser } from './parser';
 import { parseBlock } from './statements';
 import { parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
@@ -36,7 +36,7 @@ function parseMemberInitializers(parser: Parser): MemberInitializerNode[] {
   const initializers: MemberInitializerNode[] = [];
   if (!parser.accept(':')) return initializers;
   do {
-    const name = parseName(parser, true);
+    const name = parser.parseName(true);
     const values = parser.isAt('{') ? [parseBracedList(parser)] : parseArguments(parser);
     initializers.push({ name, values });
   } while (parser.accept(','));
@@ -100,7 +100,7 @@ export function parseSpecialFunctionHead(
   let role: FunctionHead['role'] = 'ordinary';
   let returnType: TypeNode = { kind: 'builtin', name: 'void' };
   if (isAtConstructorOrDestructor(parser, className)) {
-    name = parseName(parser, true);
+    name = parser.parseName(true);
     role = name.identifier[0] === '~' ? 'destructor' : 'constructor';
   } else if (className && parser.accept('operator')) {
     if (parser.isAtKind('punctuation')) reject(line, messages.missingReturnType('operator'));
@@ -109,7 +109,7 @@ export function parseSpecialFunctionHead(
     returnType = parsePointerOperators(parser, parseTypeSpecifier(parser));
   } else if (parser.isAt('main') && parser.peek(1).text === '(') {
     // g++ accepts `main()` without a type, and learners who `#define int long long` rely on it.
-    name = parseName(parser, true);
+    name = parser.parseName(true);
     returnType = { kind: 'builtin', name: 'int' };
   } else {
     return undefined;

@@ -5,7 +5,7 @@ import { parseDeclaratorSuffixes, parseInitializer } from './declarators';
 import { parseArguments, parseBracedList, parseExpression } from './expressions';
 import { parseLambda } from './functions';
 import { decodeQuotedText, parseCharacterLiteral, parseNumberLiteral } from './literals';
-import { isTypeName, parseName, createName } from './names';
+import { createName, isTypeName } from './names';
 import type { Parser } from './parser';
 import { isAtTypeId, isBuiltinWord, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
 
@@ -74,7 +74,7 @@ function parsePrimary(parser: Parser): ExpressionNode {
     if (/^(L|u|U|u8)$/.test(text) && /^["']/.test(parser.peek(1).text)) {
       rejectUnsupported(line, 'wide characters');
     }
-    const name = parseName(parser);
+    const name = parser.parseName();
     const isConstruction = (parser.isAt('(') || parser.isAt('{')) && isTypeName(parser, name);
     if (isConstruction) return parseConstruction(parser, { kind: 'named', name }, line);
     return { kind: 'name', line, name };
@@ -98,7 +98,7 @@ function parsePostfix(parser: Parser, primary: ExpressionNode): ExpressionNode {
       operand = { kind: 'subscript', line, object: operand, index };
     } else if (text === '.' || text === '->') {
       parser.advance();
-      const name = parseName(parser, true);
+      const name = parser.parseName(true);
       operand = { kind: 'member', line, object: operand, name, isArrow: text === '->' };
     } else if (text === '++' || text === '--') {
       parser.advance();

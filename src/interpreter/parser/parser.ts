@@ -3,6 +3,7 @@ import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { Token } from '../lexer/tokenize';
 import { MAX_NESTING_DEPTH } from '../limits';
 import type { TemplateArgumentNode } from './ast';
+import type { ParserEntryPoints } from './entryPoints';
 
 /** C++ cannot be parsed without knowing what each name denotes: `a * b` may declare `b`. */
 export type NameKind = 'type' | 'value' | 'template' | 'typeTemplate' | 'namespace';
@@ -18,7 +19,7 @@ const UNSUPPORTED_WORDS = new Set(
 );
 
 /** The token cursor and name table that all parse functions share. */
-export class Parser {
+export class ParserState {
   /** The current token. */
   token: Token;
   /** Every type name declared in any scope, for recognising `Outer::Inner`. */
@@ -125,7 +126,7 @@ export class Parser {
   }
 
   /** Look-ahead reads a name several times, which would be exponential in nested templates. */
-  memoizeTemplateArguments(parse: (parser: Parser) => TemplateArgumentNode[]) {
+  memoizeTemplateArguments(this: Parser, parse: (parser: Parser) => TemplateArgumentNode[]) {
     const startIndex = this.index;
     const [templateArguments, end] = this.parsedArguments.get(startIndex) ?? [
       parse(this),
@@ -155,7 +156,7 @@ export class Parser {
     if (this.nestingDepth > MAX_NESTING_DEPTH) reject(this.token.line, messages.tooDeep());
   }
 
-  parseNested<Result>(parse: (parser: Parser) => Result): Result {
+  parseNested<Result>(this: Parser, parse: (parser: Parser) => Result): Result {
     const depth = this.nestingDepth;
     this.deepen();
     const result = parse(this);
@@ -183,3 +184,6 @@ export class Parser {
     return this.typeNames.has(name) ? 'type' : undefined;
   }
 }
+
+/** The first parameter of the parser's functions. */
+export type Parser = ParserState & ParserEntryPoints;

@@ -5,7 +5,6 @@ import { KEYWORDS } from '../lexer/keywords';
 import type { Token } from '../lexer/tokenize';
 import { getLibraryNameKind } from '../library/names';
 import type { BlockNode, ConditionNode, StatementNode, TryNode } from './ast';
-import { parseDeclaration } from './declarations';
 import { parseParameter } from './declarators';
 import { parseAssignment, parseExpression, parseInitializerValue } from './expressions';
 import type { Parser } from './parser';
@@ -26,7 +25,7 @@ function isAtDeclaration(parser: Parser): boolean {
 function parseHeaderClause(parser: Parser): StatementNode {
   const line = parser.token.line;
   return isAtDeclaration(parser)
-    ? { kind: 'declaration', line, declaration: parseDeclaration(parser, 'header') }
+    ? { kind: 'declaration', line, declaration: parser.parseDeclaration('header') }
     : { kind: 'expression', line, expression: parseExpression(parser) };
 }
 
@@ -184,7 +183,7 @@ function parseUnnestedStatement(parser: Parser): StatementNode {
     return { kind: 'label', line, label: text };
   }
   if (isAtDeclaration(parser)) {
-    return { kind: 'declaration', line, declaration: parseDeclaration(parser, 'block') };
+    return { kind: 'declaration', line, declaration: parser.parseDeclaration('block') };
   }
   const expression = parseExpression(parser);
   const head = expression.kind === 'call' ? expression.callee : expression;

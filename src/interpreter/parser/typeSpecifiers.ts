@@ -1,10 +1,7 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { Specifier, TypeNode } from './ast';
-import { parseClassSpecifier, parseEnumSpecifier } from './classes';
-import { parseDeclarator } from './declarators';
 import { parseExpression } from './expressions';
-import { isAtTypeName, parseName } from './names';
 import type { Parser } from './parser';
 
 const BUILTIN_WORDS = new Set(
@@ -40,10 +37,10 @@ export function isAtSpecifier(parser: Parser): boolean {
 export function isAtTypeId(parser: Parser): boolean {
   const isKeyword = isAtTypeKeyword(parser);
   if (isKeyword && !BUILTIN_WORDS.has(parser.token.text)) return true;
-  if (!isKeyword && !isAtTypeName(parser)) return false;
+  if (!isKeyword && !parser.isAtTypeName()) return false;
   return parser.lookAhead(() => {
     if (isKeyword) parser.advance();
-    else parseName(parser);
+    else parser.parseName();
     if (!parser.isAt('(')) return !parser.isAt('{');
     const isIndirect = parser.peek(1).text === '*' || parser.peek(1).text === '&';
     if (!isIndirect) return false;
@@ -75,8 +72,9 @@ function combineBuiltinWords(words: string[], line: number): string {
 
 function parseNonBuiltinType(parser: Parser): TypeNode | undefined {
   if (parser.isAt('auto')) return { kind: 'auto', line: parser.advance().line };
-  if (parser.isAt('struct') || parser.isAt('class')) return parser.parseNested(parseClassSpecifier);
-  if (parser.isAt('enum')) return parseEnumSpecifier(parser);
+  if (parser.isAt('struct') || parser.isAt('class'))
+    return parser.parseNested(() => parser.parseClassSpecifier());
+  if (parser.isAt('enum')) return parser.parseEnumSpecifier();
   if (parser.accept('decltype')) {
     const opening = parser.expect('(');
     const operand = parseExpression(parser);
@@ -85,7 +83,7 @@ function parseNonBuiltinType(parser: Parser): TypeNode | undefined {
     return { kind: 'decltype', operand };
   }
   parser.rejectIfUnsupported();
-  return parser.isAtKind('identifier') ? { kind: 'named', name: parseName(parser) } : undefined;
+  return parser.isAtKind('identifier') ? { kind: 'named', name: parser.parseName() } : undefined;
 }
 
 /** Consumes one storage or function specifier, adding it to `specifiers` if it has an effect. */
@@ -121,5 +119,5 @@ export function parseTypeSpecifier(parser: Parser, specifiers: Specifier[] = [])
 
 /** type-id: type-specifier abstract-declarator */
 export function parseTypeId(parser: Parser): TypeNode {
-  return parseDeclarator(parser, parseTypeSpecifier(parser), 'abstract').type;
+  return parser.parseDeclarator(parseTypeSpecifier(parser), 'abstract').type;
 }

@@ -3,7 +3,7 @@ import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { Token } from '../lexer/tokenize';
 import type { ExpressionNode } from '../parser/ast';
 import { parseExpression } from '../parser/expressions';
-import { Parser } from '../parser/parser';
+import { createParser } from '../parser/parseProgram';
 import type { MacroExpander } from './macros';
 
 const BINARY_OPERATIONS: Record<string, (left: number, right: number) => number | boolean> = {
@@ -54,5 +54,5 @@ function resolveDefinedOperators(tokens: Token[], expander: MacroExpander): Toke
 export function evaluateCondition(tokens: Token[], expander: MacroExpander, line: number): boolean {
   const expandedTokens = expander.expand(resolveDefinedOperators(tokens, expander));
   if (expandedTokens.length === 0) reject(line, messages.incompleteDirective('if'));
-  return evaluateNode(parseExpression(new Parser(expandedTokens))) !== 0;
+  return evaluateNode(parseExpression(createParser(expandedTokens))) !== 0;
 }

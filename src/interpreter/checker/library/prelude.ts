@@ -1,7 +1,7 @@
 /** The part of the library that is written in C++, and compiled only where a program uses it. */
 import { tokenize } from '../../lexer/tokenize';
 import { PRELUDE_CLASSES, PRELUDE_FUNCTIONS, RUNTIME_EXCEPTION_NAMES } from '../../library/prelude';
-import { parseProgram } from '../../parser/declarations';
+import { parseProgram } from '../../parser/parseProgram';
 import { rewriteTree } from '../../parser/rewrite';
 import { createExpression, createIntrinsic, type Expression } from '../../typedTree/expressions';
 import { createEffect, type Statement } from '../../typedTree/statements';
