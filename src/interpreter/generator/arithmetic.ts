@@ -3,8 +3,7 @@ import { WIDE_OPERATION_NAMES } from '../runtime/integerArithmetic';
 import type { Expression, ExpressionOf } from '../typedTree/expressions';
 import { getIntegerType } from '../typedTree/typeQueries';
 import { FLOAT, INT, OFFSET, type Type } from '../typedTree/types';
-import { isPrivateVariable, joinCode, type Emitter } from './emitter';
-import { emitValue } from './expressions';
+import { getRange, getWideArithmeticName, joinCode, type Emitter } from './emitter';
 import { emitModularMultiplication } from './optimizations/modularMultiplication';
 import {
   computeExactRange,
@@ -15,6 +14,7 @@ import {
   type Range,
 } from './optimizations/valueRanges';
 import { emitWideSum } from './optimizations/wideSums';
+import { isPrivateVariable } from './variables';
 
 /** Operands and their ranges. `setup` runs before `left` and `right` are used. */
 type Operation = {
@@ -30,15 +30,6 @@ type Operation = {
 const NON_COMMUTING_OPERATORS = new Set(['-', '/', '%', '<<', '>>']);
 
 const INT_RANGE = getTypeRange(INT);
-
-export function getRange(emitter: Emitter, expression: Expression): Range {
-  return emitter.ranges.getRange(expression, emitter.frame.current?.target);
-}
-
-export function getWideArithmeticName(type: Type): string {
-  const { isSigned, size } = getIntegerType(type);
-  return `${isSigned ? '' : 'u'}int${size * 8}`;
-}
 
 function includesZero([min, max]: Range): boolean {
   return min <= 0 && max >= 0;
@@ -166,8 +157,8 @@ export function emitOrderedOperands(
 ): string[] {
   const isStable =
     left.kind === 'constant' || (left.kind === 'variable' && isPrivateVariable(left.variable));
-  const leftCode = emitValue(emitter, left);
-  const rightCode = emitValue(emitter, right);
+  const leftCode = emitter.emitValue(left);
+  const rightCode = emitter.emitValue(right);
   if (
     left.kind === 'variable' &&
     right.hasSideEffects &&

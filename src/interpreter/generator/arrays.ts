@@ -3,13 +3,11 @@ import { rejectUnsupported } from '../diagnostics/programError';
 import type { Expression, ExpressionOf } from '../typedTree/expressions';
 import { getLeafCount, getLeafType, isObjectType } from '../typedTree/typeQueries';
 import type { ArrayType, Type } from '../typedTree/types';
-import { getRange } from './arithmetic';
-import { getVariableName, isAtomic, isRepeatable, joinCode, type Emitter } from './emitter';
-import { emitEffect, emitOwned, emitValue } from './expressions';
+import { getRange, isAtomic, isRepeatable, joinCode, type Emitter } from './emitter';
 import { emitPointer, emitPointerLocation, emitPointerRead, type Location } from './locations';
 import { emitUnassignedMarker } from './objects';
 import { isSafe } from './optimizations/valueRanges';
-import { emitTraits } from './traits';
+import { getVariableName } from './variables';
 
 /** `offset` counts leaves from the start of `base`, which is a storage or, with `isPointer`, a pointer. */
 export type ArrayPosition = { base: string; isPointer: boolean; offset: string };
@@ -64,19 +62,19 @@ function emitPosition(
   const hoistedRow = emitter.frame.hoistedRows.get(lvalue);
   if (hoistedRow) return hoistedRow;
   if (lvalue.kind === 'sequence') {
-    setup.push(...operands.slice(0, -1).map(operand => emitEffect(emitter, operand)));
+    setup.push(...operands.slice(0, -1).map(operand => emitter.emitEffect(operand)));
     return emitPosition(emitter, operands[operands.length - 1], setup, isChecked);
   }
   if (lvalue.kind === 'dereference') {
-    const base = emitter.reuse(emitValue(emitter, operands[0]), setup);
+    const base = emitter.reuse(emitter.emitValue(operands[0]), setup);
     return {
       base,
       isPointer: true,
-      offset: operands[1] ? addOffset('0', emitValue(emitter, operands[1]), type) : '0',
+      offset: operands[1] ? addOffset('0', emitter.emitValue(operands[1]), type) : '0',
     };
   }
   if (lvalue.kind !== 'element') {
-    const storage = emitValue(emitter, lvalue);
+    const storage = emitter.emitValue(lvalue);
     return {
       base: isRepeatable(storage, lvalue) ? storage : emitter.store(storage, setup),
       isPointer: false,
@@ -84,7 +82,7 @@ function emitPosition(
     };
   }
   const position = emitPosition(emitter, operands[0], setup);
-  const code = emitValue(emitter, operands[1]);
+  const code = emitter.emitValue(operands[1]);
   const isNumber = isSafe(getRange(emitter, operands[1]));
   const index = isChecked
     ? emitCheckedIndex(emitter, lvalue, code)
@@ -103,7 +101,7 @@ export function emitElementRead(emitter: Emitter, element: ExpressionOf<'element
   if (isWholeArray) {
     // A read out of bounds gives `undefined`, which is cheaper to test than the index.
     const { base } = emitPosition(emitter, operands[0], setup);
-    const code = emitValue(emitter, operands[1]);
+    const code = emitter.emitValue(operands[1]);
     if (!isObjectType(type) && emitCheckedIndex(emitter, element, code) === code)
       return joinCode(setup, `${base}[${code}]`);
     const index = isRepeatable(code, operands[1]) ? code : emitter.createTemporary();
@@ -157,8 +155,8 @@ export function emitPointerOffset(
   const isArray = pointer.kind === 'address' && pointer.operands[0].type.kind === 'array';
   const { base, isPointer, offset } = isArray
     ? emitPosition(emitter, pointer.operands[0], setup)
-    : { base: emitter.reuse(emitValue(emitter, pointer), setup), isPointer: true, offset: '0' };
-  const index = addOffset(offset, emitValue(emitter, count), target);
+    : { base: emitter.reuse(emitter.emitValue(pointer), setup), isPointer: true, offset: '0' };
+  const index = addOffset(offset, emitter.emitValue(count), target);
   return joinCode(
     setup,
     isPointer ? emitPointer(`${base}.storage`, `${base}.index+${index}`) : emitPointer(base, index)
@@ -172,7 +170,7 @@ export function emitNewArray(
   isZeroed: boolean
 ): string {
   const leafType = getLeafType(type);
-  const operands = `${emitTraits(emitter, leafType)},${emitLeafCount(type)}`;
+  const operands = `${emitter.emitTraits(leafType)},${emitLeafCount(type)}`;
   const marker = isZeroed ? undefined : emitUnassignedMarker(emitter, leafType);
   emitter.frame.callsRuntime = true;
   return marker
@@ -184,15 +182,15 @@ export function emitArrayValue(
   emitter: Emitter,
   { type, operands, leafIndices, line }: ExpressionOf<'arrayValue'>
 ): string {
-  const values = `[${operands.map(operand => emitOwned(emitter, operand)).join()}]`;
+  const values = `[${operands.map(operand => emitter.emitOwned(operand)).join()}]`;
   if (leafIndices.length === getLeafCount(type)) return values;
   emitter.frame.callsRuntime = true;
-  const traits = emitTraits(emitter, getLeafType(type));
+  const traits = emitter.emitTraits(getLeafType(type));
   return `memory.initialize(${traits},${emitLeafCount(type)},${emitter.addConstant(leafIndices)},${values},${line})`;
 }
 
 export function emitArrayCopy(emitter: Emitter, array: Expression): string {
   if (array.kind !== 'variable' && array.kind !== 'field')
     rejectUnsupported(array.line, 'copying part of an array');
-  return `memory.copyArray(${emitValue(emitter, array)},${emitTraits(emitter, getLeafType(array.type))})`;
+  return `memory.copyArray(${emitter.emitValue(array)},${emitter.emitTraits(getLeafType(array.type))})`;
 }

@@ -1,10 +1,10 @@
 import type { Expression } from '../typedTree/expressions';
 import { visitOperands } from '../typedTree/statements';
 import { isObjectType, ownsMemory } from '../typedTree/typeQueries';
-import { isPrivateVariable, joinCode, type Emitter } from './emitter';
-import { emitValue } from './expressions';
+import { joinCode, type Emitter } from './emitter';
 import { emitLocation } from './locations';
 import { emitObjectAssignment } from './objects';
+import { isPrivateVariable } from './variables';
 
 function containsNode(root: Expression, matches: (expression: Expression) => boolean): boolean {
   let isFound = false;
@@ -51,7 +51,7 @@ function emitAroundTarget(emitter: Emitter, value: Expression, setup: string[]):
     kind === 'assign' ||
     kind === 'update';
   if (isBranching || (isObjectType(type) && !isPlainStruct))
-    return emitter.store(emitValue(emitter, value), setup);
+    return emitter.store(emitter.emitValue(value), setup);
   const takesReferences =
     value.kind === 'intrinsic' && value.template.selectsSecondIf !== undefined;
   const early =
@@ -61,10 +61,10 @@ function emitAroundTarget(emitter: Emitter, value: Expression, setup: string[]):
   const { frame } = emitter;
   const { hoisted } = frame;
   const names = (kind === 'arithmetic' || kind === 'comparison' ? early : early.reverse()).map(
-    operand => [operand, emitter.store(emitValue(emitter, operand), setup)] as const
+    operand => [operand, emitter.store(emitter.emitValue(operand), setup)] as const
   );
   frame.hoisted = new Map([...hoisted, ...names]);
-  const code = emitValue(emitter, value);
+  const code = emitter.emitValue(value);
   frame.hoisted = hoisted;
   return code;
 }
@@ -80,7 +80,7 @@ function emitSource(
   const isValueFirst = isBareCall
     ? target.kind === 'intrinsic'
     : target.kind !== 'variable' && (value.hasSideEffects || canMoveStorage(target, value));
-  const code = emitValue(emitter, value);
+  const code = emitter.emitValue(value);
   return isValueFirst ? emitter.store(code, setup) : code;
 }
 
@@ -93,13 +93,7 @@ export function emitAssignment(
   if (isObjectType(target.type)) {
     return joinCode(
       setup,
-      emitObjectAssignment(
-        emitter,
-        target.type,
-        emitValue(emitter, target),
-        source,
-        !value.isLvalue
-      )
+      emitObjectAssignment(emitter, target.type, emitter.emitValue(target), source, !value.isLvalue)
     );
   }
   const { write } = emitLocation(emitter, target, setup, false);
@@ -119,7 +113,7 @@ export function emitUpdate(
   const enclosing = frame.current;
   const oldValue = yieldsOldValue || isStorageAtRisk ? emitter.store(write, setup) : read;
   frame.current = { code: oldValue, target };
-  const code = emitValue(emitter, value);
+  const code = emitter.emitValue(value);
   frame.current = enclosing;
   const assignment = `(${write}=${isStorageAtRisk ? emitter.store(code, setup) : code})`;
   return yieldsOldValue ? joinCode([...setup, assignment], oldValue) : joinCode(setup, assignment);

@@ -1,10 +1,10 @@
 import type { Expression, ExpressionOf } from '../typedTree/expressions';
 import type { FunctionSymbol } from '../typedTree/symbols';
 import { isObjectType } from '../typedTree/typeQueries';
-import { getFunctionName, isPrivateVariable, joinCode, type Emitter } from './emitter';
-import { emitOperands } from './expressions';
+import { getFunctionName, joinCode, type Emitter } from './emitter';
 import { emitShell } from './objects';
 import { emitInlinedBaseCase } from './optimizations/baseCases';
+import { isPrivateVariable } from './variables';
 
 /** True when no other operand's side effect can change the value. */
 function isStable(operand: Expression): boolean {
@@ -59,7 +59,7 @@ function emitArguments(
   return orderArguments(
     emitter,
     operands,
-    emitOperands(emitter, operands),
+    emitter.emitOperands(operands),
     setup,
     hasReceiver,
     () => isOrderVisible && operands.length > 1

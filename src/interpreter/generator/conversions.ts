@@ -2,9 +2,7 @@
 import type { Expression } from '../typedTree/expressions';
 import { getIntegerType } from '../typedTree/typeQueries';
 import { FLOAT, OFFSET, type IntegerType } from '../typedTree/types';
-import { getRange, getWideArithmeticName } from './arithmetic';
-import { joinCode, type Emitter } from './emitter';
-import { emitValue } from './expressions';
+import { getRange, getWideArithmeticName, joinCode, type Emitter } from './emitter';
 import { getTypeRange, isSafe, isWithin } from './optimizations/valueRanges';
 
 /** Keeps the low bits of a JavaScript number. */
@@ -31,7 +29,7 @@ export function emitConversion(
   emitter: Emitter,
   { operands: [operand], type }: Expression
 ): string {
-  const code = emitValue(emitter, operand);
+  const code = emitter.emitValue(operand);
   if (operand.type.kind === 'float') {
     if (type.kind !== 'float') return emitFloatToInteger(emitter, code, getIntegerType(type));
     return type === FLOAT ? `fround(${code})` : code;

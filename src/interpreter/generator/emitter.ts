@@ -1,10 +1,12 @@
+import type { TraceMap } from '../tracing/traceMap';
 import type { Constant, Expression } from '../typedTree/expressions';
 import type { FunctionSymbol, Program, Variable } from '../typedTree/symbols';
-import { isObjectType } from '../typedTree/typeQueries';
+import { getIntegerType } from '../typedTree/typeQueries';
+import type { Type } from '../typedTree/types';
 import type { ArrayPosition } from './arrays';
+import type { EmitterEntryPoints } from './entryPoints';
 import { Recursion } from './optimizations/recursion';
-import { ValueRanges } from './optimizations/valueRanges';
-import type { TraceMap } from '../tracing/traceMap';
+import { ValueRanges, type Range } from './optimizations/valueRanges';
 
 /** The JavaScript labels that `break` and `continue` go to. */
 export type JumpTargets = { breakLabel?: string; continueLabel?: string };
@@ -40,7 +42,7 @@ export class Frame {
 }
 
 /** The state that all emitting functions share. No text of the learner's enters the code. */
-export class Emitter {
+export class EmitterState {
   readonly constants: unknown[] = [];
   /** Top-level declarations, such as a struct's copy function, by name. */
   readonly helpers = new Map<string, string>();
@@ -120,6 +122,9 @@ export class Emitter {
   }
 }
 
+/** The first parameter of the generator's functions. */
+export type Emitter = EmitterState & EmitterEntryPoints;
+
 export function isAtomic(code: string): boolean {
   return /^(\w+|\(-\d+\))$/.test(code);
 }
@@ -134,20 +139,27 @@ export function joinCode(setup: string[], result: string): string {
   return setup.length === 0 ? result : `(${setup.join()},${result})`;
 }
 
-export function getVariableName(variable: Variable): string {
-  return `v${variable.id}`;
-}
-
 export function getFunctionName(symbol: FunctionSymbol, isResumable = false): string {
   return `${isResumable ? 'r' : 'f'}${symbol.id}`;
 }
 
-/** A scalar whose address is taken lives in an array of one element. */
-export function isBoxed({ isAddressTaken, isReference, type }: Variable): boolean {
-  return isAddressTaken && !isReference && type.kind !== 'array' && !isObjectType(type);
+export function emitWithJumpTargets(
+  { frame }: Emitter,
+  targets: JumpTargets,
+  emit: () => string
+): string {
+  const enclosing = frame.jumpTargets;
+  frame.jumpTargets = { ...enclosing, ...targets };
+  const code = emit();
+  frame.jumpTargets = enclosing;
+  return code;
 }
 
-/** True when only the statements of its own function can change the variable. */
-export function isPrivateVariable(variable: Variable): boolean {
-  return variable.owner !== undefined && !variable.isCaptured && !isBoxed(variable);
+export function getRange(emitter: Emitter, expression: Expression): Range {
+  return emitter.ranges.getRange(expression, emitter.frame.current?.target);
+}
+
+export function getWideArithmeticName(type: Type): string {
+  const { isSigned, size } = getIntegerType(type);
+  return `${isSigned ? '' : 'u'}int${size * 8}`;
 }

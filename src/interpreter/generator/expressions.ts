@@ -5,17 +5,11 @@ import type { Expression, ExpressionOf } from '../typedTree/expressions';
 import { getLeafType, isObjectType, needsDestructor } from '../typedTree/typeQueries';
 import { BOOL, TEXT } from '../typedTree/types';
 import { emitArithmetic, emitOrderedOperands } from './arithmetic';
-import {
-  emitArrayCopy,
-  emitArrayValue,
-  emitElementRead,
-  emitNewArray,
-  emitPointerOffset,
-} from './arrays';
+import { emitArrayCopy, emitArrayValue, emitElementRead, emitPointerOffset } from './arrays';
 import { emitAssignment, emitUpdate } from './assignments';
 import { emitCall, emitConstruction, emitValueCall } from './calls';
 import { emitConversion } from './conversions';
-import { getFunctionName, getVariableName, isBoxed, joinCode, type Emitter } from './emitter';
+import { getFunctionName, joinCode, type Emitter } from './emitter';
 import { emitLambda } from './functions';
 import { emitIntrinsic } from './intrinsics';
 import { emitAddress, emitDereference } from './locations';
@@ -29,8 +23,9 @@ import {
   getDestructorName,
 } from './objects';
 import { emitExtremumUpdate } from './optimizations/extremumUpdates';
+import { emitProbedValue } from './probes';
 import { emitVariableInitialization } from './scopes';
-import { emitTraits } from './traits';
+import { getVariableName, isBoxed } from './variables';
 
 const CREATING_KINDS = new Set(['call', 'callValue', 'construct', 'default', 'copy', 'aggregate']);
 
@@ -183,7 +178,7 @@ function emitNode(emitter: Emitter, expression: Expression): string {
       return emitConstruction(emitter, expression);
     case 'default':
       return type.kind === 'array'
-        ? emitNewArray(emitter, type, line, expression.isZeroed)
+        ? emitter.emitNewArray(type, line, expression.isZeroed)
         : emitCreation(emitter, type, expression.isZeroed);
     case 'copy':
       return type.kind === 'array'
@@ -202,7 +197,7 @@ function emitNode(emitter: Emitter, expression: Expression): string {
     case 'lambda':
       return emitLambda(emitter, expression.closure);
     case 'traits':
-      return emitTraits(emitter, expression.subject);
+      return emitter.emitTraits(expression.subject);
     case 'intrinsic':
       return emitIntrinsic(emitter, expression);
     case 'list':
@@ -260,4 +255,9 @@ export function emitFullExpression(emitter: Emitter, emit: () => string): string
   return frame.hasTemporaryObject
     ? `temporaries.release(temporaries.pending.length,${code})`
     : code;
+}
+
+export function emitTest(emitter: Emitter, condition: Expression, isSynthetic?: boolean): string {
+  const code = emitFullExpression(emitter, () => emitCondition(emitter, condition));
+  return emitProbedValue(emitter, code, condition.line, isSynthetic);
 }

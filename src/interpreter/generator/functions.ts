@@ -1,16 +1,15 @@
 import { getBody, type Statement } from '../typedTree/statements';
 import type { ClosureType, FunctionSymbol, Variable } from '../typedTree/symbols';
 import { hasObservableCopy, isObjectType } from '../typedTree/typeQueries';
-import { Frame, getFunctionName, getVariableName, isBoxed, type Emitter } from './emitter';
-import { emitOwned } from './expressions';
-import { emitFuelCheck, estimateCost } from './loops';
+import { Frame, getFunctionName, type Emitter } from './emitter';
+import { emitFuelCheck, estimateCost } from './loopBodies';
 import { emitCopy } from './objects';
 import { splitBaseCases } from './optimizations/baseCases';
 import { canBorrowParameter } from './optimizations/borrowedParameters';
 import { DIRECT_DEPTH_LIMIT } from './optimizations/recursion';
 import { emitTracedFunction } from './probes';
 import { emitHold, emitRootScope, isHeld } from './scopes';
-import { emitStatement } from './statements';
+import { getVariableName, isBoxed } from './variables';
 
 function isCopiedByCallee(symbol: FunctionSymbol, parameter: Variable): boolean {
   const { type, isReference } = parameter;
@@ -35,7 +34,7 @@ function emitBody(emitter: Emitter, symbol: FunctionSymbol, statement: Statement
     return `${name}=${isHeld(parameter) ? emitHold(parameter, copy) : copy};`;
   });
   const body =
-    copies.join('') + emitTracedFunction(emitter, () => emitStatement(emitter, statement));
+    copies.join('') + emitTracedFunction(emitter, () => emitter.emitStatement(statement));
   // Calls without any loop can still take exponential time.
   const fuelCheck = emitter.recursion.makesCalls(symbol)
     ? emitFuelCheck(String(estimateCost(statement)), symbol.line)
@@ -57,7 +56,7 @@ function emitForm(emitter: Emitter, symbol: FunctionSymbol, isResumable: boolean
   emitter.frame = frame;
   const isSplit = emitter.recursion.isRecursive(symbol) && !emitter.traceMap;
   const [baseCases, rest] = isSplit ? splitBaseCases(symbol) : [[], getBody(symbol)];
-  const opening = baseCases.map(statement => emitStatement(emitter, statement)).join('');
+  const opening = baseCases.map(statement => emitter.emitStatement(statement)).join('');
   const body = emitBody(emitter, symbol, rest);
   emitter.frame = enclosing;
   const parameters = [...(symbol.self ? [symbol.self] : []), ...symbol.parameters].map(
@@ -92,7 +91,7 @@ export function emitLambda(
   emitter: Emitter,
   { instances, captures, isMutable }: ClosureType
 ): string {
-  const values = captures.map(({ value }) => emitOwned(emitter, value));
+  const values = captures.map(({ value }) => emitter.emitOwned(value));
   const [first, ...others] = instances.map(instance => getFunctionName(instance));
   if (!first) return '0';
   const definitions = instances.map(instance => emitFunction(emitter, instance)).join('');

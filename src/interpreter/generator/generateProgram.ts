@@ -3,11 +3,11 @@ import type { TraceMap } from '../tracing/traceMap';
 import { getBody } from '../typedTree/statements';
 import type { Program, Variable } from '../typedTree/symbols';
 import { isObjectType } from '../typedTree/typeQueries';
-import { Emitter, getVariableName, isBoxed } from './emitter';
+import { createEmitter } from './createEmitter';
 import { emitFunction, emitLocals } from './functions';
 import { emitZero } from './objects';
 import { emitVariableReader } from './probes';
-import { emitStatement } from './statements';
+import { getVariableName, isBoxed } from './variables';
 
 export type GeneratedProgram = {
   /** The body of a function of `runtime` and `constants`, which returns a `LoadedProgram`. */
@@ -35,9 +35,9 @@ export function generateProgram(
   runtimeNames: string[],
   traceMap?: TraceMap
 ): GeneratedProgram {
-  const emitter = new Emitter(program, traceMap);
+  const emitter = createEmitter(program, traceMap);
   const functions = program.functions.map(symbol => emitFunction(emitter, symbol));
-  const entry = emitStatement(emitter, getBody(program.entry));
+  const entry = emitter.emitStatement(getBody(program.entry));
   const traceSetup = traceMap ? `trace.setGlobalReader(${emitVariableReader(emitter)});` : '';
   const code = [
     '"use strict";',

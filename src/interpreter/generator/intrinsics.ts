@@ -1,13 +1,12 @@
 /** Expands the code templates of the library table. */
 import { rejectUnsupported } from '../diagnostics/programError';
-import { type ExpressionOf, type Expression } from '../typedTree/expressions';
+import type { Expression, ExpressionOf } from '../typedTree/expressions';
 import { isObjectType } from '../typedTree/typeQueries';
 import { orderArguments } from './calls';
 import { isRepeatable, joinCode, type Emitter } from './emitter';
-import { emitOwned, emitValue } from './expressions';
 import { createLocation, emitLocation, type Location } from './locations';
 
-type Intrinsic = ExpressionOf<'intrinsic'>;
+export type Intrinsic = ExpressionOf<'intrinsic'>;
 
 const PLACEHOLDER = /\$(\d+|line|t)\b/g;
 
@@ -31,11 +30,11 @@ function expandTemplates(
   const fastUseCounts = text.includes('??')
     ? countUses(text.slice(0, text.indexOf('??')), operands.length)
     : useCounts;
-  const emitOperand = template.keepsOperands ? emitOwned : emitValue;
+  const emitOperand = template.keepsOperands ? emitter.emitOwned : emitter.emitValue;
   const unordered = operands.map((operand, index) =>
     locationIndices.includes(index)
       ? emitLocation(emitter, operand, setup, true).write
-      : emitOperand(emitter, operand)
+      : emitOperand(operand)
   );
   const hasReceiver = operands.length > 0 && isObjectType(operands[0].type);
   const isReadLast = ({ isLvalue, hasSideEffects }: Expression) =>

@@ -2,10 +2,8 @@
 import { rejectUnsupported } from '../diagnostics/programError';
 import type { Expression } from '../typedTree/expressions';
 import { isObjectType } from '../typedTree/typeQueries';
-import { emitElementAddress, emitElementLocation } from './arrays';
-import { getVariableName, isRepeatable, joinCode, type Emitter } from './emitter';
-import { emitEffect, emitValue } from './expressions';
-import { emitIntrinsicLocation, emitIntrinsicSlot } from './intrinsics';
+import { isRepeatable, joinCode, type Emitter } from './emitter';
+import { getVariableName } from './variables';
 
 /**
  * After the setup that came with it, `write` is a checked JavaScript assignment target. `read` is
@@ -41,8 +39,8 @@ function emitPointerOperands(
   [pointer, offset]: Expression[],
   setup: string[]
 ): [string, string] {
-  const pointerCode = emitter.reuse(emitValue(emitter, pointer), setup);
-  const offsetCode = offset ? emitValue(emitter, offset) : '0';
+  const pointerCode = emitter.reuse(emitter.emitValue(pointer), setup);
+  const offsetCode = offset ? emitter.emitValue(offset) : '0';
   return [
     pointerCode,
     offset && !isRepeatable(offsetCode, offset) ? emitter.store(offsetCode, setup) : offsetCode,
@@ -67,24 +65,24 @@ export function emitLocation(
   if (hoisted) return createLocation(hoisted);
   switch (lvalue.kind) {
     case 'variable':
-      return createLocation(emitValue(emitter, lvalue));
+      return createLocation(emitter.emitValue(lvalue));
     case 'field': {
-      const object = emitValue(emitter, operands[0]);
+      const object = emitter.emitValue(operands[0]);
       return createLocation(
         `${isReused ? emitter.reuse(object, setup) : object}.${lvalue.field.property}`
       );
     }
     case 'element':
-      return emitElementLocation(emitter, lvalue, setup, isReused);
+      return emitter.emitElementLocation(lvalue, setup, isReused);
     case 'dereference': {
       const [pointer, offset] = emitPointerOperands(emitter, operands, setup);
       return emitPointerLocation(emitter, pointer, emitter.reuse(offset, setup), line);
     }
     case 'sequence':
-      setup.push(...operands.slice(0, -1).map(operand => emitEffect(emitter, operand)));
+      setup.push(...operands.slice(0, -1).map(operand => emitter.emitEffect(operand)));
       return emitLocation(emitter, operands[operands.length - 1], setup, isReused);
     case 'intrinsic':
-      return emitIntrinsicLocation(emitter, lvalue, setup);
+      return emitter.emitIntrinsicLocation(lvalue, setup);
     default:
       return rejectUnsupported(line, 'assigning to this expression');
   }
@@ -96,16 +94,15 @@ export function emitPointer(storage: string, index: string): string {
 
 export function emitAddress(emitter: Emitter, lvalue: Expression): string {
   const { operands, type, line } = lvalue;
-  if (lvalue.kind === 'dereference' && operands.length === 1)
-    return emitValue(emitter, operands[0]);
+  if (lvalue.kind === 'dereference' && operands.length === 1) return emitter.emitValue(operands[0]);
   if (type.kind === 'array' || lvalue.kind === 'element' || lvalue.kind === 'dereference')
-    return emitElementAddress(emitter, lvalue);
+    return emitter.emitElementAddress(lvalue);
   const setup: string[] = [];
-  const slot = lvalue.kind === 'intrinsic' ? emitIntrinsicSlot(emitter, lvalue, setup) : undefined;
+  const slot = lvalue.kind === 'intrinsic' ? emitter.emitIntrinsicSlot(lvalue, setup) : undefined;
   if (slot) return joinCode(setup, emitPointer(...slot));
-  if (isObjectType(type)) return `pointers.fromObject(${emitValue(emitter, lvalue)})`;
+  if (isObjectType(type)) return `pointers.fromObject(${emitter.emitValue(lvalue)})`;
   if (lvalue.kind === 'variable') return emitPointer(getVariableName(lvalue.variable), '0');
   if (lvalue.kind === 'field')
-    return emitPointer(emitValue(emitter, operands[0]), `"${lvalue.field.property}"`);
+    return emitPointer(emitter.emitValue(operands[0]), `"${lvalue.field.property}"`);
   return rejectUnsupported(line, 'taking the address of this expression');
 }

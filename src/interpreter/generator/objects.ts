@@ -10,10 +10,7 @@ import {
   listAllFields,
 } from '../typedTree/typeQueries';
 import type { LibraryType, Type } from '../typedTree/types';
-import { emitNewArray } from './arrays';
 import { getFunctionName, isAtomic, type Emitter } from './emitter';
-import { emitOwned, emitValue } from './expressions';
-import { emitTraits } from './traits';
 
 export function emitZero(type: Type): string {
   return type.kind === 'pointer' || (type.kind === 'library' && type.isHandle) ? 'NULL' : '0';
@@ -56,7 +53,7 @@ export function emitShell(emitter: Emitter, type: Type): string {
 
 export function emitAggregate(emitter: Emitter, { type, operands }: Expression): string {
   return type.kind === 'class'
-    ? emitLiteral(emitter, type, (_, index) => emitOwned(emitter, operands[index]))
+    ? emitLiteral(emitter, type, (_, index) => emitter.emitOwned(operands[index]))
     : '0';
 }
 
@@ -67,15 +64,15 @@ function emitLibraryCreation(
   const code = getLibraryClass(className).create?.replace(/\$(\w+)/g, (_, name: string) => {
     if (name === 'N') return String(count);
     if (name === 'line') return '0';
-    if (name === 'less') return ordering ? emitValue(emitter, ordering) : '';
-    return emitTraits(emitter, typeArguments[name === 'V' ? 1 : 0]);
+    if (name === 'less') return ordering ? emitter.emitValue(ordering) : '';
+    return emitter.emitTraits(typeArguments[name === 'V' ? 1 : 0]);
   });
   return `(${code})`;
 }
 
 /** A default-constructed value. */
 export function emitCreation(emitter: Emitter, type: Type, isZeroed = true): string {
-  if (type.kind === 'array') return emitNewArray(emitter, type, 0, isZeroed);
+  if (type.kind === 'array') return emitter.emitNewArray(type, 0, isZeroed);
   if (!isObjectType(type))
     return (isZeroed ? undefined : emitUnassignedMarker(emitter, type)) ?? emitZero(type);
   if (type.kind === 'library') return emitLibraryCreation(emitter, type);
@@ -109,7 +106,7 @@ function emitPartCopy(emitter: Emitter, type: ClassType): string {
 
 export function emitCopy(emitter: Emitter, type: Type, source: string): string {
   if (type.kind === 'array')
-    return `memory.copyArray(${source},${emitTraits(emitter, getLeafType(type))})`;
+    return `memory.copyArray(${source},${emitter.emitTraits(getLeafType(type))})`;
   if (!isObjectType(type)) return source;
   if (type.kind !== 'class') {
     emitter.frame.callsRuntime = true;
@@ -138,7 +135,7 @@ function emitPartAssignment(emitter: Emitter, type: ClassType): string {
   const fields = type.fields.map(({ property, type: fieldType }) => {
     const [target, source] = [`target.${property}`, `source.${property}`];
     if (fieldType.kind === 'array')
-      return `memory.assignArray(${target},${source},${emitTraits(emitter, getLeafType(fieldType))});`;
+      return `memory.assignArray(${target},${source},${emitter.emitTraits(getLeafType(fieldType))});`;
     return isObjectType(fieldType)
       ? `${emitObjectAssignment(emitter, fieldType, target, source, false)};`
       : `${target}=${source};`;

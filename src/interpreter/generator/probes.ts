@@ -2,7 +2,8 @@
 import type { Statement } from '../typedTree/statements';
 import type { Variable } from '../typedTree/symbols';
 import { OFFSET } from '../typedTree/types';
-import { getVariableName, isBoxed, type Emitter } from './emitter';
+import type { Emitter } from './emitter';
+import { getVariableName, isBoxed } from './variables';
 
 function isTraced({ traceMap, frame }: Emitter): boolean {
   return traceMap !== undefined && !frame.symbol.isSynthetic;

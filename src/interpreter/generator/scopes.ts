@@ -9,11 +9,10 @@ import {
   ownsMemory,
 } from '../typedTree/typeQueries';
 import { emitLeafCount } from './arrays';
-import { getVariableName, isBoxed, type Emitter } from './emitter';
-import { emitFullExpression, emitOwned } from './expressions';
+import type { Emitter } from './emitter';
 import { emitDestruction } from './objects';
 import { declareTracedVariable, emitSimpleStatement } from './probes';
-import { emitStatement } from './statements';
+import { getVariableName, isBoxed } from './variables';
 
 /** Smaller values are covered by the charge for a stack frame. */
 const MIN_HELD_SIZE = 256;
@@ -65,7 +64,7 @@ export function emitDeclaration(emitter: Emitter, statement: StatementOf<'declar
   const { variable, value } = statement;
   const isStaticLocal = !variable.owner && emitter.frame.symbol !== emitter.program.entry;
   const emitInitialization = () => {
-    const code = emitFullExpression(emitter, () => emitOwned(emitter, value));
+    const code = emitter.emitFullExpression(() => emitter.emitOwned(value));
     const initialization = emitVariableInitialization(
       emitter,
       variable,
@@ -95,7 +94,7 @@ function emitFrom(emitter: Emitter, body: Statement[], start: number): string {
       next?.kind === 'declaration' &&
       next.line === statement.line &&
       !next.isSynthetic;
-    code += emitStatement(emitter, isContinued ? { ...statement, isSynthetic: true } : statement);
+    code += emitter.emitStatement(isContinued ? { ...statement, isSynthetic: true } : statement);
     if (statement.kind !== 'declaration' || !statement.variable.owner || !isDestroyed(statement))
       continue;
     const { variable } = statement;

@@ -1,30 +1,13 @@
 import { rejectUnsupported } from '../diagnostics/programError';
-import type { Expression } from '../typedTree/expressions';
 import type { Statement, StatementOf } from '../typedTree/statements';
 import { needsDestructor } from '../typedTree/typeQueries';
-import type { Emitter, JumpTargets } from './emitter';
-import { emitCondition, emitEffect, emitFullExpression, emitOwned, emitValue } from './expressions';
-import { emitFuelCheck, emitLoop } from './loops';
+import { emitWithJumpTargets, type Emitter } from './emitter';
+import { emitTest } from './expressions';
+import { emitFuelCheck } from './loopBodies';
+import { emitLoop } from './loops';
 import { emitDestruction } from './objects';
 import { emitProbedValue, emitSimpleStatement } from './probes';
 import { emitDeclaration, emitScope, emitStatements, emitVariableInitialization } from './scopes';
-
-export function emitTest(emitter: Emitter, condition: Expression, isSynthetic?: boolean): string {
-  const code = emitFullExpression(emitter, () => emitCondition(emitter, condition));
-  return emitProbedValue(emitter, code, condition.line, isSynthetic);
-}
-
-export function emitWithJumpTargets(
-  { frame }: Emitter,
-  targets: JumpTargets,
-  emit: () => string
-): string {
-  const enclosing = frame.jumpTargets;
-  frame.jumpTargets = { ...enclosing, ...targets };
-  const code = emit();
-  frame.jumpTargets = enclosing;
-  return code;
-}
 
 /**
  * Emits the inside of a JavaScript `switch`. A jump may pass a declaration without an initializer,
@@ -58,7 +41,7 @@ function emitCases(
 function emitSwitch(emitter: Emitter, { value, body, line }: StatementOf<'switch'>): string {
   const code = emitProbedValue(
     emitter,
-    emitFullExpression(emitter, () => emitValue(emitter, value)),
+    emitter.emitFullExpression(() => emitter.emitValue(value)),
     line
   );
   const breakLabel = emitter.createName('l');
@@ -129,7 +112,7 @@ function emitIf(emitter: Emitter, first: StatementOf<'if'>): string {
 function emitReturn(emitter: Emitter, statement: StatementOf<'return'>): string {
   const { value, line, isSynthetic } = statement;
   const emitCode = () => {
-    const code = value ? emitFullExpression(emitter, () => emitOwned(emitter, value)) : 'undefined';
+    const code = value ? emitter.emitFullExpression(() => emitter.emitOwned(value)) : 'undefined';
     return `return ${emitProbedValue(emitter, code, line, isSynthetic)}`;
   };
   return emitSimpleStatement(emitter, { ...statement, isSynthetic: true }, emitCode);
@@ -142,7 +125,7 @@ export function emitStatement(emitter: Emitter, statement: Statement): string {
   switch (statement.kind) {
     case 'expression':
       return emitSimpleStatement(emitter, statement, () =>
-        emitFullExpression(emitter, () => emitEffect(emitter, statement.value))
+        emitter.emitFullExpression(() => emitter.emitEffect(statement.value))
       );
     case 'declaration':
       return emitDeclaration(emitter, statement);

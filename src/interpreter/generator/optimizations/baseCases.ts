@@ -6,14 +6,14 @@
 import type { Expression } from '../../typedTree/expressions';
 import {
   getBody,
+  listChildStatements,
   visitOperands,
   type Statement,
-  listChildStatements,
 } from '../../typedTree/statements';
 import type { FunctionSymbol } from '../../typedTree/symbols';
 import { isObjectType } from '../../typedTree/typeQueries';
-import { isBoxed, joinCode, type Emitter } from '../emitter';
-import { emitCondition, emitValue } from '../expressions';
+import { joinCode, type Emitter } from '../emitter';
+import { isBoxed } from '../variables';
 
 /** True for code that gives the same result when the generator form evaluates it again. */
 function isRepeatable(expression: Expression | undefined): boolean {
@@ -76,7 +76,7 @@ export function emitInlinedBaseCase(
     const index = node.kind === 'variable' ? callee.parameters.indexOf(node.variable) : -1;
     if (index >= 0) frame.hoisted.set(node, names[index]);
   }
-  const code = `(${emitCondition(emitter, baseCase.condition)}?${exit.value ? emitValue(emitter, exit.value) : '0'}:${emitCall(names)})`;
+  const code = `(${emitter.emitCondition(baseCase.condition)}?${exit.value ? emitter.emitValue(exit.value) : '0'}:${emitCall(names)})`;
   frame.hoisted = hoisted;
   emitter.ranges.assumptions = assumptions;
   return joinCode(setup, code);

@@ -10,10 +10,9 @@ import {
   type StatementOf,
 } from '../../typedTree/statements';
 import { getIntegerType } from '../../typedTree/typeQueries';
-import { getRange } from '../arithmetic';
-import { getVariableName, type Emitter } from '../emitter';
-import { emitFullExpression, emitValue } from '../expressions';
-import { emitFuelCheck, emitLoopBody, estimateCost } from '../loops';
+import { getRange, type Emitter } from '../emitter';
+import { emitFuelCheck, emitLoopBody, estimateCost } from '../loopBodies';
+import { getVariableName } from '../variables';
 import type { CountedLoop } from './countedLoops';
 import { LoopGuard } from './loopGuards';
 import { LoopInvariants } from './loopInvariants';
@@ -77,7 +76,7 @@ export function emitChunkedLoop(
   if (!invariants.isInvariant(bound) || !isPlainStride) return '';
 
   const counter = getVariableName(loop.counter);
-  const step = emitValue(emitter, stride);
+  const step = emitter.emitValue(stride);
   const [last, chunkLast] = [emitter.createLocal(), emitter.createLocal()];
   const [forward, backward, notPast] = direction > 0 ? ['+', '-', '<='] : ['-', '+', '>='];
   const counterRange = getRange(emitter, update.operands[0]);
@@ -88,7 +87,7 @@ export function emitChunkedLoop(
   const getDistance = (end: string) => (direction > 0 ? `${end}-${counter}` : `${counter}-${end}`);
   const guard = new LoopGuard(emitter, loop, invariants, last);
   const tests = [
-    `(${last}=${emitFullExpression(emitter, () => emitValue(emitter, bound))},true)`,
+    `(${last}=${emitter.emitFullExpression(() => emitter.emitValue(bound))},true)`,
     ...listRangeTests(counter, counterRange, getSide(-direction)),
     ...listRangeTests(last, getRange(emitter, bound), getSide(direction)),
     `${getDistance(isInclusive ? last : `(${last}${backward}=1)`)}>=${MIN_ITERATION_COUNT}`,

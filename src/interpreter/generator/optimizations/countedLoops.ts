@@ -9,7 +9,7 @@ import {
 import type { Expression } from '../../typedTree/expressions';
 import { visitOperands, type StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
-import { isBoxed, isPrivateVariable } from '../emitter';
+import { isBoxed, isPrivateVariable } from '../variables';
 
 export type CountedLoop = {
   counter: Variable;

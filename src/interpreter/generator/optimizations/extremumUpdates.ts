@@ -4,7 +4,6 @@
  */
 import type { Expression } from '../../typedTree/expressions';
 import { joinCode, type Emitter } from '../emitter';
-import { emitValue } from '../expressions';
 
 /** The code's value is not that of the assignment, so use it only as a statement. */
 export function emitExtremumUpdate(
@@ -19,6 +18,6 @@ export function emitExtremumUpdate(
       : undefined;
   if (!location || !operator || hoisted.get(value.operands[0]) !== location) return undefined;
   const setup: string[] = [];
-  const candidate = emitter.reuse(emitValue(emitter, value.operands[1]), setup);
+  const candidate = emitter.reuse(emitter.emitValue(value.operands[1]), setup);
   return joinCode(setup, `(${location}${operator}${candidate}&&(${location}=${candidate}))`);
 }

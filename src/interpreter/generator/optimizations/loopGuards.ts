@@ -6,10 +6,9 @@
 import type { Expression } from '../../typedTree/expressions';
 import { listChildStatements, visitStatements, type Statement } from '../../typedTree/statements';
 import { getIntegerType, isObjectType } from '../../typedTree/typeQueries';
-import { getRange } from '../arithmetic';
 import { emitLeafCount, emitLength, type ArrayPosition } from '../arrays';
-import { getVariableName, isAtomic, type Emitter } from '../emitter';
-import { emitValue } from '../expressions';
+import { getRange, isAtomic, type Emitter } from '../emitter';
+import { getVariableName } from '../variables';
 import type { CountedLoop } from './countedLoops';
 import { addCode, evaluateAt, multiplyCode, type LinearIndex } from './linearIndices';
 import { isStringSubscript, isVectorSubscript, type LoopInvariants } from './loopInvariants';
@@ -128,7 +127,7 @@ export class LoopGuard {
     if (kind === 'variable' || kind === 'constant') return undefined;
     if (isObjectType(type) && this.invariants.isSameObject(expression))
       return this.hoistObject(expression);
-    if (this.isHoistable(expression)) return this.define(emitValue(this.emitter, expression));
+    if (this.isHoistable(expression)) return this.define(this.emitter.emitValue(expression));
     // Objects in a built-in array may not exist yet, so reading one keeps its check.
     if (isObjectType(type) && !isVectorSubscript(expression)) return undefined;
     const location =
@@ -225,7 +224,7 @@ export class LoopGuard {
       `${invariants.stringDataMethod}()`;
     const isVector = (dataCall || isVectorSubscript(expression)) && invariants.isSameObject(base);
     if (!invariants.keepsStorage || !(isPointer || isVector)) return undefined;
-    const owner = isPointer ? emitValue(emitter, base) : this.hoistObject(base);
+    const owner = isPointer ? emitter.emitValue(base) : this.hoistObject(base);
     const ownIndex = owner && this.findLinearIndex(indexExpression);
     if (!ownIndex) return undefined;
     const storage = this.define(`${owner}.${isPointer ? 'storage' : dataCall || 'data'}`);
@@ -256,7 +255,7 @@ export class LoopGuard {
     if (expression.kind === 'variable' && expression.variable === this.loop.counter)
       return { factor: '1', offset: '0' };
     if (this.isHoistable(expression)) {
-      const offset = this.define(emitValue(this.emitter, expression));
+      const offset = this.define(this.emitter.emitValue(expression));
       if (!isSafe(getRange(this.emitter, expression)))
         this.tests.add(`typeof ${offset}==="number"`);
       return { factor: '0', offset };

@@ -3,9 +3,7 @@
  * not, and going through BigInt is about nine times slower than splitting the multiplication.
  */
 import type { Expression } from '../../typedTree/expressions';
-import type { Emitter } from '../emitter';
-import { emitOperands } from '../expressions';
-import { getRange, getWideArithmeticName } from '../arithmetic';
+import { getRange, getWideArithmeticName, type Emitter } from '../emitter';
 import { computeExactRange, isSafe } from './valueRanges';
 
 function isOperation(expression: Expression, operator: string): boolean {
@@ -24,7 +22,7 @@ export function emitModularMultiplication(
   if (isSafe(computeExactRange('*', getRange(emitter, left), getRange(emitter, right))))
     return undefined;
   const addends = terms.filter(term => term !== product);
-  const [leftCode, rightCode, divisorCode, addendCode = '0'] = emitOperands(emitter, [
+  const [leftCode, rightCode, divisorCode, addendCode = '0'] = emitter.emitOperands([
     left,
     right,
     divisor,

@@ -3,7 +3,8 @@
  * in a tiny loop. Repeating the body runs them once for several iterations.
  */
 import { visitExpressions, visitStatements, type Statement } from '../../typedTree/statements';
-import { getVariableName, type Emitter } from '../emitter';
+import type { Emitter } from '../emitter';
+import { getVariableName } from '../variables';
 import type { CountedLoop } from './countedLoops';
 
 const UNROLL_COUNT = 4;

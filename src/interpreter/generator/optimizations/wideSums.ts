@@ -4,9 +4,7 @@
  */
 import type { Expression } from '../../typedTree/expressions';
 import { getIntegerType } from '../../typedTree/typeQueries';
-import { getRange, getWideArithmeticName } from '../arithmetic';
-import { joinCode, type Emitter } from '../emitter';
-import { emitValue } from '../expressions';
+import { getRange, getWideArithmeticName, joinCode, type Emitter } from '../emitter';
 import { isSafe } from './valueRanges';
 
 /** Squaring tests both signs at once. The limit is just under (2^53)². */
@@ -29,7 +27,7 @@ export function emitWideSum(emitter: Emitter, sum: Expression): string | undefin
     getIntegerType(sum.type).isSigned && !sum.hasSideEffects ? listTerms(emitter, sum) : [];
   if (terms.length < 2 || terms.length > 8) return undefined;
   const setup: string[] = [];
-  const codes = terms.map(({ value }) => emitter.reuse(emitValue(emitter, value), setup));
+  const codes = terms.map(({ value }) => emitter.reuse(emitter.emitValue(value), setup));
   const tests = new Set(
     codes
       .filter((_, index) => !isSafe(getRange(emitter, terms[index].value)))
