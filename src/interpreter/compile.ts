@@ -1,5 +1,5 @@
-import { Checker } from './checker/checker';
 import { checkProgram } from './checker/checkProgram';
+import { createChecker } from './checker/createChecker';
 import { messages } from './diagnostics/catalogue';
 import { reject } from './diagnostics/programError';
 import { tokenize } from './lexer/tokenize';
@@ -14,5 +14,5 @@ import type { Diagnostic } from './types';
 export function compile(source: string, deadline: Deadline, warnings: Diagnostic[]): Program {
   if (source.length > MAX_SOURCE_LENGTH) reject(1, messages.sourceTooLong(MAX_SOURCE_LENGTH));
   const { tokens, headers } = preprocess(tokenize(source), deadline);
-  return checkProgram(new Checker(headers, deadline, warnings), parseProgram(tokens));
+  return checkProgram(createChecker(headers, deadline, warnings), parseProgram(tokens));
 }

@@ -6,6 +6,7 @@ import type { Statement, StatementOf } from '../typedTree/statements';
 import type { ClassType, ClosureType, FunctionSymbol, Variable } from '../typedTree/symbols';
 import { byValue, VOID, type QualifiedType, type Type } from '../typedTree/types';
 import type { Diagnostic } from '../types';
+import type { CheckerEntryPoints } from './entryPoints';
 import { Scope, type FunctionSet, type Overload } from './scope';
 import { UnassignedReads } from './unassignedReads';
 
@@ -39,7 +40,7 @@ export type ClassDetails = {
 export const UNDEDUCED: QualifiedType = byValue({ ...VOID, name: 'auto', key: 'auto' });
 
 /** The state that all checking functions share. */
-export class Checker {
+export class CheckerState {
   readonly globalScope = new Scope();
   /** Holds the library classes that are written in C++. */
   readonly libraryScope = new Scope();
@@ -162,6 +163,9 @@ export class Checker {
     }
   }
 }
+
+/** The first parameter of the checker's functions. */
+export type Checker = CheckerState & CheckerEntryPoints;
 
 export function createFunctionContext(
   symbol: FunctionSymbol,

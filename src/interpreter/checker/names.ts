@@ -1,4 +1,4 @@
-/** Name lookup, and the explanation when it fails. */
+/** Name declaration and lookup, and the explanation when either fails. */
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import { findNearestName } from '../diagnostics/spelling';
@@ -6,8 +6,9 @@ import { KEYWORDS } from '../lexer/keywords';
 import { findLibraryName, listLibraryNames } from '../library/names';
 import { isUnsupportedName } from '../library/unsupportedNames';
 import type { NameNode, NameSegment } from '../parser/ast';
+import { byValue, type Type } from '../typedTree/types';
 import type { Checker } from './checker';
-import type { Lookup, Scope } from './scope';
+import type { Entity, Lookup, Scope } from './scope';
 
 export function isInStd({ qualifiers }: NameNode): boolean {
   return qualifiers[0]?.identifier === 'std';
@@ -102,4 +103,27 @@ export function rejectAmbiguousName(checker: Checker, name: NameNode, lookup: Lo
   const canClash = findLibraryName(name.identifier)?.isInCpp11;
   if (canClash && isLibraryNameVisible(checker, name))
     reject(name.line, messages.libraryNameClash(name.identifier));
+}
+
+export function declareEntity(checker: Checker, name: string, entity: Entity, line: number): void {
+  const { entities, tags } = checker.scope;
+  const existing = entities.get(name);
+  const isRepeatedTypedef =
+    existing?.kind === 'type' &&
+    entity.kind === 'type' &&
+    existing.type.type.key === entity.type.type.key;
+  // A variable may share the name of a struct, as in `struct node { … } node[100];`.
+  const hidesTag = existing?.kind === 'type' && tags.has(name) && entity.kind !== 'type';
+  if (existing && !isRepeatedTypedef && !hidesTag) reject(line, messages.redeclaration(name));
+  entities.set(name, entity);
+}
+
+export function declareTag(
+  checker: Checker,
+  name: string,
+  type: Type,
+  scope = checker.scope
+): void {
+  scope.tags.set(name, byValue(type));
+  if (!scope.entities.has(name)) scope.entities.set(name, { kind: 'type', type: byValue(type) });
 }

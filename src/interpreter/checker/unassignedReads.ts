@@ -1,7 +1,7 @@
 import { messages } from '../diagnostics/catalogue';
 import type { Expression } from '../typedTree/expressions';
 import type { Variable } from '../typedTree/symbols';
-import type { Checker } from './checker';
+import type { CheckerState } from './checker';
 
 type Tracked = { loopDepth: number; branchDepth: number; pendingReadLine?: number };
 
@@ -14,7 +14,7 @@ export class UnassignedReads {
   private readonly unassigned = new Map<Variable, Tracked>();
   private branchDepth = 0;
 
-  constructor(private readonly checker: Checker) {}
+  constructor(private readonly checker: CheckerState) {}
 
   track(variable: Variable): void {
     const { loopDepth } = this.checker.context;

@@ -206,3 +206,7 @@ export function bindOnce(checker: Checker, value: Expression, effects: Expressio
   effects.push(createExpression({ kind: 'initialize', variable }, VOID, line, [value]));
   return referToVariable(variable, line);
 }
+
+export function getDecayedType({ type, isConst }: Expression): Type {
+  return type.kind === 'array' ? createPointerType(type.element, isConst) : type;
+}

@@ -7,38 +7,31 @@ import {
   createPureIntrinsic,
   type Expression,
 } from '../../typedTree/expressions';
-import { createBlock, createEffect } from '../../typedTree/statements';
 import type { ClosureType, FunctionSymbol } from '../../typedTree/symbols';
 import { hasObservableCopy, isObjectType, isSameType } from '../../typedTree/typeQueries';
 import {
-  BOOL,
   byValue,
   createFunctionType,
-  VOID,
   type FunctionType,
   type QualifiedType,
 } from '../../typedTree/types';
-import { createFunctionContext, UNDEDUCED, type Checker } from '../checker';
-import {
-  convertForStorage,
-  convertToCondition,
-  Rank,
-  toArgument,
-  type Conversion,
-} from '../conversions/implicit';
+import { UNDEDUCED, type Checker } from '../checker';
+import { toArgument } from '../conversions/implicit';
+import { Rank, type Conversion } from '../conversions/ranks';
 import { callFunctionObject, findStandardOrdering, isFunctionObject } from '../library/orderings';
 import {
   followReference,
   getStoredType,
+  mayHoldState,
   referToVariable,
   reinterpret,
   toOwned,
   toValue,
-  mayHoldState,
 } from '../values';
 import { noteCall } from './functionCalls';
 import { callMethod, findMethods } from './methods';
 import { findBestMatch, rejectCall } from './overloads';
+import { synthesizeBody } from './synthesizedBodies';
 
 type Signature = Pick<FunctionType, 'result' | 'parameters'>;
 
@@ -103,28 +96,6 @@ export function callValue(
     line,
     messages.notCallable(callable.kind === 'variable' ? callable.variable.name : type.name)
   );
-}
-
-/** Gives `symbol` a body that returns what `buildResult` computes from its parameters. */
-export function synthesizeBody(
-  checker: Checker,
-  symbol: FunctionSymbol,
-  buildResult: (parameters: Expression[]) => Expression
-): void {
-  const { line, result, parameterTypes } = symbol;
-  checker.checkInContext(createFunctionContext(symbol), () => {
-    symbol.parameters = parameterTypes.map(parameter => checker.createVariable('', parameter));
-    const value = buildResult(symbol.parameters.map(parameter => referToVariable(parameter, line)));
-    if (result.type === VOID) {
-      symbol.body = createBlock([createEffect(value)], line);
-      return;
-    }
-    const isCondition = result.type === BOOL && !result.isReference;
-    const stored = isCondition
-      ? convertToCondition(checker, value)
-      : convertForStorage(checker, value, result);
-    symbol.body = createBlock([{ kind: 'return', line, value: stored }], line);
-  });
 }
 
 /** True when a caller that passes `given` follows the convention of a callee that takes `taken`. */

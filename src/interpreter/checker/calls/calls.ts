@@ -3,8 +3,8 @@ import type { CallNode, MemberNode, NameNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
 import { BOOL } from '../../typedTree/types';
 import type { Checker } from '../checker';
+import { Rank } from '../conversions/ranks';
 import { createUpdate } from '../expressions/assignment';
-import { checkExpression, checkExpressions } from '../expressions/expressions';
 import { checkMemberObject, findClassMember, referToMember } from '../expressions/members';
 import { createNot } from '../expressions/operators';
 import { findSelf } from '../expressions/variables';
@@ -13,11 +13,9 @@ import { callLibraryMember } from '../library/members';
 import { callTupleMember } from '../library/tuples';
 import { isLibraryNameVisible, lookUpName } from '../names';
 import type { FunctionSet } from '../scope';
-import { callValue } from './callbacks';
 import { callFunction, listFunctionCandidates } from './functionCalls';
 import { callMethod } from './methods';
 import { findBestMatch, rejectCall } from './overloads';
-import { Rank } from '../conversions/implicit';
 
 /** The learner's own `max` or `abs` competes with the library's, and wins unless it fits worse. */
 export function callNamedFunction(
@@ -44,7 +42,7 @@ export function callNamedFunction(
 function checkMemberCall(checker: Checker, callee: MemberNode, node: CallNode): Expression {
   const { name } = callee;
   const object = checkMemberObject(checker, callee);
-  const values = checkExpressions(checker, node.values);
+  const values = checker.checkExpressions(node.values);
   const { type } = object;
   if (name.identifier === 'flip' && type === BOOL && object.kind === 'intrinsic')
     return createUpdate(checker, object, false, createNot);
@@ -55,7 +53,7 @@ function checkMemberCall(checker: Checker, callee: MemberNode, node: CallNode): 
   }
   const lookup = findClassMember(checker, object, name);
   if (lookup.entity.kind !== 'functions') {
-    return callValue(checker, referToMember(checker, object, lookup, name), values, node.line);
+    return checker.callValue(referToMember(checker, object, lookup, name), values, node.line);
   }
   return callMethod(checker, lookup.entity, object, values, node.line, name.qualifiers.length > 0);
 }
@@ -68,17 +66,16 @@ export function checkCall(checker: Checker, node: CallNode): Expression {
     const lookup = lookUpName(checker, name);
     if (!lookup) return callLibraryFunction(checker, name, node.values, line);
     if (lookup.entity.kind === 'functions') {
-      const values = checkExpressions(checker, node.values);
+      const values = checker.checkExpressions(node.values);
       const ownerClass = lookup.scope.ownerClass;
       if (!ownerClass) return callNamedFunction(checker, name, lookup.entity, values, line);
       const self = findSelf(checker, line, ownerClass);
       return callMethod(checker, lookup.entity, self, values, line, name.qualifiers.length > 0);
     }
   }
-  return callValue(
-    checker,
-    checkExpression(checker, callee),
-    checkExpressions(checker, node.values),
+  return checker.callValue(
+    checker.checkExpression(callee),
+    checker.checkExpressions(node.values),
     line
   );
 }

@@ -6,12 +6,12 @@ import { createExpression, type Expression } from '../../typedTree/expressions';
 import type { FunctionSymbol } from '../../typedTree/symbols';
 import { isDerivedFrom } from '../../typedTree/typeQueries';
 import { UNDEDUCED, type Checker, type FunctionContext } from '../checker';
-import { convertForStorage, toArgument, type Conversion } from '../conversions/implicit';
-import { checkExpression } from '../expressions/expressions';
+import { convertForStorage, toArgument } from '../conversions/implicit';
+import type { Conversion } from '../conversions/ranks';
 import type { FunctionSet, Overload, Scope } from '../scope';
 import { followReference, getStoredType } from '../values';
 import { findBestMatch, listCandidates, type Match, type UserCandidate } from './overloads';
-import { listTemplateCandidates, type InstantiableCandidate } from './templates';
+import type { InstantiableCandidate } from './templates';
 
 export type FunctionMatch = Match<UserCandidate | InstantiableCandidate>;
 
@@ -57,9 +57,7 @@ export function createArguments(checker: Checker, overload: Overload, conversion
     if (index < conversions.length || !defaultValue) {
       return toArgument(checker, conversions[index].apply(), parameter);
     }
-    const value = checker.checkInScope(overload.scope, () =>
-      checkExpression(checker, defaultValue)
-    );
+    const value = checker.checkInScope(overload.scope, () => checker.checkExpression(defaultValue));
     return convertForStorage(checker, value, parameter);
   });
 }
@@ -84,7 +82,7 @@ export function listFunctionCandidates(
 ) {
   return [
     ...(templateArguments ? [] : listCandidates(functions.overloads)),
-    ...listTemplateCandidates(checker, functions.templates, values, templateArguments ?? []),
+    ...checker.listTemplateCandidates(functions.templates, values, templateArguments ?? []),
   ];
 }
 

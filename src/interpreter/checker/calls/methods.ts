@@ -2,13 +2,13 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject } from '../../diagnostics/programError';
 import type { Expression } from '../../typedTree/expressions';
-import type { Type } from '../../typedTree/types';
+import { BOOL, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
-import { findConversion, Rank, type Conversion } from '../conversions/implicit';
+import { findConversion } from '../conversions/implicit';
+import { Rank, type Conversion } from '../conversions/ranks';
 import { callLibraryMember, hasLibraryMember } from '../library/members';
 import type { FunctionSet, Overload, Scope } from '../scope';
 import { createDefault } from '../values';
-import { BOOL } from '../../typedTree/types';
 import { checkAccess, createArguments, createCall, noteCall } from './functionCalls';
 import {
   findBestMatch,

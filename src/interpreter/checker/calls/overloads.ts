@@ -1,10 +1,12 @@
 /** Overload resolution, shared by the learner's functions and the library's. */
 import { messages } from '../../diagnostics/catalogue';
 import { reject } from '../../diagnostics/programError';
+import type { NameNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
 import type { QualifiedType } from '../../typedTree/types';
 import type { Checker } from '../checker';
-import { findBinding, type Conversion } from '../conversions/implicit';
+import { findBinding } from '../conversions/implicit';
+import type { Conversion } from '../conversions/ranks';
 import type { Overload } from '../scope';
 
 export type Candidate = {
@@ -120,4 +122,9 @@ export function rejectCall(
       values.map(value => value.type.name)
     )
   );
+}
+
+export function requireArgumentCount(name: NameNode, values: Expression[], count: number): void {
+  if (values.length !== count)
+    reject(name.line, messages.wrongArgumentCount(name.identifier, count, values.length));
 }

@@ -1,30 +1,22 @@
 /** Function templates and `auto`: deduces type parameters, and checks one body per result. */
 import { messages } from '../../diagnostics/catalogue';
-import { rejectUnsupported, reject } from '../../diagnostics/programError';
+import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import { MAX_INSTANTIATION_DEPTH } from '../../limits';
-import {
-  type TemplateArgumentNode,
-  type TypeNode,
-  type AliasTemplateNode,
-  type NameNode,
-  type TemplateParameterNode,
+import type {
+  AliasTemplateNode,
+  NameNode,
+  TemplateArgumentNode,
+  TemplateParameterNode,
+  TypeNode,
 } from '../../parser/ast';
 import { createConstant, type Expression } from '../../typedTree/expressions';
-import {
-  byValue,
-  createPointerType,
-  INT,
-  type QualifiedType,
-  type Type,
-  BOOL,
-} from '../../typedTree/types';
+import { BOOL, byValue, INT, type QualifiedType, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { checkFunctionBody } from '../declarations/functionBodies';
 import { createOverload, resolveParameterTypes } from '../declarations/functions';
-import { resolveType } from '../declarations/typeResolution';
-import { checkConstant } from '../expressions/expressions';
 import { relocateTemplate } from '../library/prelude';
 import { Scope, type FunctionTemplate, type Overload } from '../scope';
+import { getDecayedType } from '../values';
 import type { Candidate } from './overloads';
 import { expandParameterPack } from './parameterPacks';
 
@@ -89,10 +81,6 @@ function matchPattern(pattern: TypeNode, type: Type, bindings: Bindings): boolea
   }
 }
 
-export function getDecayedType({ type, isConst }: Expression): Type {
-  return type.kind === 'array' ? createPointerType(type.element, isConst) : type;
-}
-
 function matchArgument(pattern: TypeNode, value: Expression, bindings: Bindings): boolean {
   if (value.kind === 'list') {
     const isListPattern =
@@ -126,7 +114,7 @@ export function deduceAuto(checker: Checker, pattern: TypeNode, value: Expressio
   matchArgument(pattern, value, bindings);
   const autoType = bindings.get(AUTO);
   if (typeof autoType !== 'object') return undefined;
-  const declared = adaptReference(resolveType(checker, pattern, autoType), value);
+  const declared = adaptReference(checker.resolveType(pattern, autoType), value);
   // An element of a `vector<bool>` or `bitset` is a proxy object, so a copy of it still refers to the bit.
   const isBitProxy =
     value.type === BOOL &&
@@ -155,8 +143,8 @@ function bindRemainingParameters(
     bindings.set(
       name,
       'type' in argument
-        ? resolveType(checker, argument.type).type
-        : Number(checkConstant(checker, argument.value))
+        ? checker.resolveType(argument.type).type
+        : Number(checker.checkConstant(argument.value))
     );
   });
 }
@@ -172,7 +160,7 @@ export function instantiateAlias(
   if (bindings.size < node.parameters.length)
     reject(name.line, messages.missingTemplateArguments(name.identifier));
   return checker.checkInScope(createBindingScope({ node, scope }, bindings), () =>
-    resolveType(checker, node.type)
+    checker.resolveType(node.type)
   );
 }
 

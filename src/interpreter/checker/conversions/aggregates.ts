@@ -6,11 +6,11 @@ import type { ClassType, Field } from '../../typedTree/symbols';
 import { getLeafCount, getLeafType, isCharacterType } from '../../typedTree/typeQueries';
 import { CHAR, createArrayType, type ArrayType, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
-import { checkFieldDefault } from '../declarations/specialMembers';
 import { foldConversion } from '../constantFolding';
 import { toOwned } from '../values';
 import { constructDefault, findListElementConversion } from './construction';
-import { convertForStorage, Rank, type Conversion } from './implicit';
+import { convertForStorage } from './implicit';
+import { Rank, type Conversion } from './ranks';
 
 type Cursor = {
   items: Expression[];
@@ -123,7 +123,7 @@ function planField(
 ): Build | undefined {
   const isSkipped = (cursor.designators?.[cursor.index] ?? field.name) !== field.name;
   if (isSkipped || isExhausted(cursor))
-    return () => checkFieldDefault(checker, owner, field, cursor.line, true);
+    return () => checker.checkFieldDefault(owner, field, cursor.line, true);
   if (!field.isReference) return planValue(checker, field.type, cursor);
   const value = cursor.items[cursor.index++];
   return () => convertForStorage(checker, value, field);

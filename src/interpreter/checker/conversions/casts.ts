@@ -9,12 +9,10 @@ import {
 } from '../../typedTree/expressions';
 import { getLeafType, isDerivedFrom, isObjectType } from '../../typedTree/typeQueries';
 import { VOID, type PointerType, type QualifiedType, type Type } from '../../typedTree/types';
-import { findConversionOperator } from '../calls/methods';
 import type { Checker } from '../checker';
 import { castAllocation } from '../library/rawMemory';
 import { reinterpret, toValue } from '../values';
 import { convertArithmetic } from './arithmetic';
-import { construct } from './construction';
 import { findConversion } from './implicit';
 
 function isNumeric(type: Type): boolean {
@@ -55,9 +53,9 @@ export function castTo(checker: Checker, operand: Expression, declared: Qualifie
       rejectUnsupported(line, 'a cast to another reference type');
     return markLvalue(reinterpret(operand, type), declared.isConst);
   }
-  const conversion = findConversionOperator(checker, operand, type, true);
+  const conversion = checker.findConversionOperator(operand, type, true);
   if (conversion) return conversion.apply();
-  if (isObjectType(type)) return construct(checker, type, [operand], line);
+  if (isObjectType(type)) return checker.construct(type, [operand], line);
   const value = toValue(checker, operand);
   const from = value.type;
   const result =

@@ -10,15 +10,14 @@ import {
   isLibraryClass,
 } from '../../typedTree/typeQueries';
 import { BOOL, type Type } from '../../typedTree/types';
-import { findBestMatch, listCandidates } from '../calls/overloads';
 import { checkAccess, createArguments, noteCall } from '../calls/functionCalls';
+import { findBestMatch, listCandidates } from '../calls/overloads';
 import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
-import { findLibraryConstruction } from '../library/members';
 import { findTupleConstruction } from '../library/tuples';
 import { bindOnce, createDefault, toOwned } from '../values';
-import { findAggregateInitialization } from './aggregates';
-import { findConversion, Rank, type Conversion } from './implicit';
+import { findConversion } from './implicit';
+import { Rank, type Conversion } from './ranks';
 
 /** An `implicit` construction, as in `T x = value`, cannot use an `explicit` constructor. */
 export type ConstructionStyle = 'implicit' | 'explicit';
@@ -117,11 +116,11 @@ export function findConstruction(
   if (items.length === 0 && type.kind !== 'array') {
     return { rank: Rank.standard, apply: () => constructDefault(checker, type, line, true) };
   }
-  if (type.kind === 'array') return list && findAggregateInitialization(checker, type, list);
+  if (type.kind === 'array') return list && checker.findAggregateInitialization(type, list);
   const copy = findCopy(checker, type, items);
   if (copy) return copy;
   if (type.kind === 'library')
-    return findLibraryConstruction(checker, type, items, line, list, style);
+    return checker.findLibraryConstruction(type, items, line, list, style);
   if (type.kind !== 'class') {
     if (items.length > 1 || items[0].kind === 'list') return undefined;
     return list
@@ -131,7 +130,7 @@ export function findConstruction(
   if (!type.isComplete) return undefined;
   if (type.tupleKind) return findTupleConstruction(checker, type, items, line, list !== undefined);
   const { isAggregate, isAbstract } = checker.getClassDetails(type);
-  if (isAggregate) return list && findAggregateInitialization(checker, type, list);
+  if (isAggregate) return list && checker.findAggregateInitialization(type, list);
   if (isAbstract) return undefined;
   const takesList = type.constructors.some(
     ({ parameterTypes: [first] }) => first && isLibraryClass(first.type, 'initializer_list')

@@ -29,18 +29,11 @@ import {
   type QualifiedType,
   type Type,
 } from '../../typedTree/types';
-import { findFunctionConversion } from '../calls/callbacks';
-import { findConversionOperator } from '../calls/methods';
 import type { Checker } from '../checker';
 import { findLibraryConversion, isLibrarySubclass } from '../library/conversions';
-import { reinterpret, toOwned, toReference, toValue, mayHoldState } from '../values';
+import { mayHoldState, reinterpret, toOwned, toReference, toValue } from '../values';
 import { convertArithmetic, promoteType } from './arithmetic';
-import { findConstruction } from './construction';
-
-/** Lower is better. Fractions break ties within a rank. */
-export const Rank = { exact: 0, promotion: 1, standard: 2, userDefined: 3 } as const;
-
-export type Conversion = { rank: number; apply: () => Expression };
+import { Rank, type Conversion } from './ranks';
 
 const TIE_BREAK = 0.1;
 
@@ -139,18 +132,17 @@ export function findConversion(
   to: Type,
   allowsUserDefined = true
 ): Conversion | undefined {
-  if (value.kind === 'list') return findConstruction(checker, to, [value], value.line, 'implicit');
+  if (value.kind === 'list') return checker.findConstruction(to, [value], value.line, 'implicit');
   const conversion =
     findStandardConversion(checker, value, to) ??
     findLibraryConversion(checker, value, to) ??
-    (to.kind === 'function' ? findFunctionConversion(checker, value, to) : undefined);
+    (to.kind === 'function' ? checker.findFunctionConversion(value, to) : undefined);
   if (conversion || !allowsUserDefined) return conversion;
   const isConstructible =
     to.kind === 'class' || isLibraryClass(to, 'string') || isLibraryClass(to, 'bitset');
   const userDefined =
-    (isConstructible
-      ? findConstruction(checker, to, [value], value.line, 'implicit')
-      : undefined) ?? findConversionOperator(checker, value, to, false);
+    (isConstructible ? checker.findConstruction(to, [value], value.line, 'implicit') : undefined) ??
+    checker.findConversionOperator(value, to, false);
   return userDefined && { ...userDefined, rank: Rank.userDefined };
 }
 
@@ -215,7 +207,7 @@ export function toArgument(
 /** Converts as a condition does, where an `explicit operator bool` and a stream also qualify. */
 export function convertToCondition(checker: Checker, value: Expression): Expression {
   const conversion =
-    findConversion(checker, value, BOOL) ?? findConversionOperator(checker, value, BOOL, true);
+    findConversion(checker, value, BOOL) ?? checker.findConversionOperator(value, BOOL, true);
   if (value.type === VOID) reject(value.line, messages.voidValue());
   return (conversion ?? reject(value.line, messages.notCondition(value.type.name))).apply();
 }

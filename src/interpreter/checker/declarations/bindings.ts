@@ -10,8 +10,8 @@ import { deduceAuto } from '../calls/templates';
 import type { Checker } from '../checker';
 import { convertForStorage } from '../conversions/implicit';
 import { checkSubscript } from '../expressions/members';
+import { declareEntity } from '../names';
 import { referToField, referToVariable } from '../values';
-import { declareEntity } from './declarations';
 
 /** Declares a local variable, which is hidden if `name` is empty. */
 export function declareLocal(

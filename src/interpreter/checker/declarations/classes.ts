@@ -8,12 +8,12 @@ import type {
   VariablesNode,
 } from '../../parser/ast';
 import type { ClassType, Field, FunctionSymbol } from '../../typedTree/symbols';
-import { getAlignment, getSize, isDerivedFrom, listAllFields } from '../../typedTree/typeQueries';
-import { createPointerType } from '../../typedTree/types';
+import { isDerivedFrom } from '../../typedTree/typeQueries';
 import type { Checker } from '../checker';
 import { rejectIncompleteType } from '../conversions/construction';
-import { Scope } from '../scope';
-import { checkDeclaration, declareEntity, declareTag } from './declarations';
+import { declareEntity, declareTag } from '../names';
+import { completeLayout, createClass } from './classTypes';
+import { checkDeclaration } from './declarations';
 import {
   createOverload,
   declareFunction,
@@ -23,54 +23,7 @@ import {
   resolveParameterTypes,
 } from './functions';
 import { declareSpecialMembers } from './specialMembers';
-import { defineBaseType, resolveType, resolveTypeName } from './typeResolution';
 import { declareVariables, listInitializerNodes } from './variables';
-
-const VIRTUAL_TABLE_POINTER_SIZE = 8;
-
-export function createClass(checker: Checker, name: string, enclosingScope: Scope): ClassType {
-  const id = checker.createId();
-  const type: ClassType = {
-    kind: 'class',
-    name,
-    key: `class ${id}`,
-    id,
-    isComplete: false,
-    size: 0,
-    alignment: 1,
-    bases: [],
-    fields: [],
-    constructors: [],
-    virtualFunctions: new Map(),
-  };
-  const scope = new Scope(enclosingScope, type);
-  checker.classDetails.set(type, {
-    scope,
-    constructors: [],
-    friendNames: new Set(),
-    isAggregate: false,
-    isAbstract: false,
-  });
-  return type;
-}
-
-/** Computes `sizeof` by the x86-64 rules, and makes the type usable. */
-export function completeLayout(type: ClassType): void {
-  const isPolymorphic = (part: ClassType) => part.virtualFunctions.size > 0;
-  const alignUp = (offset: number, alignment: number) => Math.ceil(offset / alignment) * alignment;
-  let offset = isPolymorphic(type) ? VIRTUAL_TABLE_POINTER_SIZE : 0;
-  type.alignment = Math.max(offset, 1);
-  // Fields follow on directly from a base's fields, in its tail padding.
-  for (const field of type.tupleKind === 'tuple'
-    ? type.fields.slice().reverse()
-    : listAllFields(type)) {
-    const storedType = field.isReference ? createPointerType(field.type) : field.type;
-    offset = alignUp(offset, getAlignment(storedType)) + getSize(storedType);
-    type.alignment = Math.max(type.alignment, getAlignment(storedType));
-  }
-  type.size = Math.max(1, alignUp(offset, type.alignment));
-  type.isComplete = true;
-}
 
 function declareFields(
   checker: Checker,
@@ -78,12 +31,12 @@ function declareFields(
   node: VariablesNode,
   access: Access
 ): void {
-  defineBaseType(checker, node.baseType);
+  checker.defineBaseType(node.baseType);
   if (node.declarators.length === 0 && node.baseType.kind === 'class' && !node.baseType.name) {
     rejectUnsupported(node.line, 'a struct member without a name');
   }
   for (const { name, type: typeNode, initializer, line } of node.declarators) {
-    const declared = resolveType(checker, typeNode);
+    const declared = checker.resolveType(typeNode);
     if (!declared.isReference) rejectIncompleteType(checker, declared.type, line);
     if (declared.type.kind === 'array' && declared.type.length === undefined) {
       rejectUnsupported(line, 'an array member without a size');
@@ -189,7 +142,7 @@ function inheritFrom(
   type: ClassType,
   { name }: ClassNode['bases'][number]
 ): void {
-  const base = resolveTypeName(checker, name).type;
+  const base = checker.resolveTypeName(name).type;
   if (base.kind !== 'class' || base.tupleKind)
     rejectUnsupported(name.line, `inheriting from \`${base.name}\``);
   if (!base.isComplete) reject(name.line, messages.incompleteType(base.name));

@@ -2,37 +2,18 @@ import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { DeclarationNode } from '../../parser/ast';
 import type { Statement } from '../../typedTree/statements';
-import { byValue, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
-import { checkConstant, checkExpression } from '../expressions/expressions';
-import { findQualifierScope, isInStd, lookUpName, requireLibraryName } from '../names';
-import { Scope, type Entity } from '../scope';
+import {
+  declareEntity,
+  findQualifierScope,
+  isInStd,
+  lookUpName,
+  requireLibraryName,
+} from '../names';
+import { Scope } from '../scope';
 import { declareBinding } from './bindings';
 import { declareFunction, declareTemplate } from './functions';
 import { declareVariables } from './variables';
-
-export function declareEntity(checker: Checker, name: string, entity: Entity, line: number): void {
-  const { entities, tags } = checker.scope;
-  const existing = entities.get(name);
-  const isRepeatedTypedef =
-    existing?.kind === 'type' &&
-    entity.kind === 'type' &&
-    existing.type.type.key === entity.type.type.key;
-  // A variable may share the name of a struct, as in `struct node { … } node[100];`.
-  const hidesTag = existing?.kind === 'type' && tags.has(name) && entity.kind !== 'type';
-  if (existing && !isRepeatedTypedef && !hidesTag) reject(line, messages.redeclaration(name));
-  entities.set(name, entity);
-}
-
-export function declareTag(
-  checker: Checker,
-  name: string,
-  type: Type,
-  scope = checker.scope
-): void {
-  scope.tags.set(name, byValue(type));
-  if (!scope.entities.has(name)) scope.entities.set(name, { kind: 'type', type: byValue(type) });
-}
 
 function checkUsing(
   checker: Checker,
@@ -81,7 +62,7 @@ export function checkDeclaration(checker: Checker, node: DeclarationNode): State
       return declareBinding(
         checker,
         node,
-        checkExpression(checker, node.value ?? reject(node.line, messages.cannotDeduce()))
+        checker.checkExpression(node.value ?? reject(node.line, messages.cannotDeduce()))
       );
     case 'group':
       return checkDeclarations(checker, node.declarations);
@@ -105,7 +86,7 @@ export function checkDeclaration(checker: Checker, node: DeclarationNode): State
       checkUsing(checker, node);
       return [];
     case 'staticAssert':
-      if (checkConstant(checker, node.condition) === 0)
+      if (checker.checkConstant(node.condition) === 0)
         reject(node.line, messages.staticAssertion());
       return [];
   }

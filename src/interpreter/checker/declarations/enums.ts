@@ -5,10 +5,8 @@ import { getIntegerType } from '../../typedTree/typeQueries';
 import { INT, LONG } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { foldArithmetic, foldConversion } from '../constantFolding';
-import { checkConstant } from '../expressions/expressions';
+import { declareEntity, declareTag } from '../names';
 import { Scope, type Entity } from '../scope';
-import { declareEntity, declareTag } from './declarations';
-import { resolveType } from './typeResolution';
 
 export function defineEnum(checker: Checker, node: EnumNode): EnumType {
   const { name, isScoped, underlyingType } = node;
@@ -17,7 +15,7 @@ export function defineEnum(checker: Checker, node: EnumNode): EnumType {
     name: name ?? 'enum',
     key: `enum ${checker.createId()}`,
     isScoped,
-    underlying: underlyingType ? getIntegerType(resolveType(checker, underlyingType).type) : INT,
+    underlying: underlyingType ? getIntegerType(checker.resolveType(underlyingType).type) : INT,
     enumerators: [],
   };
   if (name) declareTag(checker, name, type);
@@ -26,7 +24,7 @@ export function defineEnum(checker: Checker, node: EnumNode): EnumType {
   let nextValue: Constant = 0;
   for (const { name: enumeratorName, value: valueNode, line } of node.enumerators) {
     const value: Constant = valueNode
-      ? checker.checkInScope(scope, () => checkConstant(checker, valueNode))
+      ? checker.checkInScope(scope, () => checker.checkConstant(valueNode))
       : nextValue;
     if (foldConversion(value, LONG, type.underlying) !== value) type.underlying = LONG;
     const entity: Entity = { kind: 'constant', value: createConstant(value, type, line) };

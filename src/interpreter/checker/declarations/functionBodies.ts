@@ -5,13 +5,11 @@ import type { FunctionSymbol } from '../../typedTree/symbols';
 import { byReference, byValue, VOID } from '../../typedTree/types';
 import { createFunctionContext, UNDEDUCED, type Checker, type LambdaContext } from '../checker';
 import { rejectIncompleteType } from '../conversions/construction';
+import { declareEntity } from '../names';
 import type { Scope } from '../scope';
 import { canCompleteNormally, checkJumps } from '../statements/controlFlow';
 import { elideReturnCopies } from '../statements/returns';
-import { checkStatements } from '../statements/statements';
 import { createDefault, getStoredType } from '../values';
-import { declareEntity } from './declarations';
-import { initializeMembers } from './specialMembers';
 
 /** Gives a member function its `*this`. Call it in the function's own context. */
 export function declareSelf(checker: Checker, symbol: FunctionSymbol): void {
@@ -72,9 +70,9 @@ export function checkFunctionBody(
     declareParameters(checker, symbol, node);
     const isConstructor = node.kind === 'function' && node.role === 'constructor';
     const prologue = isConstructor
-      ? initializeMembers(checker, symbol, node.memberInitializers)
+      ? checker.initializeMembers(symbol, node.memberInitializers)
       : [];
-    const body = checkStatements(checker, block.body);
+    const body = checker.checkStatements(block.body);
     if (symbol.result === UNDEDUCED) symbol.result = byValue(VOID);
     elideReturnCopies(checker.context, body);
     const epilogue = createImplicitReturn(checker, symbol, body, block.endLine);

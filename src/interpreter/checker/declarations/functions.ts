@@ -15,16 +15,13 @@ import {
   type QualifiedType,
 } from '../../typedTree/types';
 import { UNDEDUCED, type Checker } from '../checker';
-import { findQualifierScope } from '../names';
+import { declareEntity, findQualifierScope } from '../names';
 import type { FunctionSet, Overload, Scope } from '../scope';
-import { declareEntity } from './declarations';
 import { checkFunctionBody } from './functionBodies';
-import { resolveType } from './typeResolution';
 
 /** An array parameter is a pointer, and its first dimension means nothing. */
 export function resolveParameterType(checker: Checker, node: TypeNode): QualifiedType {
-  const declared = resolveType(
-    checker,
+  const declared = checker.resolveType(
     node.kind === 'array' ? { ...node, length: undefined } : node
   );
   const { type, isConst, isReference } = declared;
@@ -50,7 +47,7 @@ export function resolveResultType(
   if (returnType.kind === 'auto') return UNDEDUCED;
   // `-> decltype(a + b)` may name the parameters, and the first `return` gives the same type.
   if (returnType.kind === 'decltype') return UNDEDUCED;
-  return resolveType(checker, returnType);
+  return checker.resolveType(returnType);
 }
 
 export function createOverload(

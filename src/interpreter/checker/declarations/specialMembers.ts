@@ -6,22 +6,20 @@ import { createExpression, type Expression } from '../../typedTree/expressions';
 import {
   createBlock,
   createEffect,
-  type Statement,
   visitOperands,
+  type Statement,
 } from '../../typedTree/statements';
 import type { ClassType, Field, FunctionSymbol } from '../../typedTree/symbols';
-import { listAllFields, needsDestructor, isObjectType } from '../../typedTree/typeQueries';
+import { isObjectType, listAllFields, needsDestructor } from '../../typedTree/typeQueries';
 import { byValue, VOID } from '../../typedTree/types';
 import { createCall, noteCall } from '../calls/functionCalls';
 import { findMethods } from '../calls/methods';
 import { createFunctionContext, type Checker } from '../checker';
 import {
-  construct,
   constructDefault,
   findConstructorCall,
   isDefaultConstructible,
 } from '../conversions/construction';
-import { checkExpressions } from '../expressions/expressions';
 import { referToField, referToVariable, toOwned } from '../values';
 import { declareSelf } from './functionBodies';
 import { convertInitializer } from './variables';
@@ -41,7 +39,7 @@ export function checkFieldDefault(
   if (!defaultValues && field.isReference) reject(line, messages.referenceNeedsVariable());
   if (!defaultValues) return constructDefault(checker, field.type, line, isZeroed);
   const { scope } = checker.getClassDetails(owner);
-  const values = checker.checkInScope(scope, () => checkExpressions(checker, defaultValues));
+  const values = checker.checkInScope(scope, () => checker.checkExpressions(defaultValues));
   return convertInitializer(checker, field, values, false, line);
 }
 
@@ -107,13 +105,13 @@ export function initializeMembers(
   }
   const findValues = (name: string) => {
     const initializer = initializers.find(candidate => candidate.name.identifier === name);
-    return initializer && checkExpressions(checker, initializer.values);
+    return initializer && checker.checkExpressions(initializer.values);
   };
   const buildBase = (base: ClassType, values: Expression[]) => {
     const details = checker.getClassDetails(base);
     const { isAbstract } = details;
     details.isAbstract = false;
-    const value = construct(checker, base, values, line);
+    const value = checker.construct(base, values, line);
     details.isAbstract = isAbstract;
     return initializeBase(checker, self, base, value);
   };

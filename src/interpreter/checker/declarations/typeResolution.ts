@@ -18,7 +18,7 @@ import {
 import { instantiateAlias } from '../calls/templates';
 import type { Checker } from '../checker';
 import { convertArithmetic } from '../conversions/arithmetic';
-import { checkExpression, rejectNonConstant } from '../expressions/expressions';
+import { rejectNonConstant } from '../expressions/expressions';
 import { resolveLibraryType } from '../library/types';
 import { lookUpName } from '../names';
 import { toValue } from '../values';
@@ -41,7 +41,7 @@ function readsOnlyConstants(value: Expression): boolean {
  */
 function resolveLength(checker: Checker, node: ExpressionNode): number | Variable {
   const { line } = node;
-  const value = toValue(checker, checkExpression(checker, node));
+  const value = toValue(checker, checker.checkExpression(node));
   if (!isIntegral(value.type)) reject(line, messages.nonIntegerSize(value.type.name));
   if (value.kind === 'constant') {
     if (value.value < 0) reject(line, messages.negativeArraySize(String(value.value)));
@@ -100,7 +100,7 @@ export function resolveType(checker: Checker, node: TypeNode, autoType?: Type): 
     case 'auto':
       return byValue(autoType ?? rejectUnsupported(node.line, '`auto` in this position'));
     case 'decltype': {
-      const value = checkExpression(checker, node.operand);
+      const value = checker.checkExpression(node.operand);
       const entity =
         node.operand.kind === 'name' ? lookUpName(checker, node.operand.name)?.entity : undefined;
       const isNamed = node.operand.kind === 'name' || node.operand.kind === 'member';

@@ -7,23 +7,26 @@ import type {
   Specifier,
   VariablesNode,
 } from '../../parser/ast';
-import { type Expression } from '../../typedTree/expressions';
-import { type Statement, type StatementOf } from '../../typedTree/statements';
+import type { Expression } from '../../typedTree/expressions';
+import type { Statement, StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
 import { getLeafType, isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
-import { type QualifiedType } from '../../typedTree/types';
-import { containsAuto, deduceAuto, getDecayedType } from '../calls/templates';
+import type { QualifiedType } from '../../typedTree/types';
+import { containsAuto, deduceAuto } from '../calls/templates';
 import type { Checker } from '../checker';
 import { isCharacterArrayLiteral } from '../conversions/aggregates';
-import { construct, constructDefault, rejectIncompleteType } from '../conversions/construction';
+import { constructDefault, rejectIncompleteType } from '../conversions/construction';
 import { convertForStorage } from '../conversions/implicit';
-import { checkExpression, checkExpressions, createList } from '../expressions/expressions';
-import { getLibraryType } from '../library/types';
-import { findQualifierScope, rejectReservedName, lookUpName, requireLibraryName } from '../names';
-import { toOwned, restoreExtremumLvalue } from '../values';
-import { declareEntity } from './declarations';
+import { createList } from '../expressions/expressions';
+import {
+  declareEntity,
+  findQualifierScope,
+  lookUpName,
+  rejectReservedName,
+  requireLibraryName,
+} from '../names';
+import { getDecayedType, restoreExtremumLvalue, toOwned } from '../values';
 import { splitSelfReference } from './selfReference';
-import { defineBaseType, resolveType } from './typeResolution';
 
 /** `values` are those of `= value`, `(a, b)` or `{…}`. */
 export function convertInitializer(
@@ -45,13 +48,13 @@ export function convertInitializer(
     );
   }
   if (isCharacterArrayLiteral(type, value))
-    return construct(checker, type, [createList(values, line)], line);
+    return checker.construct(type, [createList(values, line)], line);
   if (type.kind === 'array' && value && value.kind !== 'list')
     reject(line, messages.arrayInitializer());
   const isConstructed =
     value?.kind === 'list' || (isDirect && (isObjectType(type) || values.length !== 1));
   return isConstructed
-    ? toOwned(construct(checker, type, values, line))
+    ? toOwned(checker.construct(type, values, line))
     : convertForStorage(checker, value, declared);
 }
 
@@ -122,7 +125,7 @@ export function declareWithValue(
   const { type: typeNode, line } = declarator;
   const declared = containsAuto(typeNode)
     ? deduceAuto(checker, typeNode, source)
-    : resolveType(checker, typeNode);
+    : checker.resolveType(typeNode);
   if (!declared)
     reject(line, source.type.kind === 'void' ? messages.voidValue() : messages.cannotDeduce());
   const value = convertForStorage(checker, source, declared);
@@ -162,7 +165,7 @@ function declareDeduced(
   const nodes = initializer ? listInitializerNodes(initializer) : [];
   if (nodes.length !== 1) reject(line, messages.cannotDeduce());
   if (nodes[0].kind === 'list') rejectUnsupported(line, '`auto` with `{ }`');
-  return declareWithValue(checker, declarator, specifiers, checkExpression(checker, nodes[0]));
+  return declareWithValue(checker, declarator, specifiers, checker.checkExpression(nodes[0]));
 }
 
 /** `vector grid(n, row);` and `vector v{1, 2};` take the element type from their last value. */
@@ -179,7 +182,7 @@ function deduceVector(
   )
     return undefined;
   requireLibraryName(checker, name);
-  const values = checkExpressions(checker, listInitializerNodes(initializer));
+  const values = checker.checkExpressions(listInitializerNodes(initializer));
   const element = values[0]?.kind === 'list' ? values[0].operands[0] : values[1];
   const elementType = element && getDecayedType(element);
   if (
@@ -189,7 +192,7 @@ function deduceVector(
     elementType.name.endsWith('iterator')
   )
     return undefined;
-  return construct(checker, getLibraryType(checker, 'vector', [elementType], line), values, line);
+  return checker.construct(checker.getLibraryType('vector', [elementType], line), values, line);
 }
 
 function declareVariable(
@@ -212,7 +215,7 @@ function declareVariable(
     ];
   const statements: Statement[] = [];
   checker.lengthDeclarations = statements;
-  const declared = applyConstexpr(resolveType(checker, declarator.type), specifiers);
+  const declared = applyConstexpr(checker.resolveType(declarator.type), specifiers);
   checker.lengthDeclarations = undefined;
   const variable = introduceVariable(checker, declarator, declared, specifiers, access);
   const isOnlyDeclared =
@@ -224,7 +227,7 @@ function declareVariable(
     ? convertInitializer(
         checker,
         declared,
-        checkExpressions(checker, listInitializerNodes(initializer)),
+        checker.checkExpressions(listInitializerNodes(initializer)),
         initializer.style === 'direct',
         line
       )
@@ -234,7 +237,7 @@ function declareVariable(
 }
 
 function declareTypedef(checker: Checker, { name, type: typeNode, line }: DeclaratorNode): void {
-  const type = resolveType(checker, typeNode);
+  const type = checker.resolveType(typeNode);
   // `typedef struct { … } Point;` gives the struct its only name.
   if (type.type.name === 'struct' || type.type.name === 'enum') type.type.name = name.identifier;
   declareEntity(checker, name.identifier, { kind: 'type', type }, line);
@@ -247,8 +250,8 @@ export function declareVariables(
   access?: Access
 ): Statement[] {
   const { specifiers, baseType, declarators } = node;
-  defineBaseType(checker, baseType);
-  if (declarators.length === 0) resolveType(checker, baseType);
+  checker.defineBaseType(baseType);
+  if (declarators.length === 0) checker.resolveType(baseType);
   return declarators.flatMap(declarator => {
     if (specifiers.includes('typedef')) {
       declareTypedef(checker, declarator);

@@ -13,7 +13,7 @@ import { matchLibraryMember } from '../library/members';
 import { findStringAppend } from '../library/operators';
 import { callPreludeFunction } from '../library/prelude';
 import { bindOnce, requireModifiable, toOwned, toValue } from '../values';
-import { applyBinary, rejectOperands } from './binary';
+import { rejectOperands } from './binary';
 import { findUserOperation } from './overloadedOperators';
 
 /** Replaces the scalar `target` with what `computeValue` makes of its current value. */
@@ -84,6 +84,6 @@ export function checkAssignment(
     source.hasSideEffects || (target.kind === 'intrinsic' && target.hasSideEffects);
   const operand = isOrderVisible ? bindOnce(checker, toValue(checker, source), effects) : source;
   const computeValue = (current: Expression) =>
-    applyBinary(checker, operator.slice(0, -1), current, operand, line);
+    checker.applyBinary(operator.slice(0, -1), current, operand, line);
   return createSequence(effects, createUpdate(checker, target, false, computeValue));
 }

@@ -13,8 +13,6 @@ import { hasLibraryMember } from '../library/members';
 import { findLibraryOperation } from '../library/operators';
 import { findTieAssignment } from '../library/tuples';
 import { toValue } from '../values';
-import { checkAssignment } from './assignment';
-import { checkExpression } from './expressions';
 import { createLogical, findBuiltinOperation } from './operators';
 import { findUserOperation } from './overloadedOperators';
 
@@ -79,7 +77,7 @@ export function applyBinary(
 
 /** Checks a value used as true or false, and warns when it is a bare `=`. */
 export function checkCondition(checker: Checker, node: ExpressionNode): Expression {
-  const value = checkExpression(checker, node);
+  const value = checker.checkExpression(node);
   if (node.kind === 'binary' && node.operator === '=' && !node.isParenthesized) {
     checker.warn(node.line, messages.assignmentInCondition());
   }
@@ -99,9 +97,9 @@ export function checkBinary(
   const tieAssignment =
     operator === '=' ? findTieAssignment(checker, node.left, node.right) : undefined;
   if (tieAssignment) return tieAssignment;
-  const left = checkExpression(checker, node.left);
-  const right = checkExpression(checker, node.right);
+  const left = checker.checkExpression(node.left);
+  const right = checker.checkExpression(node.right);
   if (operator === ',') return createSequence([left], right);
-  if (isAssignmentOperator(operator)) return checkAssignment(checker, operator, left, right, line);
+  if (isAssignmentOperator(operator)) return checker.checkAssignment(operator, left, right, line);
   return applyBinary(checker, operator, left, right, line);
 }

@@ -4,13 +4,11 @@ import type { ExpressionNode } from '../../parser/ast';
 import { markLvalue, type Expression } from '../../typedTree/expressions';
 import { isArithmetic, isSameType } from '../../typedTree/typeQueries';
 import { VOID, type Type } from '../../typedTree/types';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { findCommonType } from '../conversions/arithmetic';
 import { convertTo, findConversion } from '../conversions/implicit';
-import { createConditional, reinterpret, toOwned } from '../values';
+import { createConditional, getDecayedType, reinterpret, toOwned } from '../values';
 import { checkCondition } from './binary';
-import { checkExpression } from './expressions';
 
 function findResultType(checker: Checker, whenTrue: Expression, whenFalse: Expression): Type {
   const trueType = getDecayedType(whenTrue);
@@ -29,7 +27,7 @@ export function checkConditional(
   const condition = checkCondition(checker, node.condition);
   const branchNodes = [node.whenTrue, node.whenFalse];
   const branches = checker.unassignedReads.checkBranch(() =>
-    branchNodes.map(branch => checkExpression(checker, branch))
+    branchNodes.map(branch => checker.checkExpression(branch))
   );
   const throwIndex = branchNodes.findIndex(branch => branch.kind === 'throw');
   if (throwIndex >= 0)

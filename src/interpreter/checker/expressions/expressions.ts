@@ -1,6 +1,7 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { ExpressionNode } from '../../parser/ast';
+import { normalizeInteger } from '../../runtime/io/integers';
 import {
   createConstant,
   createExpression,
@@ -18,17 +19,14 @@ import {
   LONG,
   NULL_POINTER,
   UNSIGNED_LONG,
-  type Type,
   VOID,
+  type Type,
 } from '../../typedTree/types';
-import { normalizeInteger } from '../../runtime/io/integers';
 import { checkCall } from '../calls/calls';
 import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
 import { convertArithmetic } from '../conversions/arithmetic';
 import { castTo } from '../conversions/casts';
-import { construct } from '../conversions/construction';
-import { resolveType } from '../declarations/typeResolution';
 import { referToVariable, takeAddress, toValue } from '../values';
 import { checkBinary } from './binary';
 import { checkConditional } from './conditional';
@@ -76,13 +74,13 @@ function checkNumber({ value, typeName, line }: ExpressionNode & { kind: 'number
 }
 
 function checkConstruction(checker: Checker, node: ExpressionNode & { kind: 'construct' }) {
-  const declared = resolveType(checker, node.type);
+  const declared = checker.resolveType(node.type);
   const values = checkExpressions(checker, node.values);
   if (declared.type === VOID && values.length === 0) return createConstant(0, VOID, node.line);
   const isCast = values.length === 1 && values[0].kind !== 'list';
   return isCast
     ? castTo(checker, values[0], declared)
-    : construct(checker, declared.type, values, node.line);
+    : checker.construct(declared.type, values, node.line);
 }
 
 export function checkExpression(checker: Checker, node: ExpressionNode): Expression {
@@ -129,7 +127,7 @@ export function checkExpression(checker: Checker, node: ExpressionNode): Express
       return castTo(
         checker,
         checkExpression(checker, node.operand),
-        resolveType(checker, node.type)
+        checker.resolveType(node.type)
       );
     case 'construct':
       return checkConstruction(checker, node);
@@ -137,7 +135,7 @@ export function checkExpression(checker: Checker, node: ExpressionNode): Express
       const { operand } = node;
       const { type } =
         'type' in operand
-          ? resolveType(checker, operand.type)
+          ? checker.resolveType(operand.type)
           : checkExpression(checker, operand.value);
       return createSize(type, line);
     }

@@ -24,10 +24,8 @@ import {
 import { createCall } from '../calls/functionCalls';
 import type { Checker } from '../checker';
 import { convertArithmetic } from '../conversions/arithmetic';
-import { construct, constructDefault } from '../conversions/construction';
-import { resolveType } from '../declarations/typeResolution';
+import { constructDefault } from '../conversions/construction';
 import { bindOnce, createConditional, createDereference, createTraits, toValue } from '../values';
-import { checkExpression, checkExpressions } from './expressions';
 
 /** Allocates `length` elements, from the `{ }` in `values` if there is one. */
 export function allocateArray(
@@ -43,7 +41,7 @@ export function allocateArray(
   ]);
   const type = createArrayType(element, variable);
   const storage = values?.length
-    ? construct(checker, type, values, line)
+    ? checker.construct(type, values, line)
     : constructDefault(checker, type, line, !!values);
   const operands = [storage, createTraits(getLeafType(type), line)];
   return createSequence(
@@ -59,16 +57,16 @@ export function allocateArray(
 
 export function checkNew(checker: Checker, node: NewNode): Expression {
   const { line, initializer } = node;
-  const { type } = resolveType(checker, node.type);
+  const { type } = checker.resolveType(node.type);
   const values =
-    initializer?.style === 'direct' ? checkExpressions(checker, initializer.values) : undefined;
+    initializer?.style === 'direct' ? checker.checkExpressions(initializer.values) : undefined;
   if (node.length) {
-    const length = toValue(checker, checkExpression(checker, node.length));
+    const length = toValue(checker, checker.checkExpression(node.length));
     if (!isIntegral(length.type)) reject(line, messages.nonIntegerSize(length.type.name));
     return allocateArray(checker, type, length, values);
   }
   const value = values
-    ? construct(checker, type, values, line)
+    ? checker.construct(type, values, line)
     : constructDefault(checker, type, line, false);
   return createIntrinsic(
     { code: 'heap.adoptValue($0,$1)', keepsOperands: true },

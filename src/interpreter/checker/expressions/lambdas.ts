@@ -6,13 +6,13 @@ import { createName } from '../../parser/names';
 import { createExpression, type Expression } from '../../typedTree/expressions';
 import type { ClosureType, FunctionSymbol } from '../../typedTree/symbols';
 import { getParameterKey, type QualifiedType } from '../../typedTree/types';
-import { containsAuto, deduceAuto, getDecayedType } from '../calls/templates';
+import { containsAuto, deduceAuto } from '../calls/templates';
 import type { Checker, LambdaContext } from '../checker';
 import { convertForStorage } from '../conversions/implicit';
 import { checkFunctionBody } from '../declarations/functionBodies';
 import { resolveParameterType, resolveResultType } from '../declarations/functions';
 import { Scope } from '../scope';
-import { checkExpression } from './expressions';
+import { getDecayedType } from '../values';
 import { checkName } from './variables';
 
 /** Declares `[name = value]` in `scope`, and checks that any other captured name exists. */
@@ -28,7 +28,7 @@ function checkCapture(
     checkName(checker, createName(name, line));
     return;
   }
-  const value = checkExpression(checker, capture.value);
+  const value = checker.checkExpression(capture.value);
   const declared = {
     type: getDecayedType(value),
     isConst: !closure.isMutable && !isReference,
@@ -96,7 +96,7 @@ export function checkLambda(checker: Checker, node: LambdaNode): Expression {
         .slice(givenCount)
         .flatMap(({ defaultValue }) =>
           defaultValue
-            ? checker.checkInScope(scope, () => checkExpression(checker, defaultValue))
+            ? checker.checkInScope(scope, () => checker.checkExpression(defaultValue))
             : []
         ),
     selectInstance,

@@ -15,12 +15,10 @@ import { callLibraryMember, hasLibraryMember, rejectUnknownMember } from '../lib
 import { lookUpName } from '../names';
 import type { Lookup } from '../scope';
 import { createDereference, referToField, toValue } from '../values';
-import { checkExpression } from './expressions';
 import { checkUnary } from './unary';
-import { checkVariableUse } from './variables';
 
 export function checkMemberObject(checker: Checker, node: MemberNode): Expression {
-  const object = checkExpression(checker, node.object);
+  const object = checker.checkExpression(node.object);
   const { type } = object;
   const isPointerLike = type.kind === 'pointer' || hasLibraryMember(type, 'operator*');
   if (!node.isArrow) {
@@ -63,7 +61,7 @@ export function referToMember(
       return referToField(object, entity.field, line);
     case 'variable':
       checkAccess(checker, scope, entity.access ?? 'public', identifier, line);
-      return checkVariableUse(checker, entity.variable, line);
+      return checker.checkVariableUse(entity.variable, line);
     case 'constant':
       return entity.value;
     default:

@@ -1,9 +1,9 @@
 import type { Expression } from '../../typedTree/expressions';
-import { type Type } from '../../typedTree/types';
+import type { Type } from '../../typedTree/types';
 import { callFunction, matchFunction } from '../calls/functionCalls';
 import { applyMethod, findMethods, matchMethod } from '../calls/methods';
 import type { Checker } from '../checker';
-import { Rank } from '../conversions/implicit';
+import { Rank } from '../conversions/ranks';
 
 function isUserOperand({ type }: Expression): boolean {
   return type.kind === 'class' || type.kind === 'library' || type.kind === 'enum';

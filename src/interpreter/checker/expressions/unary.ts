@@ -9,7 +9,7 @@ import { convertToCondition } from '../conversions/implicit';
 import { callLibraryMember, hasLibraryMember } from '../library/members';
 import { createDereference, takeAddress, toValue } from '../values';
 import { createUpdate } from './assignment';
-import { applyBinary, toBuiltinOperand } from './binary';
+import { toBuiltinOperand } from './binary';
 import { createArithmetic, createNot } from './operators';
 import { findUserOperation } from './overloadedOperators';
 
@@ -30,7 +30,7 @@ function checkIncrement(
   const step = (current: Expression) =>
     isIterator
       ? callLibraryMember(checker, current, `operator${operator}`, [], line)
-      : applyBinary(checker, operator[0], current, createConstant(1, INT, line), line);
+      : checker.applyBinary(operator[0], current, createConstant(1, INT, line), line);
   // An iterator is a class in C++, so `--s.end()` is valid although it changes no variable.
   const isTemporaryIterator =
     !operand.isLvalue && (isIterator || (type.kind === 'pointer' && type.isIterator));

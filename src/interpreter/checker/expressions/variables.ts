@@ -6,7 +6,6 @@ import { createConstant, createExpression, type Expression } from '../../typedTr
 import type { ClassType, Variable } from '../../typedTree/symbols';
 import { isDerivedFrom } from '../../typedTree/typeQueries';
 import { createOverloadSet, referToFunction } from '../calls/callbacks';
-import { callNamedFunction } from '../calls/calls';
 import { checkAccess, getOutermostContext } from '../calls/functionCalls';
 import type { Checker, FunctionContext } from '../checker';
 import { checkLibraryValue } from '../library/constants';
@@ -98,7 +97,7 @@ function checkFunctionName(
     return referToFunction(checker, overloads[0].symbol, line);
   }
   return createOverloadSet(identifier, line, (values, callLine) =>
-    callNamedFunction(checker, name, functions, values, callLine)
+    checker.callNamedFunction(name, functions, values, callLine)
   );
 }
 

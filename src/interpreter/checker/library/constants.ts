@@ -16,9 +16,7 @@ import { isObjectType } from '../../typedTree/typeQueries';
 import { FLOAT, type Type } from '../../typedTree/types';
 import { createOverloadSet } from '../calls/callbacks';
 import type { Checker } from '../checker';
-import { resolveType } from '../declarations/typeResolution';
 import { requireLibraryName } from '../names';
-import { applyLibraryFunction } from './functions';
 import { callLibraryMember } from './members';
 import { hasTypeQualifier, resolveQualifierType } from './types';
 import { resolveTypeWord } from './typeWords';
@@ -57,7 +55,7 @@ export function callStaticMember(
   const [argument] = owner.templateArguments ?? [];
   if (owner.identifier === 'numeric_limits' && argument && 'type' in argument) {
     requireLibraryName(checker, { ...name, identifier: owner.identifier });
-    const { type } = resolveType(checker, argument.type);
+    const { type } = checker.resolveType(argument.type);
     const limit = findNumericLimit(type, identifier);
     if (limit !== undefined) return createConstant(limit, type, line);
   } else if (identifier === 'sync_with_stdio') {
@@ -107,6 +105,6 @@ export function checkLibraryValue(checker: Checker, name: NameNode): Expression 
     reject(line, messages.undeclaredName(identifier));
   }
   return createOverloadSet(identifier, line, (values, callLine) =>
-    applyLibraryFunction(checker, name, values, callLine)
+    checker.applyLibraryFunction(name, values, callLine)
   );
 }

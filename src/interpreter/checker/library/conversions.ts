@@ -8,12 +8,9 @@ import {
 } from '../../typedTree/expressions';
 import { isCharacterType, isLibraryClass } from '../../typedTree/typeQueries';
 import { TEXT, type Type } from '../../typedTree/types';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
-import { Rank, type Conversion } from '../conversions/implicit';
-import { toValue } from '../values';
-import { findTupleConversion } from './tuples';
-import { getLibraryType } from './types';
+import { Rank, type Conversion } from '../conversions/ranks';
+import { getDecayedType, toValue } from '../values';
 
 const CREATE_STRING = 'new ByteString(memory,$0)';
 
@@ -29,7 +26,7 @@ export function createText(bytes: string, line: number): Expression {
 export function createString(checker: Checker, text: Expression): Expression {
   return createPureIntrinsic(
     CREATE_STRING,
-    getLibraryType(checker, 'string', [], text.line),
+    checker.getLibraryType('string', [], text.line),
     text.line,
     [text]
   );
@@ -66,5 +63,5 @@ export function findLibraryConversion(
   if (isLibraryClass(to, 'string') && isCString(value)) {
     return { rank: Rank.userDefined, apply: () => createString(checker, toText(checker, value)) };
   }
-  return to.kind === 'class' && to.tupleKind ? findTupleConversion(checker, value, to) : undefined;
+  return to.kind === 'class' && to.tupleKind ? checker.findTupleConversion(value, to) : undefined;
 }

@@ -34,7 +34,6 @@ import {
 import type { Checker } from '../checker';
 import { convertArithmetic, promoteType } from '../conversions/arithmetic';
 import { convertTo } from '../conversions/implicit';
-import { checkAssignment } from '../expressions/assignment';
 import { bindOnce, createConditional, createDereference, reinterpret, toValue } from '../values';
 import { isCString } from './conversions';
 import type { SpecialForm } from './specialForms';
@@ -194,7 +193,7 @@ function storeScannedValue(
   ) {
     value = convertArithmetic(value, UNSIGNED_INT);
   }
-  return checkAssignment(checker, '=', target, value, line);
+  return checker.checkAssignment('=', target, value, line);
 }
 
 function matchesScanfDirective(pointer: Expression, expected: FormatArgumentType): boolean {

@@ -4,15 +4,14 @@ import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import { LIBRARY_FUNCTIONS } from '../../library/functions';
 import { findLibraryName, getLibraryNameKind } from '../../library/names';
 import type { ExpressionNode, NameNode } from '../../parser/ast';
-import { type Expression, createConstant } from '../../typedTree/expressions';
+import { createConstant, type Expression } from '../../typedTree/expressions';
 import { isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
-import { type Type, INT } from '../../typedTree/types';
+import { INT, type Type } from '../../typedTree/types';
 import { callFunction, listFunctionCandidates } from '../calls/functionCalls';
 import { findBestMatch, rejectCall } from '../calls/overloads';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
-import { checkExpressions } from '../expressions/expressions';
 import { isInStd, requireLibraryName } from '../names';
+import { getDecayedType } from '../values';
 import { callStaticMember } from './constants';
 import { findPreludeFunctions } from './prelude';
 import {
@@ -172,10 +171,10 @@ export function callLibraryFunction(
   line: number
 ): Expression {
   if (hasTypeQualifier(name))
-    return callStaticMember(checker, name, checkExpressions(checker, nodes), line);
+    return callStaticMember(checker, name, checker.checkExpressions(nodes), line);
   const isFunction = getLibraryNameKind(name.identifier) === 'function';
   if (!isFunction) requireLibraryName(checker, name);
-  const values = checkExpressions(checker, nodes);
+  const values = checker.checkExpressions(nodes);
   // An argument of a library type makes the functions of `std` visible without `std::`.
   const hasLibraryArgument = values.some(
     ({ type }) =>

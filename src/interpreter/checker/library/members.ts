@@ -18,16 +18,10 @@ import {
   type Type,
 } from '../../typedTree/types';
 import { rejectCall } from '../calls/overloads';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
-import { findAggregateInitialization } from '../conversions/aggregates';
-import {
-  construct,
-  findListElementConversion,
-  type ConstructionStyle,
-} from '../conversions/construction';
-import { Rank, type Conversion } from '../conversions/implicit';
-import { createTraits, reinterpret, toOwned, toValue } from '../values';
+import { findListElementConversion, type ConstructionStyle } from '../conversions/construction';
+import { Rank, type Conversion } from '../conversions/ranks';
+import { createTraits, getDecayedType, reinterpret, toOwned, toValue } from '../values';
 import { callPreludeFunction } from './prelude';
 import {
   createCandidate,
@@ -154,7 +148,7 @@ function findEmplacement(
   const positions =
     target === 'insert' && hasLibraryMember(self, 'push_back') ? values.slice(0, 1) : [];
   const elementType = resolveTypeWord(checker, 'Element', { self, line });
-  const element = construct(checker, elementType, values.slice(positions.length), line);
+  const element = checker.construct(elementType, values.slice(positions.length), line);
   return callLibraryMember(checker, object, target, [...positions, element], line);
 }
 
@@ -227,7 +221,7 @@ function findArrayInitialization(
   const arrayType = createArrayType(type.typeArguments[0], type.count);
   const [first] = list.operands;
   const inner = list.operands.length === 1 && first.kind === 'list' ? first : list;
-  const conversion = findAggregateInitialization(checker, arrayType, inner);
+  const conversion = checker.findAggregateInitialization(arrayType, inner);
   return (
     conversion && { rank: Rank.userDefined, apply: () => wrapStorage(conversion.apply(), type) }
   );

@@ -10,11 +10,10 @@ import {
 } from '../../typedTree/expressions';
 import { isArithmetic, isLibraryClass, isSameType } from '../../typedTree/typeQueries';
 import { OPAQUE, type FunctionType, type LibraryType, type Type } from '../../typedTree/types';
-import { callValue, synthesizeBody } from '../calls/callbacks';
+import { synthesizeBody } from '../calls/synthesizedBodies';
 import type { Checker } from '../checker';
 import { constructDefault } from '../conversions/construction';
 import { convertTo } from '../conversions/implicit';
-import { applyBinary } from '../expressions/binary';
 import { createPredicateType } from './typeWords';
 
 const RUNTIME_COMPARISONS: Record<string, string> = { '<': 'less', '>': 'greater', '==': 'equal' };
@@ -36,7 +35,7 @@ export function callFunctionObject(
   const [left, right] = values.map(value =>
     operandType ? convertTo(checker, value, operandType) : value
   );
-  return applyBinary(checker, getLibraryClass(type.className).operator ?? '', left, right, line);
+  return checker.applyBinary(getLibraryClass(type.className).operator ?? '', left, right, line);
 }
 
 function synthesizePredicate(
@@ -69,7 +68,7 @@ export function createOrdering(
     );
   try {
     return synthesizePredicate(checker, element, line, ([left, right]) =>
-      applyBinary(checker, operator, left, right, line)
+      checker.applyBinary(operator, left, right, line)
     );
   } catch (error) {
     if (error instanceof ProgramError && error.kind === 'compile')
@@ -117,7 +116,7 @@ export function createContainerOrdering(
   return (
     findStandardOrdering(checker, comparator, createPredicateType(key, 2), line) ??
     synthesizePredicate(checker, key, line, values =>
-      callValue(checker, createComparator(), values, line)
+      checker.callValue(createComparator(), values, line)
     )
   );
 }

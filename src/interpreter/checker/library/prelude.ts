@@ -6,12 +6,10 @@ import { rewriteTree } from '../../parser/rewrite';
 import { createExpression, createIntrinsic, type Expression } from '../../typedTree/expressions';
 import { createEffect, type Statement } from '../../typedTree/statements';
 import { byValue, OPAQUE, TEXT, VOID, type Type } from '../../typedTree/types';
-import { synthesizeBody } from '../calls/callbacks';
 import { callFunction, listFunctionCandidates, matchFunction } from '../calls/functionCalls';
 import { rejectCall } from '../calls/overloads';
+import { synthesizeBody } from '../calls/synthesizedBodies';
 import { createFunctionContext, type Checker } from '../checker';
-import { construct } from '../conversions/construction';
-import { checkDeclarations } from '../declarations/declarations';
 import type { FunctionSet } from '../scope';
 import { createTraits } from '../values';
 import { createString, createText } from './conversions';
@@ -66,7 +64,7 @@ export function findPreludeClass(checker: Checker, name: string, line: number): 
     checker.deferredBodies = undefined;
     checker.checkInContext(createFunctionContext(entry), () =>
       checker.checkInScope(libraryScope, () =>
-        checkDeclarations(checker, parsePrelude(source, line))
+        checker.checkDeclarations(parsePrelude(source, line))
       )
     );
     checker.deferredBodies = deferredBodies;
@@ -82,7 +80,7 @@ export function registerLibraryExceptions(checker: Checker, line: number): State
     const symbol = checker.createFunction('', line, byValue(type), [byValue(TEXT)]);
     checker.functions.push(symbol);
     synthesizeBody(checker, symbol, ([text]) =>
-      construct(checker, type, [createString(checker, text)], line)
+      checker.construct(type, [createString(checker, text)], line)
     );
     const operands = [
       createText(name, line),

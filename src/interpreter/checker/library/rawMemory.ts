@@ -16,12 +16,13 @@ import {
   type PointerType,
   type Type,
 } from '../../typedTree/types';
+import { requireArgumentCount } from '../calls/overloads';
 import type { Checker } from '../checker';
 import { convertTo } from '../conversions/implicit';
 import { allocateArray } from '../expressions/heap';
 import { createArithmetic } from '../expressions/operators';
 import { createTraits, toValue } from '../values';
-import { requireArgumentCount, type SpecialForm } from './specialForms';
+import type { SpecialForm } from './specialForms';
 
 /** Stands for `malloc` until a cast gives the memory a type. */
 const UNTYPED_ALLOCATION = 'fail.untypedAllocation($line)';

@@ -22,11 +22,18 @@ import {
   type Type,
 } from '../../typedTree/types';
 import { findBestMatch, type Candidate } from '../calls/overloads';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
-import { Rank, type Conversion, isNullConstant } from '../conversions/implicit';
-import { type Scope, type Entity } from '../scope';
-import { bindOnce, createTraits, requireModifiable, toOwned, toValue } from '../values';
+import { isNullConstant } from '../conversions/implicit';
+import { Rank, type Conversion } from '../conversions/ranks';
+import type { Entity, Scope } from '../scope';
+import {
+  bindOnce,
+  createTraits,
+  getDecayedType,
+  requireModifiable,
+  toOwned,
+  toValue,
+} from '../values';
 import { createString } from './conversions';
 import { createEquality, createOrdering } from './orderings';
 import { resolveTypeWord, type TypeBindings } from './typeWords';

@@ -12,17 +12,16 @@ import {
   ownsMemory,
 } from '../../typedTree/typeQueries';
 import { INT, VOID } from '../../typedTree/types';
+import { requireArgumentCount } from '../calls/overloads';
 import type { Checker } from '../checker';
 import { convertToCondition } from '../conversions/implicit';
-import { checkConstant } from '../expressions/expressions';
 import { checkSubscript } from '../expressions/members';
 import { createDefault, referToField, requireModifiable } from '../values';
-import { callPreludeFunction } from './prelude';
 import { lowerPrintf, lowerScanf } from './formattedIo';
-import { lowerAllocation, lowerBlockOperation, lowerFree, lowerMemset } from './rawMemory';
 import { hasLibraryMember } from './members';
+import { callPreludeFunction } from './prelude';
+import { lowerAllocation, lowerBlockOperation, lowerFree, lowerMemset } from './rawMemory';
 import { makeTuple } from './tuples';
-import { getLibraryType } from './types';
 import { resolveTypeWord } from './typeWords';
 
 export type SpecialForm = (
@@ -31,11 +30,6 @@ export type SpecialForm = (
   line: number,
   name: NameNode
 ) => Expression;
-
-export function requireArgumentCount(name: NameNode, values: Expression[], count: number): void {
-  if (values.length !== count)
-    reject(name.line, messages.wrongArgumentCount(name.identifier, count, values.length));
-}
 
 const lowerAssert: SpecialForm = (checker, values, line, name) => {
   requireArgumentCount(name, values, 1);
@@ -48,7 +42,7 @@ const lowerGet: SpecialForm = (checker, values, line, name) => {
   requireArgumentCount(name, values, 1);
   const [argument] = name.templateArguments ?? [];
   if (!argument || !('value' in argument)) return rejectUnsupported(line, '`get` without an index');
-  const index = Number(checkConstant(checker, argument.value));
+  const index = Number(checker.checkConstant(argument.value));
   const [object] = values;
   if (isLibraryClass(object.type, 'array'))
     return checkSubscript(checker, object, createConstant(index, INT, line), line);
@@ -82,8 +76,7 @@ const lowerInserter: SpecialForm = (checker, values, line, name) => {
     return rejectUnsupported(line, `\`${name.identifier}\` on a \`${self.name}\``);
   }
   const element = resolveTypeWord(checker, 'Element', { self, line });
-  const type = getLibraryType(
-    checker,
+  const type = checker.getLibraryType(
     isBack ? 'back_insert_iterator' : 'insert_iterator',
     [element],
     line

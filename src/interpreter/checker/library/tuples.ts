@@ -11,17 +11,13 @@ import {
 import type { ClassType, Field } from '../../typedTree/symbols';
 import { needsDestructor } from '../../typedTree/typeQueries';
 import { BOOL, byValue, VOID, type Type } from '../../typedTree/types';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
-import { findConstruction } from '../conversions/construction';
-import { convertToCondition, findConversion, Rank, type Conversion } from '../conversions/implicit';
-import { completeLayout, createClass } from '../declarations/classes';
-import { checkAssignment } from '../expressions/assignment';
-import { applyBinary } from '../expressions/binary';
-import { checkExpression } from '../expressions/expressions';
+import { convertToCondition, findConversion } from '../conversions/implicit';
+import { Rank, type Conversion } from '../conversions/ranks';
+import { completeLayout, createClass } from '../declarations/classTypes';
 import { createLogical, createNot } from '../expressions/operators';
 import { lookUpName, requireLibraryName } from '../names';
-import { bindOnce, referToField, toOwned, toValue } from '../values';
+import { bindOnce, getDecayedType, referToField, toOwned, toValue } from '../values';
 import { callPreludeFunction } from './prelude';
 
 const PAIR_FIELD_NAMES = ['first', 'second'];
@@ -112,7 +108,7 @@ export function findTupleConstruction(
       findConversion(checker, value, type.fields[index].type) ??
       (isList
         ? undefined
-        : findConstruction(checker, type.fields[index].type, [value], line, 'explicit')) ??
+        : checker.findConstruction(type.fields[index].type, [value], line, 'explicit')) ??
       []
   );
   if (conversions.length < values.length) return undefined;
@@ -171,7 +167,7 @@ export function compareTuples(
   const rightFields = listFields(checker, right, effects);
   if (leftFields.length !== rightFields.length) return undefined;
   const compare = (first: Expression, second: Expression) =>
-    convertToCondition(checker, applyBinary(checker, operator, first, second, line));
+    convertToCondition(checker, checker.applyBinary(operator, first, second, line));
   const result = leftFields.reduceRight<Expression | undefined>((rest, field, index) => {
     const comparison = compare(field, rightFields[index]);
     if (!rest) return comparison;
@@ -205,7 +201,7 @@ export function findTieAssignment(
   if (name.identifier !== 'tie' || lookUpName(checker, name)) return undefined;
   requireLibraryName(checker, name);
   const effects: Expression[] = [];
-  const source = checkExpression(checker, sourceNode);
+  const source = checker.checkExpression(sourceNode);
   if (source.kind === 'list') rejectUnsupported(line, 'assigning `{ }` to `tie`');
   const fields = listFields(checker, source, effects);
   if (fields.length !== target.values.length)
@@ -214,7 +210,7 @@ export function findTieAssignment(
     const isIgnored = node.kind === 'name' && node.name.identifier === 'ignore';
     if (!isIgnored)
       effects.push(
-        checkAssignment(checker, '=', checkExpression(checker, node), fields[index], line)
+        checker.checkAssignment('=', checker.checkExpression(node), fields[index], line)
       );
   });
   return createSequence(effects, createConstant(0, VOID, line));

@@ -18,7 +18,6 @@ import {
 } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { getTupleType } from './tuples';
-import { getLibraryType } from './types';
 
 /** `self` is the class of a member; `deduced` is the `T` of a free function. */
 export type TypeBindings = { self?: LibraryType; deduced?: Type; line: number };
@@ -47,13 +46,12 @@ function getIteratorType(checker: Checker, bindings: TypeBindings, isReverse: bo
   const element = getElementType(checker, bindings);
   const iteratorClass = self && getLibraryClass(self.className).iteratorClass;
   if (iteratorClass)
-    return getLibraryType(
-      checker,
+    return checker.getLibraryType(
       `${isReverse ? 'reverse_' : ''}${iteratorClass}`,
       [element],
       line
     );
-  if (isReverse) return getLibraryType(checker, 'reverse_iterator', [element], line);
+  if (isReverse) return checker.getLibraryType('reverse_iterator', [element], line);
   return { ...createPointerType(element), name: 'iterator', isIterator: true };
 }
 
@@ -78,9 +76,9 @@ export function resolveTypeWord(checker: Checker, word: string, bindings: TypeBi
     case 'Element':
       return getElementType(checker, bindings);
     case 'Elements':
-      return getLibraryType(checker, 'initializer_list', [resolve('Element')], line);
+      return checker.getLibraryType('initializer_list', [resolve('Element')], line);
     case 'Vector':
-      return getLibraryType(checker, 'vector', [resolve('T')], line);
+      return checker.getLibraryType('vector', [resolve('T')], line);
     case 'iterator':
     case 'reverse_iterator':
       return getIteratorType(checker, bindings, word !== 'iterator');
@@ -88,6 +86,6 @@ export function resolveTypeWord(checker: Checker, word: string, bindings: TypeBi
     case 'Predicate':
       return createPredicateType(resolve('T'), word === 'Less' ? 2 : 1);
     default:
-      return getLibraryType(checker, word, [], line);
+      return checker.getLibraryType(word, [], line);
   }
 }

@@ -13,15 +13,13 @@ import {
   type Type,
 } from '../../typedTree/types';
 import type { Checker } from '../checker';
-import { resolveType, resolveTypeName } from '../declarations/typeResolution';
-import { checkConstant } from '../expressions/expressions';
 import { requireLibraryName } from '../names';
 import { createContainerOrdering } from './orderings';
 import { findPreludeClass } from './prelude';
 import { getTupleType } from './tuples';
 import { resolveTypeWord } from './typeWords';
 
-type Options = { count?: number; comparator?: Type };
+export type LibraryTypeOptions = { count?: number; comparator?: Type };
 
 /** Containers copy and drop elements at other moments than libstdc++ does, so it must not show. */
 function rejectObservableElements(type: LibraryType, line: number): void {
@@ -38,7 +36,7 @@ export function getLibraryType(
   className: string,
   typeArguments: Type[],
   line: number,
-  options: Options = {}
+  options: LibraryTypeOptions = {}
 ): LibraryType {
   const { count, comparator } = options;
   const key = `${className}<${typeArguments.map(type => type.key).join()};${count};${comparator?.key}>`;
@@ -86,7 +84,7 @@ function resolveTypeArguments(
 ): Type[] {
   return templateArguments.map(argument => {
     if (!('type' in argument)) return reject(line, messages.expectedType('value'));
-    const { type, isReference } = resolveType(checker, argument.type);
+    const { type, isReference } = checker.resolveType(argument.type);
     return isReference ? rejectUnsupported(line, 'a reference inside `< >`') : type;
   });
 }
@@ -100,13 +98,12 @@ function instantiateClass(checker: Checker, segment: NameSegment, line: number):
   if (templateArguments.length > parameters.length)
     rejectUnsupported(line, `\`${identifier}\` with these arguments`);
   const typeArguments: Type[] = [];
-  const options: Options = {};
+  const options: LibraryTypeOptions = {};
   templateArguments.forEach((argument, index) => {
     const parameter = parameters[index];
     if (parameter === 'N') {
       options.count = Number(
-        checkConstant(
-          checker,
+        checker.checkConstant(
           'value' in argument ? argument.value : reject(line, messages.notConstant())
         )
       );
@@ -144,7 +141,7 @@ function resolveMemberType(checker: Checker, name: NameNode): Type {
 export function resolveQualifierType(checker: Checker, name: NameNode): Type {
   const qualifiers = name.qualifiers.slice(0, -1);
   const { identifier, templateArguments } = name.qualifiers[qualifiers.length];
-  return resolveTypeName(checker, { ...name, identifier, templateArguments, qualifiers }).type;
+  return checker.resolveTypeName({ ...name, identifier, templateArguments, qualifiers }).type;
 }
 
 export function hasTypeQualifier({ qualifiers }: NameNode): boolean {

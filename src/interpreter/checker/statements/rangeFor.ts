@@ -6,30 +6,26 @@ import { createConstant, type Expression } from '../../typedTree/expressions';
 import { createBlock, type Statement } from '../../typedTree/statements';
 import { byReference, byValue, INT } from '../../typedTree/types';
 import { callMethod, findMethods } from '../calls/methods';
-import { getDecayedType } from '../calls/templates';
 import type { Checker } from '../checker';
 import { convertTo, convertToCondition } from '../conversions/implicit';
 import { declareBinding, declareLocal } from '../declarations/bindings';
 import { declareWithValue } from '../declarations/variables';
-import { applyBinary } from '../expressions/binary';
-import { checkExpression } from '../expressions/expressions';
 import { checkSubscript } from '../expressions/members';
 import { checkUnary } from '../expressions/unary';
 import { callLibraryMember, hasLibraryMember } from '../library/members';
-import { getLibraryType } from '../library/types';
-import { referToVariable } from '../values';
-import { checkInLoop, withSetup } from './statements';
+import { getDecayedType, referToVariable } from '../values';
+import { checkInLoop, withSetup } from './substatements';
 
 type Traversal = { condition: Expression; step: Expression; element: Expression };
 
 function bindRange(checker: Checker, node: RangeForNode, setup: Statement[]): Expression {
-  let range = checkExpression(checker, node.range);
+  let range = checker.checkExpression(node.range);
   if (range.kind === 'list') {
     const first = range.operands[0] ?? reject(node.line, messages.cannotDeduce());
     range = convertTo(
       checker,
       range,
-      getLibraryType(checker, 'initializer_list', [getDecayedType(first)], node.line)
+      checker.getLibraryType('initializer_list', [getDecayedType(first)], node.line)
     );
   }
   if (range.kind === 'variable') return range;
@@ -76,7 +72,7 @@ function planTraversal(
   return {
     condition: convertToCondition(
       checker,
-      applyBinary(checker, length ? '<' : '!=', position, end, line)
+      checker.applyBinary(length ? '<' : '!=', position, end, line)
     ),
     step: checkUnary(checker, '++', position, line),
     element: length

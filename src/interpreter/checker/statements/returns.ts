@@ -5,9 +5,9 @@ import type { Statement, StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
 import { hasObservableCopy } from '../../typedTree/typeQueries';
 import { byValue, VOID } from '../../typedTree/types';
-import { getDecayedType } from '../calls/templates';
 import { UNDEDUCED, type Checker, type FunctionContext } from '../checker';
 import { convertForStorage } from '../conversions/implicit';
+import { getDecayedType } from '../values';
 
 export function checkReturn(
   checker: Checker,

@@ -2,29 +2,23 @@ import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { ConditionNode, IfNode, LoopNode, StatementNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
-import { createBlock, listChildStatements, type Statement } from '../../typedTree/statements';
+import { createBlock, type Statement } from '../../typedTree/statements';
 import type { Checker } from '../checker';
 import { convertToCondition } from '../conversions/implicit';
 import { checkDeclaration } from '../declarations/declarations';
 import { checkCondition } from '../expressions/binary';
-import { checkExpression } from '../expressions/expressions';
 import { createNot } from '../expressions/operators';
-import { checkName } from '../expressions/variables';
 import { checkRangeFor } from './rangeFor';
 import { checkReturn } from './returns';
+import {
+  checkBranch,
+  checkHeaderValue,
+  checkInLoop,
+  checkSubstatement,
+  withSetup,
+} from './substatements';
 import { checkSwitch } from './switch';
 import { checkTry } from './try';
-
-/** Checks the value in a statement's brackets, adding to `setup` the variable that it may declare. */
-export function checkHeaderValue(
-  checker: Checker,
-  node: ConditionNode,
-  setup: Statement[]
-): Expression {
-  if (node.kind !== 'variables') return checkExpression(checker, node);
-  setup.push(...checkDeclaration(checker, node));
-  return checkName(checker, node.declarators[0].name);
-}
 
 function checkHeaderCondition(
   checker: Checker,
@@ -33,45 +27,6 @@ function checkHeaderCondition(
 ): Expression {
   if (node.kind !== 'variables') return checkCondition(checker, node);
   return convertToCondition(checker, checkHeaderValue(checker, node, setup));
-}
-
-/** The body of an `if` or a loop, which is a scope even without braces. */
-function checkSubstatement(checker: Checker, node: StatementNode): Statement {
-  if (node.kind === 'label') rejectUnsupported(node.line, 'a label directly after `if` or a loop');
-  const nodes = node.kind === 'block' ? node.body : [node];
-  return createBlock(
-    checker.checkInNewScope(() => checkStatements(checker, nodes)),
-    node.line
-  );
-}
-
-/** The body shares the scope of the variables in the loop's brackets, so it cannot redeclare them. */
-function checkLoopBody(checker: Checker, node: StatementNode): Statement {
-  const body = checkSubstatement(checker, node);
-  for (const child of listChildStatements(body)) {
-    const name = child.kind === 'declaration' ? child.variable.name : '';
-    if (checker.scope.entities.has(name)) reject(child.line, messages.redeclaration(name));
-  }
-  return body;
-}
-
-export function checkBranch(checker: Checker, node: StatementNode): Statement {
-  return checker.unassignedReads.checkBranch(() => checkSubstatement(checker, node));
-}
-
-export function checkInLoop<Result>(
-  checker: Checker,
-  check: (checkBody: (node: StatementNode) => Statement) => Result
-) {
-  checker.context.loopDepth++;
-  const result = check(node => checkLoopBody(checker, node));
-  checker.context.loopDepth--;
-  checker.unassignedReads.finishLoop();
-  return result;
-}
-
-export function withSetup(setup: Statement[], statement: Statement): Statement {
-  return setup.length > 0 ? createBlock([...setup, statement], statement.line) : statement;
 }
 
 function checkIf(checker: Checker, node: IfNode): Statement {
@@ -96,7 +51,7 @@ function checkLoop(checker: Checker, node: LoopNode): Statement {
     const condition =
       node.condition && checkHeaderCondition(checker, node.condition, conditionSetup);
     const body = doBody ?? checkBody(node.body);
-    const step = node.step && checkExpression(checker, node.step);
+    const step = node.step && checker.checkExpression(node.step);
     // `while (cin >> x);` does its work in the condition, so its empty body is deliberate.
     const isDeliberate = keyword !== 'for' && condition?.hasSideEffects;
     if (node.body.kind === 'empty' && !isDeliberate)
@@ -124,7 +79,7 @@ function checkExpressionStatement(
   checker: Checker,
   node: StatementNode & { kind: 'expression' }
 ): Statement {
-  const value = checkExpression(checker, node.expression);
+  const value = checker.checkExpression(node.expression);
   if (value.type.kind === 'overloadSet' || value.kind === 'list')
     reject(node.line, messages.methodNotCalled(value.type.name.replace('()', '')));
   return { kind: 'expression', line: node.line, value };
@@ -154,7 +109,7 @@ export function checkStatement(checker: Checker, node: StatementNode): Statement
     case 'try':
       return checkTry(checker, node);
     case 'return':
-      return [checkReturn(checker, node.value && checkExpression(checker, node.value), line)];
+      return [checkReturn(checker, node.value && checker.checkExpression(node.value), line)];
     case 'case':
       if (switchDepth > 0) rejectUnsupported(line, 'a `case` inside another statement');
       return reject(line, messages.caseOutsideSwitch());

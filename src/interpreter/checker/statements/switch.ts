@@ -8,9 +8,8 @@ import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
 import { convertArithmetic, promoteType } from '../conversions/arithmetic';
 import { toBuiltinOperand } from '../expressions/binary';
-import { checkConstant } from '../expressions/expressions';
 import { rejectSkippedInitialization } from './controlFlow';
-import { checkHeaderValue, checkStatement, withSetup } from './statements';
+import { checkHeaderValue, withSetup } from './substatements';
 
 const MAX_CASE_RANGE_LENGTH = 1000;
 
@@ -21,9 +20,9 @@ function listCaseConstants(
   type: Type
 ): (Constant | undefined)[] {
   if (!value) return [undefined];
-  const first = foldConversion(checkConstant(checker, value), type, type);
+  const first = foldConversion(checker.checkConstant(value), type, type);
   if (!lastValue) return [first];
-  const length = Number(checkConstant(checker, lastValue)) - Number(first) + 1;
+  const length = Number(checker.checkConstant(lastValue)) - Number(first) + 1;
   if (length > MAX_CASE_RANGE_LENGTH || typeof first === 'bigint')
     rejectUnsupported(line, 'a `case` with such a wide range');
   return Array.from({ length }, (_, offset) => first + offset);
@@ -41,7 +40,7 @@ export function checkSwitch(checker: Checker, node: SwitchNode): Statement {
   checker.unassignedReads.checkBranch(() => {
     for (const child of node.body.body) {
       if (child.kind !== 'case') {
-        body.push(...checkStatement(checker, child));
+        body.push(...checker.checkStatement(child));
         continue;
       }
       rejectSkippedInitialization(body, child.line);

@@ -7,7 +7,7 @@ import { declareLocal } from '../declarations/bindings';
 import { resolveParameterType } from '../declarations/functions';
 import { registerLibraryExceptions } from '../library/prelude';
 import { referToVariable } from '../values';
-import { checkBranch } from './statements';
+import { checkBranch } from './substatements';
 
 function checkHandler(checker: Checker, { parameter, body }: TryNode['handlers'][number]): Handler {
   const declared = parameter && resolveParameterType(checker, parameter.type);
