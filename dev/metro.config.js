@@ -10,8 +10,4 @@ config.watchFolders.push(...['app', 'assets', 'src'].map(name => path.join(__dir
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
-// The interpreter's stages are mutually recursive, as the C++ grammar is. Their modules call each
-// other only inside functions, so the load order does not matter.
-config.resolver.requireCycleIgnorePatterns.push(/(^|[/\\])src[/\\]interpreter[/\\]/);
-
 module.exports = getBundleModeMetroConfig(config);
