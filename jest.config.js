@@ -21,7 +21,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   // A cold run transforms React Native inside the first test of each file.
-  testTimeout: 180_000,
+  testTimeout: 600_000,
   // The default leaves a core idle, which on a two-core machine doubles the run time.
   maxWorkers: Math.min(availableParallelism(), 8),
   projects: [
