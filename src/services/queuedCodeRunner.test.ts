@@ -8,7 +8,8 @@ const request = {
 };
 
 test('a trace keeps the identity of a value that a step did not change', async () => {
-  const { steps } = await createQueuedCodeRunner(async job => executeJob(job)).trace(request);
+  const trace = await createQueuedCodeRunner(async job => executeJob(job)).trace(request);
+  const steps = Array.from({ length: trace.stepCount }, (_, index) => trace.getStep(index));
   const [before, after] = [4, 5].map(
     line => steps.find(step => step.line === line).frames[0].variables[0].value
   );
@@ -31,4 +32,9 @@ test('a worker fault gives an internal error, and the next request still runs', 
   const runner = createQueuedCodeRunner(sendJob);
   const results = await Promise.all([runner.run(request), runner.run(request)]);
   expect(results).toMatchObject([{ error: { kind: 'internal' } }, { stdout: '2' }]);
+});
+
+test('a worker fault during a trace gives an internal error and no steps', async () => {
+  const runner = createQueuedCodeRunner(() => Promise.reject(new Error('fault')));
+  expect(await runner.trace(request)).toMatchObject({ error: { kind: 'internal' }, stepCount: 0 });
 });

@@ -1,9 +1,10 @@
-import { parse } from '@ungap/structured-clone/json';
+import { parse, stringify } from '@ungap/structured-clone/json';
 
-import type { RunError, TraceResult } from '@/interpreter/types';
+import type { RunError, RunResult } from '@/interpreter/types';
 
 import type { CodeRunner } from './codeRunner';
 import type { RunnerJob } from './runnerJob';
+import { decodeTrace, encodeTrace } from './traceTransfer';
 
 /** Resolves to what `executeJob` returns, or to undefined if `signal` ended the job without it. */
 export type JobSender = (job: RunnerJob, signal?: AbortSignal) => Promise<string | undefined>;
@@ -21,28 +22,30 @@ const WORKER_ERROR: RunError = {
   hint: 'It isn’t your fault, and your code is safe. Please try again.',
 };
 
-function createFailure(error: RunError): TraceResult {
-  return {
+/** What `executeJob` would return for a job in `mode` that ended with `error` before any output. */
+function encodeFailure(mode: RunnerJob['mode'], error: RunError): string {
+  const result: RunResult = {
     stdout: '',
     isTruncated: false,
     isInputExhausted: false,
     warnings: [],
     error,
-    steps: [],
-    isTraceCapped: false,
   };
+  return mode === 'trace'
+    ? encodeTrace({ ...result, steps: [], isTraceCapped: false })
+    : stringify(result);
 }
 
 /** A runner that sends one job at a time, in call order, and never rejects. */
 export function createQueuedCodeRunner(sendJob: JobSender): CodeRunner {
   let lastJob: Promise<unknown> = Promise.resolve();
 
-  async function runJob(job: RunnerJob, signal?: AbortSignal): Promise<TraceResult> {
+  async function runJob(job: RunnerJob, signal?: AbortSignal): Promise<string> {
     try {
       const encodedResult = signal?.aborted ? undefined : await sendJob(job, signal);
-      return encodedResult === undefined ? createFailure(CANCELLED_ERROR) : parse(encodedResult);
+      return encodedResult ?? encodeFailure(job.mode, CANCELLED_ERROR);
     } catch {
-      return createFailure(WORKER_ERROR);
+      return encodeFailure(job.mode, WORKER_ERROR);
     }
   }
 
@@ -53,7 +56,9 @@ export function createQueuedCodeRunner(sendJob: JobSender): CodeRunner {
   }
 
   return {
-    run: ({ source, stdin }, signal) => enqueueJob({ mode: 'run', source, stdin }, signal),
-    trace: ({ source, stdin }, signal) => enqueueJob({ mode: 'trace', source, stdin }, signal),
+    run: ({ source, stdin }, signal) =>
+      enqueueJob({ mode: 'run', source, stdin }, signal).then(parse),
+    trace: ({ source, stdin }, signal) =>
+      enqueueJob({ mode: 'trace', source, stdin }, signal).then(decodeTrace),
   };
 }

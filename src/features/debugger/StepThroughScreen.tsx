@@ -48,7 +48,7 @@ export function StepThroughScreen() {
       <Header title="Step through" dismissal="close" />
       <QueryView query={query}>
         {recording => {
-          if (recording?.trace.steps.length) return <TracePlayer {...recording} />;
+          if (recording?.trace.stepCount) return <TracePlayer {...recording} />;
           if (!recording?.trace.error) return <EmptyTrace />;
           return <FailedTrace code={recording.code} error={recording.trace.error} />;
         }}

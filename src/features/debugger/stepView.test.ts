@@ -1,4 +1,5 @@
 import { traceProgram } from '@/interpreter';
+import { CHUNK_STEP_COUNT, decodeTrace, encodeTrace } from '@/services/traceTransfer';
 
 import { createStepView } from './stepView';
 
@@ -11,7 +12,7 @@ function traceBody(body, declarations = '') {
   /** The view after the last step on the line that contains `text`. */
   const viewAfter = (text, callId) =>
     createStepView(
-      trace,
+      decodeTrace(encodeTrace(trace)),
       trace.steps.findLastIndex(step => step.line === getLine(text)),
       callId
     );
@@ -108,4 +109,12 @@ test('long output is cut to its last lines', () => {
     output: expect.stringMatching(/^39\n[\d\n]*49\n$/),
     isOutputCut: true,
   });
+});
+
+test('the first step of a chunk marks only the variable that it assigns', () => {
+  const { trace } = traceBody(`int a[2] = {1, 2}, b = 0;\n${'b++;\n'.repeat(CHUNK_STEP_COUNT)}`);
+
+  const { locals } = createStepView(decodeTrace(encodeTrace(trace)), CHUNK_STEP_COUNT);
+
+  expect(getChangedNames([...locals[0].cells, locals[1]])).toEqual(['b']);
 });

@@ -1,4 +1,5 @@
-import type { TraceFrame, TraceResult, TraceVariable } from '@/interpreter/types';
+import type { TraceFrame, TraceVariable } from '@/interpreter/types';
+import type { Trace } from '@/services/codeRunner';
 
 import { createValueView, type ValueView } from './valueViews';
 
@@ -29,9 +30,9 @@ function createVariableViews(variables: TraceVariable[], previousVariables: Trac
  * Reads only the step at `stepIndex` and the one before it, so every seek costs the same. Shows the
  * call with `callId` if it is on the stack, and otherwise the innermost call.
  */
-export function createStepView(trace: TraceResult, stepIndex: number, callId?: number): StepView {
-  const { frames, globals, stdoutLength } = trace.steps[stepIndex];
-  const previousStep = stepIndex > 0 ? trace.steps[stepIndex - 1] : undefined;
+export function createStepView(trace: Trace, stepIndex: number, callId?: number): StepView {
+  const { frames, globals, stdoutLength } = trace.getStep(stepIndex);
+  const previousStep = stepIndex > 0 ? trace.getStep(stepIndex - 1) : undefined;
   const frame: TraceFrame | undefined =
     frames.find(candidate => candidate.callId === callId) ?? frames[frames.length - 1];
   const previousFrame = previousStep?.frames.find(candidate => candidate.callId === frame?.callId);

@@ -1,17 +1,17 @@
 import { RunErrorNotice } from '@/components/code/RunErrorNotice';
 import { Notice, Text } from '@/components/ui';
-import type { TraceResult } from '@/interpreter/types';
+import type { Trace } from '@/services/codeRunner';
 
 /** How the run ended, shown at the last recorded step. */
-export function EndNotices({ trace }: { trace: TraceResult }) {
-  const { error, steps, isTraceCapped, isInputExhausted, isTruncated } = trace;
+export function EndNotices({ trace }: { trace: Trace }) {
+  const { error, stepCount, isTraceCapped, isInputExhausted, isTruncated } = trace;
   return (
     <>
       {isTraceCapped && (
         <Notice tone="info" icon="scissors" title="The recording stops here">
           <Text>
-            These were the first {steps.length.toLocaleString('en-GB')} steps. Try a smaller input
-            to see the whole run.
+            These were the first {stepCount.toLocaleString('en-GB')} steps. Try a smaller input to
+            see the whole run.
           </Text>
         </Notice>
       )}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { BacktickText } from '@/components/markdown/InlineCode';
@@ -7,7 +7,7 @@ import { Transport } from '@/components/playback/Transport';
 import { useIsShortWindow } from '@/components/playback/useIsShortWindow';
 import { usePlayback } from '@/components/playback/usePlayback';
 import { Button, Card, Notice, screenStyles, Text } from '@/components/ui';
-import type { TraceResult } from '@/interpreter/types';
+import type { Trace } from '@/services/codeRunner';
 import { spacing } from '@/theme';
 
 import { createStepView } from '../stepView';
@@ -29,14 +29,14 @@ function VariableSection({ title, views }: { title: string; views: ValueView[] }
 }
 
 /** `trace` must have at least one step. */
-export function TracePlayer({ code, trace }: { code: string; trace: TraceResult }) {
-  const playback = usePlayback(trace.steps.length);
+export function TracePlayer({ code, trace }: { code: string; trace: Trace }) {
+  const playback = usePlayback(trace.stepCount);
   const { stepIndex, lastIndex } = playback;
   const isShortWindow = useIsShortWindow();
   const [selectedCallId, setSelectedCallId] = useState<number>();
   const details = useRef<ScrollViewInstance>(null);
-  const overflowIndex = useMemo(() => trace.steps.findIndex(step => step.overflowNote), [trace]);
-  const step = trace.steps[stepIndex];
+  const { firstOverflowIndex } = trace;
+  const step = trace.getStep(stepIndex);
   const { frame, locals, globals, output, isOutputCut } = createStepView(
     trace,
     stepIndex,
@@ -74,13 +74,13 @@ export function TracePlayer({ code, trace }: { code: string; trace: TraceResult 
             </Notice>
           )}
           {isLastStep && <EndNotices trace={trace} />}
-          {overflowIndex >= 0 && step.overflowNote === undefined && (
+          {firstOverflowIndex >= 0 && step.overflowNote === undefined && (
             <Button
-              label={`Go to the overflow at step ${overflowIndex + 1}`}
+              label={`Go to the overflow at step ${firstOverflowIndex + 1}`}
               icon="alert-circle"
               variant="secondary"
               isCompact
-              onPress={() => playback.seek(overflowIndex)}
+              onPress={() => playback.seek(firstOverflowIndex)}
             />
           )}
           {frame && (
