@@ -22,7 +22,7 @@ function callMain(checker: Checker, declarations: DeclarationNode[]): Statement 
   }
   const { symbol } = entity.overloads[0];
   const { line } = symbol;
-  if (symbol.result.type !== INT) reject(line, messages.mainResultType());
+  if (symbol.result.type !== INT || symbol.result.isConst) reject(line, messages.mainResultType());
   const hasObjectParameter = symbol.parameterTypes.some(
     ({ type, isReference }) => isReference || isObjectType(type)
   );

@@ -86,6 +86,14 @@ function toAssignedLocation(checker: Checker, assignment: Expression): Expressio
   return createSequence([...effects, { ...assignment, operands: [location, value] }], location);
 }
 
+/** The variable that `n`, `++n` or `n = 1` stands for. */
+export function findDenotedVariable(expression: Expression): Variable | undefined {
+  if (expression.kind === 'variable') return expression.variable;
+  const { kind, isLvalue, operands } = expression;
+  const isAssignment = isLvalue && (kind === 'update' || kind === 'assign');
+  return isAssignment ? findDenotedVariable(operands[0]) : undefined;
+}
+
 /** Rewrites an lvalue that is the result of an operator as one that names storage. */
 export function toLocation(checker: Checker, lvalue: Expression): Expression {
   const { operands } = lvalue;
@@ -112,12 +120,20 @@ export function toLocation(checker: Checker, lvalue: Expression): Expression {
   }
 }
 
+function isContainerKey(target: Expression): boolean {
+  const ownerType = target.operands[0]?.type;
+  if (target.kind === 'field')
+    return target.field.isConst && ownerType.kind === 'class' && ownerType.tupleKind === 'pair';
+  return ownerType?.kind === 'library' && ownerType.className.endsWith('const_node_iterator');
+}
+
 /** Returns the location that a write to `target` changes, or rejects the write. */
 export function requireModifiable(checker: Checker, target: Expression): Expression {
   const { line, type } = target;
   if (type.kind === 'array') reject(line, messages.arrayAssignment());
   if (!target.isLvalue && !isObjectType(type)) reject(line, messages.notAssignable());
   if (target.isConst) {
+    if (isContainerKey(target)) reject(line, messages.keyAssignment());
     reject(line, messages.constAssignment(target.kind === 'variable' ? target.variable.name : ''));
   }
   checker.unassignedReads.noteAssignment(target);

@@ -72,7 +72,8 @@ const CPP_FUNCTIONS: Record<string, OperationTable> = {
     'double stod(text, size_t*?)': 'numbers.parseString("stod",$0,$1,undefined,$line)',
     'long double stold(text, size_t*?)': 'numbers.parseString("stold",$0,$1,undefined,$line)',
     'float stof(text, size_t*?)': 'math.fround(numbers.parseString("stof",$0,$1,undefined,$line))',
-    'Self& getline(istream&, string&, char?)': '$1.setText($0.input.readLine($1.getText(),$2))',
+    'Self& getline(istream&, string&, exact char?)':
+      '$1.setText($0.input.readLine($1.getText(),$2))',
   },
   iomanip: {
     'manipulator setw(int) const': 'manipulators.setWidth($0)',

@@ -836,3 +836,55 @@
     int main() {
         cout << left + 1;
     }
+
+- name: assignment to the key of a map entry
+  line: 5
+  mentions: ['key', 'Erase']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      map<int, int> m = {{1, 2}};
+      for (auto& entry : m) entry.first = 5;
+    }
+
+- name: assignment to a set element
+  line: 5
+  mentions: ['`set`', 'Erase']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      set<int> s = {1};
+      *s.begin() = 5;
+    }
+
+- name: comma before endl
+  line: 4
+  mentions: ['`endl`', '`<<`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      cout << 1, endl;
+    }
+
+- name: const vector elements
+  line: 4
+  mentions: ['`const`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      vector<const int> v;
+    }
+
+- name: misspelt ios flag
+  line: 4
+  mentions: ['`fixed`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      cout.setf(ios::Fixed);
+    }

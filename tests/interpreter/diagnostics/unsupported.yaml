@@ -72,3 +72,13 @@
     int main() {
         asm("nop");
     }
+
+- name: a variable changed in one argument of swap and read in the other
+  line: 5
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      int a[3] = {1, 2, 3}, i = 0;
+      swap(a[i], a[++i]);
+    }

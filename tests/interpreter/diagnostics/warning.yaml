@@ -76,3 +76,24 @@
         long long n = 0;
         scanf("%d", &n);
     }
+
+- name: comma between the targets of cin
+  line: 5
+  mentions: ['comma', '`>>`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      int a = 0, b = 0;
+      cin >> a, b;
+    }
+
+- name: library function named without a call
+  line: 4
+  mentions: ['`getchar`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      getchar;
+    }

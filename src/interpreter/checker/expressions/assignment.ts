@@ -2,10 +2,12 @@ import { messages } from '../../diagnostics/catalogue';
 import { reject } from '../../diagnostics/programError';
 import {
   createExpression,
+  createPureIntrinsic,
   createSequence,
   markLvalue,
   type Expression,
 } from '../../typedTree/expressions';
+import { visitOperands } from '../../typedTree/statements';
 import { isLibraryClass, isObjectType, isStreamType } from '../../typedTree/typeQueries';
 import type { Checker } from '../checker';
 import { convertTo } from '../conversions/implicit';
@@ -15,6 +17,7 @@ import { callPreludeFunction } from '../library/prelude';
 import { bindOnce, requireModifiable, toOwned, toValue } from '../values';
 import { rejectOperands } from './binary';
 import { findUserOperation } from './overloadedOperators';
+import { findConflict, orderAssignedValue } from './unsequenced';
 
 /** Replaces the scalar `target` with what `computeValue` makes of its current value. */
 export function createUpdate(
@@ -41,16 +44,37 @@ export function createUpdate(
   return createSequence(effects, isPostfix ? update : markLvalue(update, false));
 }
 
+/** In `v[n] = f()` and `a[n] = {f()}`, g++ reads the index before `f` can change a global `n`. */
+function bindIndex(checker: Checker, target: Expression, value: Expression, effects: Expression[]) {
+  const isSubscript = target.kind === 'intrinsic' && target.template.subscriptOf !== undefined;
+  const isIndexFirst = isSubscript
+    ? value.kind === 'call'
+    : target.kind === 'element' && value.kind === 'aggregate' && value.hasSideEffects;
+  if (!isIndexFirst || target.hasSideEffects) return target;
+  const [container, index] = target.operands;
+  let readsGlobal = false;
+  visitOperands(index, node => (readsGlobal ||= node.kind === 'variable' && !node.variable.owner));
+  if (!readsGlobal) return target;
+  const boundIndex = bindOnce(
+    checker,
+    createPureIntrinsic('$0', index.type, index.line, [index]),
+    effects
+  );
+  return { ...target, operands: [container, boundIndex] };
+}
+
 function createAssignment(checker: Checker, target: Expression, source: Expression, line: number) {
   const { type } = target;
   // The target is checked first for a better message, but counts as assigned only after the read.
   if (type.kind === 'array' || target.isConst || !target.isLvalue)
     requireModifiable(checker, target);
   if (isStreamType(type)) reject(line, messages.streamCopy());
-  const converted = convertTo(checker, source, type);
+  const effects: Expression[] = [];
+  const converted = orderAssignedValue(checker, target, convertTo(checker, source, type), effects);
   const value = isObjectType(type) ? converted : toOwned(converted);
-  const operands = [requireModifiable(checker, target), value];
-  return markLvalue(createExpression({ kind: 'assign' }, type, line, operands), false);
+  const location = bindIndex(checker, requireModifiable(checker, target), value, effects);
+  const assignment = createExpression({ kind: 'assign' }, type, line, [location, value]);
+  return createSequence(effects, markLvalue(assignment, false));
 }
 
 export function checkAssignment(
@@ -81,7 +105,8 @@ export function checkAssignment(
   // In `total += f()`, g++ calls `f` before it reads `total`, which `f` may change.
   const effects: Expression[] = [];
   const isOrderVisible =
-    source.hasSideEffects || (target.kind === 'intrinsic' && target.hasSideEffects);
+    source.hasSideEffects ||
+    (target.kind === 'intrinsic' && target.hasSideEffects && !findConflict(target, source));
   const operand = isOrderVisible ? bindOnce(checker, toValue(checker, source), effects) : source;
   const computeValue = (current: Expression) =>
     checker.applyBinary(operator.slice(0, -1), current, operand, line);

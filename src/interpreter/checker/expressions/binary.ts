@@ -15,6 +15,7 @@ import { findTieAssignment } from '../library/tuples';
 import { toValue } from '../values';
 import { createLogical, findBuiltinOperation } from './operators';
 import { findUserOperation } from './overloadedOperators';
+import { orderOperands } from './unsequenced';
 
 export function rejectOperands(
   operator: string,
@@ -101,5 +102,7 @@ export function checkBinary(
   const right = checker.checkExpression(node.right);
   if (operator === ',') return createSequence([left], right);
   if (isAssignmentOperator(operator)) return checker.checkAssignment(operator, left, right, line);
-  return applyBinary(checker, operator, left, right, line);
+  return orderOperands(checker, left, right, (first, second) =>
+    applyBinary(checker, operator, first, second, line)
+  );
 }

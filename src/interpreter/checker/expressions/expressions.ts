@@ -27,7 +27,7 @@ import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
 import { convertArithmetic } from '../conversions/arithmetic';
 import { castTo } from '../conversions/casts';
-import { referToVariable, takeAddress, toValue } from '../values';
+import { findDenotedVariable, referToVariable, takeAddress, toValue } from '../values';
 import { checkBinary } from './binary';
 import { checkConditional } from './conditional';
 import { checkThrow } from './exceptions';
@@ -36,6 +36,7 @@ import { checkLambda } from './lambdas';
 import { checkMember, checkSubscript } from './members';
 import { createArithmetic } from './operators';
 import { checkUnary } from './unary';
+import { rejectConflictingValues } from './unsequenced';
 import { checkName, findSelf } from './variables';
 
 export function createStringLiteral(bytes: string, line: number): Expression {
@@ -48,6 +49,7 @@ export function createList(
   line: number,
   designators?: (string | undefined)[]
 ): Expression {
+  rejectConflictingValues(values, (value, isFirst) => isFirst && value.kind === 'variable');
   return createExpression({ kind: 'list', designators }, LIST, line, values);
 }
 
@@ -155,7 +157,9 @@ export function checkExpression(checker: Checker, node: ExpressionNode): Express
 }
 
 export function checkExpressions(checker: Checker, nodes: ExpressionNode[]): Expression[] {
-  return nodes.map(node => checkExpression(checker, node));
+  const values = nodes.map(node => checkExpression(checker, node));
+  rejectConflictingValues(values, value => value.hasSideEffects && !!findDenotedVariable(value));
+  return values;
 }
 
 /** Evaluates an integer or enum constant, as in a `case` label. */

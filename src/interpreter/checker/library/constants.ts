@@ -1,6 +1,7 @@
 /** Library names used as values: `cout`, `INT_MAX`, `string::npos`, `numeric_limits<int>::max()`. */
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import { findNearestName } from '../../diagnostics/spelling';
 import { FLOAT_LIMITS, LIBRARY_CONSTANTS, STATIC_CONSTANTS } from '../../library/constants';
 import { getLibraryNameKind } from '../../library/names';
 import type { LibraryConstant } from '../../library/tableTypes';
@@ -44,6 +45,17 @@ function findNumericLimit(type: Type, name: string) {
   );
 }
 
+/** A name close to a known one is a misspelling, and any other may be valid C++. */
+function rejectStaticMember(owner: string, identifier: string, line: number): never {
+  const knownNames = [...STATIC_CONSTANTS.keys(), 'sync_with_stdio'].filter(
+    name => name.length > 3 && name !== identifier
+  );
+  const suggestion =
+    /^(ios|ios_base|string)$/.test(owner) && findNearestName(identifier, knownNames);
+  if (suggestion) reject(line, messages.unknownMember(owner, identifier, suggestion));
+  return rejectUnsupported(line, `\`${owner}::${identifier}\``);
+}
+
 export function callStaticMember(
   checker: Checker,
   name: NameNode,
@@ -67,7 +79,7 @@ export function callStaticMember(
     );
     return callLibraryMember(checker, stream, identifier, values, line);
   }
-  return rejectUnsupported(line, `\`${owner.identifier}::${identifier}\``);
+  return rejectStaticMember(owner.identifier, identifier, line);
 }
 
 /** Also serves `s.npos`. */
@@ -88,10 +100,14 @@ export function checkLibraryValue(checker: Checker, name: NameNode): Expression 
   const { identifier, qualifiers, line } = name;
   if (hasTypeQualifier(name)) {
     const ownerName = qualifiers[qualifiers.length - 1].identifier;
+    if (identifier === 'sync_with_stdio')
+      return createOverloadSet(identifier, line, (values, callLine) =>
+        callStaticMember(checker, name, values, callLine)
+      );
     const constant =
       ownerName !== 'numeric_limits' &&
       findStaticConstant(checker, resolveQualifierType(checker, name), identifier, line);
-    return constant || rejectUnsupported(line, `\`${ownerName}::${identifier}\``);
+    return constant || rejectStaticMember(ownerName, identifier, line);
   }
   requireLibraryName(checker, name);
   const constant = LIBRARY_CONSTANTS.get(identifier);

@@ -10,6 +10,7 @@ import { INT, type Type } from '../../typedTree/types';
 import { callFunction, listFunctionCandidates } from '../calls/functionCalls';
 import { findBestMatch, rejectCall } from '../calls/overloads';
 import type { Checker } from '../checker';
+import { rejectConflictingValues } from '../expressions/unsequenced';
 import { isInStd, requireLibraryName } from '../names';
 import { getDecayedType } from '../values';
 import { callStaticMember } from './constants';
@@ -24,6 +25,8 @@ import {
 } from './signatures';
 import { findSpecialForm } from './specialForms';
 import { hasTypeQualifier } from './types';
+
+const REFERENCE_TAKING_NAMES = /^(min|max|swap|make_pair|make_tuple)$/;
 
 /** Deduces `T` from the first argument. Returns null if the signature has a `T` that it cannot be. */
 function deduceElementType(
@@ -125,6 +128,7 @@ export function applyLibraryFunction(
   line: number
 ): Expression {
   const { identifier } = name;
+  if (REFERENCE_TAKING_NAMES.test(identifier)) rejectConflictingValues(values, () => true);
   const specialForm = findSpecialForm(identifier);
   if (specialForm) return specialForm(checker, values, line, name);
   const [first, second] = values;

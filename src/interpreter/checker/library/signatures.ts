@@ -29,6 +29,7 @@ import type { Entity, Scope } from '../scope';
 import {
   bindOnce,
   createTraits,
+  findDenotedVariable,
   getDecayedType,
   requireModifiable,
   toOwned,
@@ -53,6 +54,9 @@ export type LibraryCandidate = Candidate & { signature: Signature; bindings: Typ
 export type LibraryMatch = { isExact: boolean; apply: () => Expression };
 
 const SIGNATURE = /^(.+?) (operator[^(]+|\w+)\((.*)\)( const)?$/;
+
+/** The parameters that are references in libstdc++. */
+const REFERENCE_WORD = /(&|\b(T|Element|Scalar))$/;
 
 /** No container can hold more elements than this within the memory limit. */
 const SIZE_RANGE = [0, 2 ** 30] as const;
@@ -134,6 +138,9 @@ function convertOperands(
     const value = conversion.apply();
     const { type, isReference } = parameterTypes[index];
     const isBorrowed = signature.parameterWords[index].endsWith('&');
+    const variable = findDenotedVariable(value);
+    if (variable && REFERENCE_WORD.test(signature.parameterWords[index]))
+      checker.referencedVariables.add(variable);
     if (isReference && !isObjectType(type)) locationIndices.push(operands.length);
     if (isReference) operands.push(requireModifiable(checker, value));
     else if (isBorrowed)
@@ -212,8 +219,8 @@ function hasExactArguments(
   return signature.parameterWords.every(
     (word, index) =>
       !word.startsWith('exact ') ||
-      (index < values.length &&
-        isSameType(getDecayedType(values[index]), parameterTypes[index].type))
+      index >= values.length ||
+      isSameType(getDecayedType(values[index]), parameterTypes[index].type)
   );
 }
 

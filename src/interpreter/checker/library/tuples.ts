@@ -22,24 +22,28 @@ import { callPreludeFunction } from './prelude';
 
 const PAIR_FIELD_NAMES = ['first', 'second'];
 
+/** `hasConstKey` makes the `pair<const K, V>` that a map holds. */
 export function getTupleType(
   checker: Checker,
   tupleKind: 'pair' | 'tuple',
-  fieldTypes: Type[]
+  fieldTypes: Type[],
+  hasConstKey = false
 ): ClassType {
-  const key = `${tupleKind}<${fieldTypes.map(type => type.key).join()}>`;
+  const opening = `${tupleKind}<${hasConstKey ? 'const ' : ''}`;
+  const key = `${opening}${fieldTypes.map(type => type.key).join()}>`;
   const interned = checker.internedTypes.get(key);
   if (interned?.kind === 'class') return interned;
   const type = createClass(
     checker,
-    `${tupleKind}<${fieldTypes.map(({ name }) => name).join(', ')}>`,
+    `${opening}${fieldTypes.map(({ name }) => name).join(', ')}>`,
     checker.libraryScope
   );
   type.tupleKind = tupleKind;
   type.fields = fieldTypes.map((fieldType, index): Field => {
     const name = tupleKind === 'pair' ? PAIR_FIELD_NAMES[index] : String(index);
     const property = tupleKind === 'pair' ? name : `item${index}_`;
-    return { ...byValue(fieldType), name, property, access: 'public', isMutable: false };
+    const isConst = hasConstKey && index === 0;
+    return { ...byValue(fieldType), isConst, name, property, access: 'public', isMutable: false };
   });
   for (const field of type.fields)
     checker.getClassDetails(type).scope.entities.set(field.name, { kind: 'field', field });

@@ -38,7 +38,7 @@ export function createPredicateType(element: Type, arity: number): FunctionType 
 function getElementType(checker: Checker, { self, deduced }: TypeBindings): Type {
   if (!self) return deduced ?? CHAR;
   const [first = CHAR, second] = self.typeArguments;
-  return second ? getTupleType(checker, 'pair', [first, second]) : first;
+  return second ? getTupleType(checker, 'pair', [first, second], true) : first;
 }
 
 function getIteratorType(checker: Checker, bindings: TypeBindings, isReverse: boolean): Type {

@@ -3,12 +3,13 @@ import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import { findLibraryClass, getLibraryClass } from '../../library/classes';
 import { MEMBER_TYPE_WORDS, TYPE_ALIASES } from '../../library/typeAliases';
-import type { NameNode, NameSegment } from '../../parser/ast';
+import { type NameNode, type NameSegment, type TemplateArgumentNode } from '../../parser/ast';
 import { isUnobservable } from '../../typedTree/effects';
 import { containsType, getSize } from '../../typedTree/typeQueries';
 import {
   createFunctionType,
   getBuiltinType,
+  VOID,
   type LibraryType,
   type Type,
 } from '../../typedTree/types';
@@ -66,8 +67,7 @@ export function getLibraryType(
   };
   checker.internedTypes.set(key, type);
   if (type.isHandle) return type;
-  if (typeArguments.some(({ kind }) => kind === 'array' || kind === 'void'))
-    rejectUnsupported(line, `\`${name}\``);
+  if (typeArguments.some(({ kind }) => kind === 'array')) rejectUnsupported(line, `\`${name}\``);
   checker.finalChecks.push(() => {
     rejectObservableElements(type, line);
     // The element's `operator<` may be declared after the container.
@@ -75,6 +75,10 @@ export function getLibraryType(
       type.ordering = createContainerOrdering(checker, typeArguments[0], comparator, line);
   });
   return type;
+}
+
+function isConstArgument(argument: TemplateArgumentNode | undefined): boolean {
+  return argument !== undefined && 'type' in argument && argument.type.kind === 'const';
 }
 
 function resolveTypeArguments(
@@ -115,6 +119,11 @@ function instantiateClass(checker: Checker, segment: NameSegment, line: number):
       { identifier, templateArguments: [argument] },
       line
     );
+    const isElement = index === 0 && parameters[1] !== 'V' && parameter !== 'T?';
+    if (type === VOID && parameter !== 'T?') reject(line, messages.voidVariable());
+    if (isConstArgument(argument) && parameter === 'V') rejectUnsupported(line, '`const` values');
+    if (isConstArgument(argument) && isElement && identifier !== 'array')
+      reject(line, messages.constElement(identifier));
     if (parameter === 'Compare?') options.comparator = type;
     else if (parameter !== 'Container?') typeArguments.push(type);
   });
@@ -158,7 +167,8 @@ export function resolveLibraryType(checker: Checker, name: NameNode): Type {
   const typeArguments = resolveTypeArguments(checker, name, line);
   const [signature] = typeArguments;
   if (identifier === 'tuple' || (identifier === 'pair' && typeArguments.length === 2)) {
-    return getTupleType(checker, identifier, typeArguments);
+    const hasConstKey = identifier === 'pair' && isConstArgument(name.templateArguments?.[0]);
+    return getTupleType(checker, identifier, typeArguments, hasConstKey);
   }
   if (identifier === 'function' && signature?.kind === 'function') {
     return createFunctionType(signature.result, signature.parameters, true);

@@ -8,6 +8,7 @@ import { convertToCondition } from '../conversions/implicit';
 import { checkDeclaration } from '../declarations/declarations';
 import { checkCondition } from '../expressions/binary';
 import { createNot } from '../expressions/operators';
+import { checkExpressionStatement } from './expressionStatements';
 import { checkRangeFor } from './rangeFor';
 import { checkReturn } from './returns';
 import {
@@ -75,16 +76,6 @@ function checkLoop(checker: Checker, node: LoopNode): Statement {
   return withSetup(setup, loop);
 }
 
-function checkExpressionStatement(
-  checker: Checker,
-  node: StatementNode & { kind: 'expression' }
-): Statement {
-  const value = checker.checkExpression(node.expression);
-  if (value.type.kind === 'overloadSet' || value.kind === 'list')
-    reject(node.line, messages.methodNotCalled(value.type.name.replace('()', '')));
-  return { kind: 'expression', line: node.line, value };
-}
-
 export function checkStatement(checker: Checker, node: StatementNode): Statement[] {
   const { line } = node;
   const { loopDepth, switchDepth } = checker.context;
@@ -93,7 +84,7 @@ export function checkStatement(checker: Checker, node: StatementNode): Statement
     case 'empty':
       return [];
     case 'expression':
-      return [checkExpressionStatement(checker, node)];
+      return [checkExpressionStatement(checker, node.expression, line)];
     case 'declaration':
       return checkDeclaration(checker, node.declaration);
     case 'block':

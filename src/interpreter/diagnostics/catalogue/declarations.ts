@@ -156,6 +156,11 @@ export const DECLARATION_MESSAGES = {
       `${code(name)} needs to know what it holds.`,
       'Write the types between `<` and `>`, like `vector<int>` or `map<string, int>`.'
     ),
+  constElement: (container: string) =>
+    say(
+      `The elements of a ${code(container)} cannot be ${code('const')}.`,
+      'Remove the `const` between `<` and `>`.'
+    ),
   unhashableKey: (container: string, type: string) =>
     say(`${code(container)} cannot use a ${code(type)} as its key.`, 'Use `map` or `set` instead.'),
 

@@ -5,6 +5,8 @@ export const EXPRESSION_MESSAGES = {
     say('`cin` uses `>>`, not `<<`.', 'Turn the arrows round: `cin >> x`.'),
   coutWithInputArrows: () =>
     say('`cout` uses `<<`, not `>>`.', 'Turn the arrows round: `cout << x`.'),
+  endlAlone: () =>
+    say('`endl` is not joined to a `cout`.', 'Put `<<` before it, like `cout << x << endl;`.'),
   endlInInput: () =>
     say('`endl` only works with `cout`.', 'Remove `>> endl`: `cin` skips line breaks by itself.'),
   cannotPrint: (type: string) =>
@@ -52,6 +54,11 @@ export const EXPRESSION_MESSAGES = {
     say(
       `${name ? code(name) : 'This value'} is ${code('const')}, so it cannot change.`,
       'Remove `const`, or change a copy instead.'
+    ),
+  keyAssignment: () =>
+    say(
+      'A key of a `map` or an element of a `set` cannot change.',
+      'Erase it, then insert the new one.'
     ),
   arrayAssignment: () =>
     say(

@@ -8,6 +8,13 @@ export const WARNING_MESSAGES = {
     ),
   assignmentInCondition: () =>
     say('This condition uses `=`, which changes the variable.', 'To compare, write `==`.'),
+  commaInStream: () =>
+    say(
+      'The value after the comma is not read or printed.',
+      'Join the values with `>>` for `cin`, or with `<<` for `cout`.'
+    ),
+  functionNotCalled: (name: string) =>
+    say(`${code(name)} does nothing without round brackets.`, `Write ${code(`${name}(…)`)}.`),
   emptyBody: (keyword: string) =>
     say(
       `The ${code(';')} straight after ${code(keyword)} ends it, so it controls nothing.`,
