@@ -66,6 +66,9 @@ huffman-gray: Huffman and Gray codes
 classes: Classes
 inheritance: Inheritance and polymorphism
 advanced-maths: Trigonometry and logarithms
+graph-properties: Degrees and routes
+directed-graphs: Directed graphs
+dp-patterns: More DP patterns
 interval-dp: Interval DP
 hash-tables: Hash tables
 combinatorics: Counting and combinations

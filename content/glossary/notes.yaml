@@ -65,3 +65,12 @@ minimum-spanning-tree: { term: minimum spanning tree, definition: The cheapest s
 disjoint-set: { term: disjoint-set union, definition: A structure that joins groups and tells whether two items are in the same group., chinese: 并查集 }
 floyd-algorithm: { term: Floyd's algorithm, definition: A method that finds the shortest distance between every pair of vertices., chinese: 弗洛伊德算法 }
 rolling-array: { term: rolling array, definition: Keeping only the latest rows of a table to save memory., chinese: 滚动数组 }
+euler-path: { term: Euler path, definition: A route that uses every edge of a graph exactly once., chinese: 欧拉路径 }
+bipartite-graph: { term: bipartite graph, definition: A graph whose vertices form two groups with every edge joining one group to the other., chinese: 二分图 }
+strongly-connected-component: { term: strongly connected component, definition: A largest possible group of vertices that can all reach each other along the arrows., chinese: 强连通分量 }
+topological-order: { term: topological order, definition: An order of the vertices in which every arrow points forwards., chinese: 拓扑排序 }
+edit-distance: { term: edit distance, definition: 'The fewest inserts, deletes and replacements that turn one string into another.', chinese: 编辑距离 }
+pigeonhole-principle: { term: pigeonhole principle, definition: 'If there are more things than boxes, some box must hold at least two.', chinese: 鸽巢原理 }
+catalan-number: { term: Catalan number, definition: The number of ways to write n pairs of brackets so that they all match., chinese: 卡特兰数 }
+derangement: { term: derangement, definition: An order in which nothing is in its own position., chinese: 错排 }
+probability: { term: probability, definition: 'How likely something is, from 0 for impossible to 1 for certain.', chinese: 概率 }

@@ -16,7 +16,9 @@ body: |
 
   C++ measures angles in [radians](term:radian), **not degrees**. 180° is π radians, so multiply degrees by π ÷ 180. `asin`, `acos` and `atan` go back from a ratio to an angle, and `acos(-1)` gives π.
 
-  Remember that sin 30° = cos 60° = 0.5, sin 90° = cos 0° = 1, and tan 45° = 1.
+  Remember that sin 30° = cos 60° = 0.5, sin 90° = cos 0° = 1, and tan 45° = 1. For every angle, sin²x + cos²x = 1.
+
+  Past 90°, picture a point going anticlockwise round a circle of radius 1, starting on the right. The cosine is how far right of the centre it is, and the sine is how far up. So cos 120° is −0.5.
 
   **Powers and logarithms**
 
@@ -30,7 +32,9 @@ body: |
 
   Plain `log` uses the special number e, about 2.718. `exp(x)` is e to the power x. For any other base b, use `log(x) / log(b)`.
 
-  Logarithms turn multiplying into adding: log(a × b) = log a + log b. Only positive numbers have them.
+  Logarithms turn multiplying into adding: log(a × b) = log a + log b. They turn powers into multiplying: log(aᵏ) = k × log a. Only positive numbers have them.
+
+  To count a whole number's digits, round its `log10` down and add 1. For 4500 that is 3 + 1.
 
   Results can be a tiny bit off, so do not compare them with `==`. Check that the difference is very small.
 example:

@@ -19,6 +19,10 @@ body: |
 
   If D is 0, there is no single answer. There are either none or endlessly many.
 
+  **Straight lines**
+
+  The line y = kx + b crosses the y-axis at b. Its **slope** k is the distance up ÷ the distance across. From (1, 5) to (3, 11), k is 6 ÷ 2 = 3. Then 5 = 3 × 1 + b gives b = 2.
+
   **Areas**
 
   ![A triangle is half of base times height. A trapezium is half of a plus b, times height. A circle is pi times r squared](note-areas)
@@ -26,6 +30,8 @@ body: |
   A rectangle or parallelogram has area base × height. The distance round a circle is 2πr.
 
   If you know a triangle's three sides, use **Heron's formula**. Let s be half of a + b + c. The area is the square root of s(s − a)(s − b)(s − c). Any two sides must add up to more than the third.
+
+  If you know its corners, slide one to (0, 0). With the others at (a, b) and (c, d), the area is half of ad − bc, ignoring any minus sign. An area of 0 means that the three points are in line.
 
   In a right-angled triangle with longest side c, **Pythagoras** says that a² + b² = c². So two points that are dx across and dy up from each other are `sqrt(dx * dx + dy * dy)` apart.
 

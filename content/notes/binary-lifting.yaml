@@ -29,7 +29,7 @@ body: |
   2. Try jumps from largest to smallest. Lift both only if they would land on **different** nodes.
   3. Their parent is the answer.
 
-  The same doubling idea gives [fast powers](term:fast-power). It also gives the **sparse table**, which stores the largest value in every stretch of length 2ʲ.
+  The same doubling idea gives [fast powers](term:fast-power). It also gives the **sparse table**, which stores the largest value in every stretch of length 2ʲ. Any range is covered by two such stretches, one from each end. Indexes 2 to 7 are 2 to 5 and 4 to 7. The overlap cannot change the largest value, so each question takes O(1).
 example:
   code: |
     #include <iostream>

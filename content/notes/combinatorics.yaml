@@ -29,6 +29,24 @@ body: |
   - **Repeated letters:** divide by their orders. NOON has 4! ÷ (2! × 2!) = 6.
   - **Round table:** n people have (n − 1)! orders.
   - **Sharing** n identical sweets among k children, at least one each: C(n − 1, k − 1).
+  - **Repeats allowed:** 4 flags, each in any of 3 colours, give 3⁴ = 81.
+  - **Grid routes:** for 4 steps right and 2 up, choose which steps go up: C(6, 2) = 15.
+
+  **More things than boxes**
+
+  Put 13 socks into 4 drawers. With 3 in each, only 12 would fit, so some drawer holds at least 4. This is the [pigeonhole principle](term:pigeonhole-principle): divide, and round up.
+
+  **Two famous sequences**
+
+  Three pairs of brackets can match up in 5 ways, such as `(())()`. For 0, 1, 2 and more pairs, the counts are the [Catalan numbers](term:catalan-number): 1, 1, 2, 5, 14, 42.
+
+  The other pairs go inside the first pair or after it. Multiply the ways for each split, and add: 1 × 2 + 1 × 1 + 2 × 1 = 5. Shapes of [binary tree](term:binary-tree) split in the same way, into a left and a right side.
+
+  Friends swap presents so that nobody gets their own. That is a [derangement](term:derangement). For 1, 2, 3 and more friends there are 0, 1, 2, 9, 44 ways. For n friends, add the two counts before and multiply by n − 1.
+
+  **Chances**
+
+  When all results are equally likely, a [probability](term:probability) is the results you want ÷ all the results. Three coins can land in 8 ways, and only one has no heads. So at least one head has probability 7/8.
 example:
   code: |
     #include <iostream>

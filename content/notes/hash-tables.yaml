@@ -13,6 +13,8 @@ body: |
   - **Linear probing** tries the next slot, then the next, wrapping round to 0. It is a kind of **open addressing**. A search follows the same path until it meets the key or an empty slot. So a removed key must leave a marker, or searches would stop too soon.
   - **Chaining** keeps a list of keys in each slot.
 
+  A **string** can be a key too. Start h at 0, and for each letter work out `h = (h * base + letter) % size`. Multiplying makes the order of the letters matter.
+
   The **load factor** is keys ÷ slots. The fuller the table, the more collisions there are.
 
   Finding, adding or removing a key takes O(1) time on average. If all the keys collide, it takes O(n).

@@ -23,6 +23,8 @@ body: |
   If the piles stand in a **ring**, write the row out twice. Then take the best interval of length n.
 
   Some puzzles shrink from the ends instead of splitting. A word is a palindrome if its end letters match and the part between them is a palindrome.
+
+  Games shrink like this too. Two players take turns to pick a coin from either end of a row. Your best total is all the coins, minus the other player's best from what you leave.
 example:
   code: |
     #include <algorithm>

@@ -35,9 +35,9 @@ body: |
 
   Big O is an upper limit on growth. **Θ** (say "theta") is exact: Θ(n²) grows just like n², no faster and no slower.
 
-  A loop inside a loop is not always O(n²). If the inner index only ever moves forwards, it makes n moves in all.
+  A loop inside a loop is not always O(n²). If the inner index only ever moves forwards, it makes n moves in all. Inner loops of n, n ÷ 2, n ÷ 4 and so on add up to less than 2n. Inner loops of n, n ÷ 2, n ÷ 3 and so on add up to about n log n.
 
-  Recursion that solves two halves and then does n steps is O(n log n). Solving just one half, with one extra step, is O(log n).
+  Recursion that solves two halves and then does n steps is O(n log n). Solving just one half, with one extra step, is O(log n). If T(n) is the time for size n, these are written T(n) = 2T(n ÷ 2) + n and T(n) = T(n ÷ 2) + 1.
 example:
   code: |
     #include <iostream>

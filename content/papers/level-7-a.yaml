@@ -30,7 +30,7 @@ items:
     answer: C
     explanation: |-
       The degrees add up to 4 × 3 + 5 × 2 = 22. That counts every edge twice, once at each end, so there are 11.
-    tags: [graphs]
+    tags: [graph-properties, graphs]
 
   - id: c3
     type: choice
@@ -223,7 +223,7 @@ items:
     answer: A
     explanation: |-
       Job 3 must wait for 1, 2 and 4, and job 4 must wait for 2. Plain number order fails because of the arrow from 4 to 3.
-    tags: [graphs]
+    tags: [directed-graphs, graphs]
 
   - id: c13
     type: choice
@@ -265,7 +265,7 @@ items:
     answer: B
     explanation: |-
       The cell on the left must already hold the new row's value, while the current cell still holds the old one. Running downwards is for the 0/1 knapsack, which needs old values on the left.
-    tags: [dynamic-programming]
+    tags: [dp-patterns, dynamic-programming]
 
   - id: t1
     type: truefalse
@@ -283,7 +283,7 @@ items:
     answer: true
     explanation: |-
       Each edge leaves one vertex and enters one, so both totals equal the number of edges. A single vertex may still have different in-degree and out-degree.
-    tags: [graphs]
+    tags: [directed-graphs, graphs]
 
   - id: t3
     type: truefalse
@@ -320,7 +320,7 @@ items:
     answer: false
     explanation: |-
       It must be connected too. A triangle plus one lonely vertex has 4 vertices and 3 edges, and is not a tree.
-    tags: [graphs]
+    tags: [graph-properties, graphs]
 
   - id: t6
     type: truefalse
@@ -357,7 +357,7 @@ items:
     prints: '3'
     explanation: |-
       It adds up column 2, which counts the 3 edges coming in. The out-degree is the sum of row 2, which is 1.
-    tags: [graphs, two-dimensional-arrays]
+    tags: [directed-graphs, graphs, two-dimensional-arrays]
 
   - id: t9
     type: truefalse

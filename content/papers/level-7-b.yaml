@@ -52,7 +52,7 @@ items:
     answer: D
     explanation: |-
       Leave one vertex alone and join all the pairs of the other seven: 7 × 6 / 2 = 21. Removing just one of the 28 possible edges leaves the graph connected.
-    tags: [graphs]
+    tags: [graph-properties, graphs]
 
   - id: c4
     type: choice
@@ -92,7 +92,7 @@ items:
     check: output
     explanation: |-
       `t[i]` is the smallest ending of an increasing subsequence of length i + 1. The final 1 replaces the 2. So the size of `t` is right, but `t` need not be a real subsequence such as 234.
-    tags: [subsequences, binary-search]
+    tags: [dp-patterns, subsequences, binary-search]
 
   - id: c6
     type: choice
@@ -139,7 +139,7 @@ items:
     answer: B
     explanation: |-
       A, B and C form a cycle, so they are one component. D, E and F look like another triangle, but their arrows do not go round, so each is a component by itself.
-    tags: [graphs]
+    tags: [directed-graphs, graphs]
 
   - id: c8
     type: choice
@@ -265,7 +265,7 @@ items:
     answer: B
     explanation: |-
       Delete the first S and insert an S at the end. Comparing position by position finds five differences, but an insertion or a deletion shifts all the later letters.
-    tags: [dynamic-programming]
+    tags: [dp-patterns, dynamic-programming]
 
   - id: t1
     type: truefalse
@@ -287,7 +287,7 @@ items:
     answer: false
     explanation: |-
       The degrees would add up to 15. Every edge adds 2 to that total, so it must be even.
-    tags: [graphs]
+    tags: [graph-properties, graphs]
 
   - id: t3
     type: truefalse
@@ -351,7 +351,7 @@ items:
     answer: true
     explanation: |-
       Older rows are never read again, so the two rows can take turns. This saves memory, although the running time stays the same.
-    tags: [dynamic-programming]
+    tags: [dp-patterns, dynamic-programming]
 
   - id: t8
     type: truefalse
@@ -369,7 +369,7 @@ items:
     answer: true
     explanation: |-
       If every vertex had an incoming edge, you could walk backwards for ever. You would have to repeat a vertex, and that makes a cycle.
-    tags: [graphs]
+    tags: [directed-graphs, graphs]
 
   - id: t10
     type: truefalse
@@ -515,7 +515,7 @@ items:
       }
     explanation: |-
       Pupils are vertices and rivalries are edges. Placing one pupil decides everybody in the same connected group, so search each group and give neighbours opposite sides. Two rivals on the same side make the task impossible. Each group can swap its colours by itself, so count the disappointed pupils both ways and keep the smaller number. Granting the first pupil's wish is not always best.
-    tags: [graphs, bfs]
+    tags: [graph-properties, graphs, bfs]
 
   - id: p2
     type: program
@@ -662,4 +662,4 @@ items:
       }
     explanation: |-
       The notes played are one increasing subsequence followed by another. For each note, find the longest that ends there and the longest that starts there. Try each note as the start of the second part, and add the best first part that ends **anywhere** before it, not only at its neighbour. Keeping the smallest ending for each length and using binary search takes O(n log n); the O(n²) method is too slow.
-    tags: [subsequences, binary-search]
+    tags: [dp-patterns, subsequences, binary-search]

@@ -34,7 +34,7 @@ items:
     answer: C
     explanation: |-
       Passing through a vertex uses two edges, so a vertex of odd degree must be the start or the end. C and E have degree 3. B has the most edges, but its degree, 4, is even.
-    tags: [graphs]
+    tags: [graph-properties, graphs]
 
   - id: c3
     type: choice
@@ -188,7 +188,7 @@ items:
     answer: C
     explanation: |-
       Start with 14 separate vertices. With no cycles, every edge joins two components into one, leaving 14 − 10 = 4. One component would need 13 edges.
-    tags: [graphs, trees]
+    tags: [graph-properties, graphs, trees]
 
   - id: c11
     type: choice
@@ -261,7 +261,7 @@ items:
     answer: A
     explanation: |-
       The state must record both the weight and the volume, and each item updates every state. Two separate knapsacks would take O(n × (W + V)), but they might choose different items.
-    tags: [knapsack, dynamic-programming]
+    tags: [dp-patterns, knapsack, dynamic-programming]
 
   - id: c15
     type: choice
@@ -327,7 +327,7 @@ items:
     answer: false
     explanation: |-
       With edges A → B, B → C and A → C, it meets C twice, but there is no cycle. A cycle needs an edge back to a vertex whose search is still unfinished.
-    tags: [dfs, graphs]
+    tags: [directed-graphs, dfs, graphs]
 
   - id: t6
     type: truefalse
