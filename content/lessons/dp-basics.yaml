@@ -195,6 +195,27 @@ pages:
           cout << dp[n] << endl;
           return 0;
         }
+      slowCode: |
+        #include <algorithm>
+        #include <iostream>
+        using namespace std;
+
+        int a[1001];
+
+        int countStings(int i) {
+          if (i == 1) return a[1];
+          if (i == 2) return a[1] + a[2];
+          return a[i] + min(countStings(i - 1),
+                            countStings(i - 2));
+        }
+
+        int main() {
+          int n;
+          cin >> n;
+          for (int i = 1; i <= n; i++) cin >> a[i];
+          cout << countStings(n) << endl;
+          return 0;
+        }
       explanation: |
         The best walk to a stone continues the best walk to one of the two before it. Stone 2 can only be reached from stone 1, so it pays for both.
   - id: summary

@@ -204,6 +204,29 @@ pages:
           cout << dp[n][m] << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        char garden[16][16];
+
+        int countRoutes(int r, int c) {
+          if (r == 0 || c == 0) return 0;
+          if (garden[r][c] == '#') return 0;
+          if (r == 1 && c == 1) return 1;
+          return countRoutes(r - 1, c)
+               + countRoutes(r, c - 1);
+        }
+
+        int main() {
+          int n, m;
+          cin >> n >> m;
+          for (int r = 1; r <= n; r++)
+            for (int c = 1; c <= m; c++)
+              cin >> garden[r][c];
+          cout << countRoutes(n, m) << endl;
+          return 0;
+        }
       explanation: |
         A molehill passes no routes on. Do not simply fill the top row with ones, because a molehill there cuts off every square to its right.
   - id: summary

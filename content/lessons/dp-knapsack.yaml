@@ -218,6 +218,29 @@ pages:
           cout << dp[t] << endl;
           return 0;
         }
+      slowCode: |
+        #include <algorithm>
+        #include <iostream>
+        using namespace std;
+
+        int n, w[60], v[60];
+
+        int findBest(int i, int t) {
+          if (i == n) return 0;
+          int best = findBest(i + 1, t);
+          if (w[i] > t) return best;
+          int rest = findBest(i + 1, t - w[i]);
+          return max(best, v[i] + rest);
+        }
+
+        int main() {
+          int t;
+          cin >> n >> t;
+          for (int i = 0; i < n; i++)
+            cin >> w[i] >> v[i];
+          cout << findBest(0, t) << endl;
+          return 0;
+        }
       explanation: |
         This is a knapsack whose bag is made of time. Counting down stops a popular act from performing twice.
   - id: summary

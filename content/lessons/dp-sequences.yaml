@@ -211,6 +211,28 @@ pages:
           cout << max(n, m) - dp[n][m] << endl;
           return 0;
         }
+      slowCode: |
+        #include <algorithm>
+        #include <iostream>
+        #include <string>
+        using namespace std;
+
+        string a, b;
+
+        int findLcs(int i, int j) {
+          if (i == 0 || j == 0) return 0;
+          if (a[i - 1] == b[j - 1])
+            return findLcs(i - 1, j - 1) + 1;
+          return max(findLcs(i - 1, j),
+                     findLcs(i, j - 1));
+        }
+
+        int main() {
+          cin >> a >> b;
+          int n = a.size(), m = b.size();
+          cout << n + m - 2 * findLcs(n, m) << endl;
+          return 0;
+        }
       explanation: |
         Removing the fewest means keeping the most, and that is the LCS. Count the beads removed from both strings, not only the longer one.
   - id: summary

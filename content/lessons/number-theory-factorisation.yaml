@@ -193,6 +193,22 @@ pages:
           cout << presses << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        int main() {
+          int n, presses = 0;
+          cin >> n;
+          for (int d = 2; d <= n; d++) {
+            while (n % d == 0) {
+              n /= d;
+              presses++;
+            }
+          }
+          cout << presses << endl;
+          return 0;
+        }
       explanation: |
         A number has only one prime factorisation, so every way of growing the bean takes the same number of presses.
   - id: summary

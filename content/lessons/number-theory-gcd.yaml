@@ -216,6 +216,27 @@ pages:
           cout << bags << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        int findGcd(int a, int b) {
+          int d = a < b ? a : b;
+          while (a % d != 0 || b % d != 0) d--;
+          return d;
+        }
+
+        int main() {
+          int n, bags;
+          cin >> n >> bags;
+          for (int i = 1; i < n; i++) {
+            int treats;
+            cin >> treats;
+            bags = findGcd(bags, treats);
+          }
+          cout << bags << endl;
+          return 0;
+        }
       explanation: |
         The answer is the GCD of all the counts, found two at a time. The smallest count will not do, as it may not divide the others.
   - id: summary

@@ -220,6 +220,25 @@ pages:
           cout << twins << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        bool isPrime(int n) {
+          for (int d = 2; d < n; d++)
+            if (n % d == 0) return false;
+          return true;
+        }
+
+        int main() {
+          int n, twins = 0;
+          cin >> n;
+          for (int i = 2; i + 2 <= n; i++)
+            if (isPrime(i) && isPrime(i + 2))
+              twins++;
+          cout << twins << endl;
+          return 0;
+        }
       explanation: |
         After sieving, each prime test is one look in the array. The sieve never crosses out 1, so start at 2 or you will count 1 and 3 as twins.
   - id: summary

@@ -177,6 +177,22 @@ pages:
           cout << f[n] << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        long long countWays(int n) {
+          if (n < 3) return 1;
+          return countWays(n - 1)
+               + countWays(n - 3);
+        }
+
+        int main() {
+          int n;
+          cin >> n;
+          cout << countWays(n) << endl;
+          return 0;
+        }
       explanation: |
         Every route ends with a short hop or a long one, never both. So adding the two groups counts every route once.
   - id: summary

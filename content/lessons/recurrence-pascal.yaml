@@ -182,6 +182,22 @@ pages:
           cout << c[n][k] << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        long long countTeams(int n, int k) {
+          if (k == 0 || k == n) return 1;
+          return countTeams(n - 1, k - 1)
+               + countTeams(n - 1, k);
+        }
+
+        int main() {
+          int n, k;
+          cin >> n >> k;
+          cout << countTeams(n - 1, k - 1) << endl;
+          return 0;
+        }
       explanation: |
         With you already picked, the club chooses k − 1 people from the other n − 1. `c[n][k]` would also count teams without you.
   - id: summary

@@ -180,6 +180,22 @@ pages:
           cout << getEnergy(n) << endl;
           return 0;
         }
+      slowCode: |
+        #include <iostream>
+        using namespace std;
+
+        long long getEnergy(int n) {
+          if (n == 0) return 0;
+          return getEnergy(n - 1) + n
+               + getEnergy(n - 1);
+        }
+
+        int main() {
+          int n;
+          cin >> n;
+          cout << getEnergy(n) << endl;
+          return 0;
+        }
       explanation: |
         The smaller tower moves twice, and disc n moves once. Doubling one call matters: two separate calls would double the work at every level.
   - id: summary
