@@ -257,6 +257,66 @@ describe('practice', () => {
   });
 });
 
+describe('a program in practice', () => {
+  const [program] = programs;
+  const testCount = program.tests.length;
+
+  /** Opens question 26 of a new attempt, which the real interpreter judges. */
+  async function openProgramQuestion() {
+    const app = await launchApp('/gesp');
+    await tap('Practice: Sample paper A');
+    await openQuestion(26);
+    return app;
+  }
+
+  async function submitProgram(code) {
+    await tap(/^Write your program/);
+    await fill('Code', code);
+    await tap('Submit');
+  }
+
+  test('that passes every test shows as passed on its question', async () => {
+    await openProgramQuestion();
+    await submitProgram(program.referenceCode);
+    await tap('Done');
+    expect(screen.getByLabelText(/^Open your program/)).toHaveTextContent(
+      new RegExp(`${testCount} of ${testCount} tests passed`)
+    );
+  });
+
+  test('that passes every test earns its points', async () => {
+    await openProgramQuestion();
+    await submitProgram(program.referenceCode);
+    await tap('Done');
+    await submitPaper();
+    expect(await screen.findByLabelText('Score 25 out of 100')).toBeOnTheScreen();
+  });
+
+  test('that fails shows its first failing test', async () => {
+    await openProgramQuestion();
+    await submitProgram('int main() {}');
+    expect(screen.getByLabelText('Step through Test 1')).toBeOnTheScreen();
+  });
+
+  test('that fails enters the Mistake Book at once', async () => {
+    const app = await openProgramQuestion();
+    await submitProgram('int main() {}');
+    expect(await listMistakes(app.sql)).toMatchObject([
+      { itemId: program.id, source: 'paper', sourceId: paper.id, wrongCount: 1 },
+    ]);
+  });
+
+  test('that is solved after Reveal earns no points', async () => {
+    await openProgramQuestion();
+    await tap('Reveal');
+    await tap('Reveal the solution');
+    await submitProgram(program.referenceCode);
+    await tap('Done');
+    await submitPaper();
+    expect(await screen.findByLabelText('Score 0 out of 100')).toBeOnTheScreen();
+  });
+});
+
 test('the Result estimates partial credit and links a failed program to its review', async () => {
   const { app } = await installWithAttempt('mock');
   const [{ id: itemId, tests }] = programs;
