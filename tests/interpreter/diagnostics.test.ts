@@ -36,6 +36,8 @@ describe('warnings', () => {
     ['a variable assigned by scanf', 'int n; scanf("%d", &n); cout << n;'],
     ['a variable assigned in both branches', 'int n; if (cin.get()) n = 1; else n = 2; cout << n;'],
     ['a parenthesised assignment in a condition', 'int c; while ((c = getchar()) != EOF) {}'],
+    ['a search loop with an empty body', 'char s[] = "ab"; int i; for (i = 0; s[i]; i++);'],
+    ['a loop that works in its step', 'int n = 0; for (int x = 25; x > 0; x /= 10, n++);'],
     ['a char passed to %d', `printf("%d", 'a');`],
   ])('%s gives no warning', (_name, body) => {
     const { error, warnings } = runProgram(createProgram(body), '1');

@@ -4,7 +4,7 @@ import { reject, rejectUnsupported } from '../diagnostics/programError';
 import { findNearestName } from '../diagnostics/spelling';
 import { KEYWORDS } from '../lexer/keywords';
 import { findLibraryName, listLibraryNames } from '../library/names';
-import { isUnsupportedName } from '../library/unsupportedNames';
+import { isUnsupportedName, isWindowsName } from '../library/unsupportedNames';
 import type { NameNode, NameSegment } from '../parser/ast';
 import { byValue, type Type } from '../typedTree/types';
 import type { Checker } from './checker';
@@ -64,6 +64,7 @@ export function rejectUnknownName(
   isStd = false
 ): never {
   if (checker.expiredNames.has(identifier) && !isStd) reject(line, messages.outOfScope(identifier));
+  if (isWindowsName(identifier)) reject(line, messages.windowsName(identifier));
   if (isUnsupportedName(identifier)) rejectUnsupported(line, `\`${identifier}\``);
   const candidates = [...checker.scope.listVisibleNames(), ...KEYWORDS, ...listLibraryNames()];
   const suggestion = findNearestName(identifier, candidates);

@@ -5,7 +5,7 @@ import type { OperationTable } from './tableTypes';
 /** The name in C++, and its code for a `double`. */
 const UNARY_MATH = {
   ...Object.fromEntries(
-    'sqrt cbrt exp expm1 log log2 log10 log1p sin cos tan asin acos atan sinh cosh tanh floor ceil trunc'
+    'sqrt cbrt exp expm1 log log2 log10 log1p sin cos tan asin acos atan sinh cosh tanh asinh acosh atanh floor ceil trunc'
       .split(' ')
       .map(name => [name, `math.${name}($0)`])
   ),
@@ -21,6 +21,8 @@ const BINARY_MATH = {
   atan2: 'math.atan2($0,$1)',
   hypot: 'math.hypot($0,$1)',
   fmod: '($0%$1)',
+  fdim: '($0<=$1?0:$0-$1)',
+  copysign: '($1<0||1/$1<0?-math.abs($0):math.abs($0))',
   fmax: '($0>$1||$1!==$1?$0:$1)',
   fmin: '($0<$1||$1!==$1?$0:$1)',
 };
@@ -56,6 +58,8 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     'int __builtin_ctzll(unsigned long long) const': 'bits.countTrailingZeros($0,64)',
     'int __builtin_ffs(unsigned int) const': '(bits.countTrailingZeros($0,-1)+1)',
     'int __builtin_ffsll(unsigned long long) const': '(bits.countTrailingZeros($0,-1)+1)',
+    'unsigned int __drawEntropy()': 'process.drawEntropy()',
+    'long __getBlockLength(const void*) const': 'heap.getBlock($0,$line).length',
     'long __builtin_expect(long, long) const': '$0',
   },
   cmath: {
@@ -63,6 +67,9 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     ...describeMath(BINARY_MATH, 2),
     'long lround(double) const': 'int64.fromDouble(math.round($0))',
     'long long llround(double) const': 'int64.fromDouble(math.round($0))',
+    'long lrint(double) const': 'int64.fromDouble(math.roundToEven($0))',
+    'long long llrint(double) const': 'int64.fromDouble(math.roundToEven($0))',
+    'bool signbit(double) const': '($0<0||1/$0<0)',
     'double modf(double, double*)': '($1.storage[pointers.locate($1,0,$line)]=math.trunc($0),$0%1)',
     'double ldexp(double, int) const': '($0*math.pow(2,$1))',
     'bool isnan(double) const': '($0!==$0)',
@@ -85,9 +92,15 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     'double atof(text) const': 'numbers.parseDouble($0)',
     'long strtol(const char*, char**, int)': 'numbers.scanCString($0,$1,$2,$line)',
     'long long strtoll(const char*, char**, int)': 'numbers.scanCString($0,$1,$2,$line)',
+    'unsigned long strtoul(const char*, char**, int)': 'numbers.scanCString($0,$1,$2,$line,false)',
+    'unsigned long long strtoull(const char*, char**, int)':
+      'numbers.scanCString($0,$1,$2,$line,false)',
+    'float strtof(const char*, char**)': 'math.fround(numbers.scanCString($0,$1,undefined,$line))',
     'double strtod(const char*, char**)': 'numbers.scanCString($0,$1,undefined,$line)',
     'int rand()': 'process.random.next()',
     'void srand(unsigned int)': 'process.random.seed($0)',
+    'long random()': 'process.random.next()',
+    'void srandom(unsigned int)': 'process.random.seed($0)',
     'void exit(int)': 'process.exit()',
     'void abort()': 'process.abort($line)',
     'int system(text)': 'process.runCommand($0,$line)',
@@ -98,6 +111,7 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
   },
   ctime: {
     'long time(long*)': 'process.getTime()',
+    'double difftime(double, double) const': '($0-$1)',
     'long clock()': 'process.getClock()',
   },
   cctype: {
@@ -109,6 +123,8 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     ),
     // g++ builds `isdigit` in, so unlike the others it returns 1.
     'int isdigit(int) const': '($0>=48&&$0<=57?1:0)',
+    'int isascii(int) const': '($0&-128?0:1)',
+    'int toascii(int) const': '($0&127)',
     'int toupper(int) const': '($0>=97&&$0<=122?$0-32:$0<-1?$0&255:$0)',
     'int tolower(int) const': '($0>=65&&$0<=90?$0+32:$0<-1?$0&255:$0)',
   },
@@ -116,7 +132,8 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
     'size_t strlen(const char*) const': 'cstrings.measure($0,$line)',
     'int strcmp(text, text) const': 'cstrings.compare($0,$1,-1)',
     'int strncmp(text, text, index) const': 'cstrings.compare($0,$1,$2)',
-    'int strcasecmp(text, text) const': 'cstrings.compareIgnoringCase($0,$1)',
+    'int strcasecmp(text, text) const': 'cstrings.compareIgnoringCase($0,$1,-1)',
+    'int strncasecmp(text, text, index) const': 'cstrings.compareIgnoringCase($0,$1,$2)',
     'char* strcpy(char*, text)': 'cstrings.write($0,$1,$line)',
     'char* strncpy(char*, text, index)': 'cstrings.writePadded($0,$1,$2,$line)',
     'char* strcat(char*, text)': 'cstrings.append($0,$1,-1,$line)',

@@ -40,6 +40,7 @@ const INCLUDED_HEADERS: Record<string, string[]> = {
   limits: [],
   new: ['cstddef'],
   memory: CONTAINER_BASICS,
+  random: ['cmath', 'limits', 'numeric', 'string', 'vector'],
   cmath: ['cstdlib'],
   cstdio: ['cstddef'],
   cstdlib: ['cstddef', 'cstdint'],
@@ -63,15 +64,14 @@ INCLUDED_HEADERS['bits/stdc++.h'] = Object.keys(INCLUDED_HEADERS).filter(
 );
 INCLUDED_HEADERS['math.h'].push('global overloads');
 INCLUDED_HEADERS['stdlib.h'].push('global overloads');
+INCLUDED_HEADERS['bits/extc++.h'] = ['bits/stdc++.h'];
 INCLUDED_HEADERS['memory.h'] = ['cstring'];
 INCLUDED_HEADERS['malloc.h'] = ['cstdlib'];
 
 /** Contest templates include these without using them. Using a name from one is still unsupported. */
 const TOLERATED_HEADERS =
   `cerrno cfenv chrono ciso646 clocale complex csetjmp csignal cstdarg cwchar cwctype errno.h ios iosfwd iso646.h
-  locale locale.h random stdarg.h streambuf strings.h type_traits typeinfo unistd.h valarray`.split(
-    /\s+/
-  );
+  locale locale.h stdarg.h streambuf strings.h type_traits typeinfo unistd.h valarray`.split(/\s+/);
 
 for (const header of TOLERATED_HEADERS) INCLUDED_HEADERS[header] = [];
 

@@ -18,7 +18,7 @@ export type LibraryName = {
   isInCpp11: boolean;
 };
 
-const LATER_NAMES = ['size', 'gcd', 'lcm'];
+const LATER_NAMES = ['size', 'gcd', 'lcm', 'clamp', 'rbegin', 'rend', 'cbegin', 'cend'];
 
 function indexLibraryNames(): Map<string, LibraryName> {
   const names = new Map<string, LibraryName>();

@@ -93,9 +93,9 @@ export class CStrings {
     return (left.charCodeAt(index) || 0) - (right.charCodeAt(index) || 0);
   }
 
-  compareIgnoringCase(left: string, right: string): number {
+  compareIgnoringCase(left: string, right: string, maxLength: number): number {
     const toLower = (text: string) => text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
-    return this.compare(toLower(left), toLower(right), -1);
+    return this.compare(toLower(left), toLower(right), maxLength);
   }
 
   find(pointer: Pointer, needle: string, isLast: boolean, line: number): Pointer {

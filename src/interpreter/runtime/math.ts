@@ -33,7 +33,7 @@ function snapToInteger(inverse: (value: number) => number, power: (value: number
 }
 
 const NATIVE_NAMES =
-  'abs acos asin atan atan2 cbrt ceil cos cosh exp expm1 floor fround hypot imul log1p sin sinh sqrt tan tanh trunc';
+  'abs acos acosh asin asinh atan atan2 atanh cbrt ceil cos cosh exp expm1 floor fround hypot imul log1p sin sinh sqrt tan tanh trunc';
 
 export const math = {
   ...Object.fromEntries(NATIVE_NAMES.split(' ').map(name => [name, Math[name as keyof Math]])),

@@ -41,8 +41,8 @@ function scanNumber(text: string, radix: number | undefined): Scanned {
   return match ? { value: Number(match[1]), length: match[0].length } : { value: 0, length: 0 };
 }
 
-function clampToLong(value: IntegerValue): IntegerValue {
-  return findExceededLimit(value, 64, true) ?? value;
+function clampToLong(value: IntegerValue, isSigned = true): IntegerValue {
+  return findExceededLimit(value, 64, isSigned) ?? convertInteger(value, 64, isSigned);
 }
 
 function storeIfGiven(pointer: Pointer, value: Value, line: number): void {
@@ -59,11 +59,12 @@ export function createNumbers(cstrings: CStrings) {
       start: Pointer,
       endPointer: Pointer,
       radix: number | undefined,
-      line: number
+      line: number,
+      isSigned = true
     ): IntegerValue {
       const { value, length } = scanNumber(cstrings.read(start, line), radix);
       storeIfGiven(endPointer, { storage: start.storage, index: start.index + length }, line);
-      return radix === undefined ? value : clampToLong(value);
+      return radix === undefined ? value : clampToLong(value, isSigned);
     },
 
     /** `name` is that of the C++ function, which also tells the type of the result. */

@@ -61,6 +61,11 @@ export class Process {
     return (Date.now() - this.startTime) * 1000;
   }
 
+  /** `random_device` */
+  drawEntropy(): number {
+    return Math.floor(Math.random() * 2 ** 32);
+  }
+
   exit(): never {
     throw new ExitSignal();
   }

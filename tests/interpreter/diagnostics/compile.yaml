@@ -888,3 +888,25 @@
     int main() {
       cout.setf(ios::Fixed);
     }
+
+- name: abs of a difference of sizes
+  line: 5
+  mentions: ['unsigned', '(int)']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      string a, b;
+      cout << abs(a.size() - b.size());
+    }
+
+- name: function that only Windows has
+  line: 5
+  mentions: ['`strupr`', 'Windows']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      char s[] = "ab";
+      strupr(s);
+    }

@@ -223,14 +223,20 @@ function instantiate(
   return overload;
 }
 
-/** A template that names more than a bare `T` in its parameters is the more specialized. */
+/** 1 for a bare `T`, and half as much for each pointer, array or class around it. */
+function measureGenerality(type: TypeNode): number {
+  if (type.kind === 'const' || type.kind === 'reference') return measureGenerality(type.target);
+  if (type.kind === 'pointer') return measureGenerality(type.target) / 2;
+  if (type.kind === 'array') return measureGenerality(type.element) / 2;
+  if (type.kind !== 'named') return 0;
+  return type.name.templateArguments ? 1 / 2 : 1;
+}
+
+/** The more specialized template wins a tie. */
 function getPriority({ node }: FunctionTemplate): number {
-  const isBare = (type: TypeNode): boolean =>
-    type.kind === 'const' || type.kind === 'reference'
-      ? isBare(type.target)
-      : type.kind === 'named' && !type.name.templateArguments;
-  const bareCount = node.function.type.parameters.filter(({ type }) => isBare(type)).length;
-  return (node.isVariadic ? -100 : -1) - bareCount - node.parameters.length / 10;
+  const { parameters } = node.function.type;
+  const generality = parameters.reduce((sum, { type }) => sum + measureGenerality(type), 0);
+  return (node.isVariadic ? -100 : -1) - generality - node.parameters.length / 100;
 }
 
 export function listTemplateCandidates(

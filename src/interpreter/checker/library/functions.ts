@@ -49,6 +49,27 @@ function deduceElementType(
   return isScalar && type ? type : null;
 }
 
+/** Outside `std`, C has only `int abs(int)` and the `double` forms, unless `<math.h>` exports the rest. */
+function seesOverloads(checker: Checker, name: NameNode): boolean {
+  return (
+    isInStd(name) ||
+    checker.scope.isLibraryNameUsed(name.identifier) ||
+    checker.headers.has('global overloads') ||
+    !findLibraryName(name.identifier)?.isGlobal
+  );
+}
+
+function isUnsignedAfterPromotion(type: Type): boolean {
+  return type.kind === 'integer' && !type.isSigned && type.rank >= INT.rank;
+}
+
+/** An argument of such a type makes the functions of `std` visible without `std::`. */
+function belongsToStd(type: Type): boolean {
+  if (type.kind === 'array') return belongsToStd(type.element);
+  if (type.kind === 'pointer') return type.isIterator || belongsToStd(type.target);
+  return type.kind === 'library' || (type.kind === 'class' && type.tupleKind !== undefined);
+}
+
 function listTableCandidates(
   checker: Checker,
   name: NameNode,
@@ -58,14 +79,8 @@ function listTableCandidates(
   const signatures = name.templateArguments
     ? []
     : (getSignatures(LIBRARY_FUNCTIONS).get(name.identifier) ?? []);
-  // Outside `std`, C has only `int abs(int)` and the `double` forms, unless `<math.h>` exports the rest.
-  const hasOverloads =
-    isInStd(name) ||
-    checker.scope.isLibraryNameUsed(name.identifier) ||
-    checker.headers.has('global overloads') ||
-    !findLibraryName(name.identifier)?.isGlobal;
   const cSignatures = name.identifier === 'abs' ? signatures.slice(0, 1) : signatures.slice(-1);
-  return (hasOverloads ? signatures : cSignatures).flatMap((signature, index) => {
+  return (seesOverloads(checker, name) ? signatures : cSignatures).flatMap((signature, index) => {
     const deduced = deduceElementType(signature, values[0]);
     return deduced === null ? [] : createCandidate(checker, signature, { deduced, line }, index);
   });
@@ -132,6 +147,8 @@ export function applyLibraryFunction(
   const specialForm = findSpecialForm(identifier);
   if (specialForm) return specialForm(checker, values, line, name);
   const [first, second] = values;
+  const isAmbiguous = identifier === 'abs' && first && isUnsignedAfterPromotion(first.type);
+  if (isAmbiguous && seesOverloads(checker, name)) reject(line, messages.unsignedAbsolute());
   // g++ compares two literals while it compiles, and then gives only the sign.
   if (
     identifier === 'strcmp' &&
@@ -179,13 +196,7 @@ export function callLibraryFunction(
   const isFunction = getLibraryNameKind(name.identifier) === 'function';
   if (!isFunction) requireLibraryName(checker, name);
   const values = checker.checkExpressions(nodes);
-  // An argument of a library type makes the functions of `std` visible without `std::`.
-  const hasLibraryArgument = values.some(
-    ({ type }) =>
-      type.kind === 'library' ||
-      (type.kind === 'pointer' && type.isIterator) ||
-      (type.kind === 'class' && type.tupleKind)
-  );
+  const hasLibraryArgument = values.some(({ type }) => belongsToStd(type));
   requireLibraryName(
     checker,
     hasLibraryArgument ? { ...name, qualifiers: [{ identifier: 'std' }] } : name

@@ -18,6 +18,7 @@ import {
 } from '../../typedTree/types';
 import { requireArgumentCount } from '../calls/overloads';
 import type { Checker } from '../checker';
+import { isDefaultConstructible } from '../conversions/construction';
 import { convertTo } from '../conversions/implicit';
 import { allocateArray } from '../expressions/heap';
 import { createArithmetic } from '../expressions/operators';
@@ -98,6 +99,8 @@ export function castAllocation(
   const { line } = value;
   if (value.kind !== 'intrinsic' || value.template.code !== UNTYPED_ALLOCATION) return undefined;
   requirePlainData(target, 'malloc', line);
+  if (!isDefaultConstructible(target))
+    rejectUnsupported(line, `\`malloc\` for a \`${target.name}\``);
   const length = createArithmetic(
     '/',
     value.operands[0],

@@ -17,7 +17,6 @@ import {
   byValue,
   OFFSET,
   TEXT,
-  VOID,
   type QualifiedType,
   type Type,
 } from '../../typedTree/types';
@@ -196,9 +195,15 @@ function applyCandidate(
     Number(index) < operandCount ? match : 'undefined'
   );
   const code = bindImplicitOperands(checker, withDefaults, operands, bindings, line);
-  const type: Type = returnsFirstOperand
-    ? VOID
-    : resolveTypeWord(checker, resultWord.replace(/^const (?=.*&$)|&$/g, ''), bindings);
+  // An algorithm returns the kind of iterator that it was given, which may be a plain pointer.
+  const type: Type =
+    !receiver && resultWord === 'iterator'
+      ? operands[0].type
+      : resolveTypeWord(
+          checker,
+          returnsFirstOperand ? 'void' : resultWord.replace(/^const (?=.*&$)|&$/g, ''),
+          bindings
+        );
   const details = {
     kind: 'intrinsic',
     template: { ...template, code },

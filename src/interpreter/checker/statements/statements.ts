@@ -42,6 +42,21 @@ function checkIf(checker: Checker, node: IfNode): Statement {
   return withSetup(setup, { kind: 'if', line: node.line, condition, whenTrue, whenFalse });
 }
 
+/**
+ * True for a loop whose empty body is deliberate: `while (cin >> x);`, `for (; x; x /= 10, n++);`,
+ * or a search such as `for (i = 0; s[i]; i++);`, whose counter outlives it.
+ */
+function worksInHeader(node: LoopNode, condition?: Expression, step?: Expression): boolean {
+  if (condition?.hasSideEffects) return true;
+  if (!step) return false;
+  if (step.kind !== 'update' || step.operands[0].kind !== 'variable') return true;
+  const isCounting =
+    condition?.kind === 'comparison' &&
+    /^(variable|convert)$/.test(condition.operands[0].kind) &&
+    /^[<>]/.test(condition.operator);
+  return !isCounting && node.initializer?.kind !== 'declaration';
+}
+
 function checkLoop(checker: Checker, node: LoopNode): Statement {
   const { line, keyword } = node;
   const setup = node.initializer ? checkStatement(checker, node.initializer) : [];
@@ -53,9 +68,7 @@ function checkLoop(checker: Checker, node: LoopNode): Statement {
       node.condition && checkHeaderCondition(checker, node.condition, conditionSetup);
     const body = doBody ?? checkBody(node.body);
     const step = node.step && checker.checkExpression(node.step);
-    // `while (cin >> x);` does its work in the condition, so its empty body is deliberate.
-    const isDeliberate = keyword !== 'for' && condition?.hasSideEffects;
-    if (node.body.kind === 'empty' && !isDeliberate)
+    if (node.body.kind === 'empty' && !worksInHeader(node, condition, step))
       checker.warn(node.body.line, messages.emptyBody(keyword));
     if (!condition || conditionSetup.length === 0)
       return { kind: 'loop', line, condition, step, body, isDoWhile };

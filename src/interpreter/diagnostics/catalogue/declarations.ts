@@ -6,6 +6,11 @@ export const DECLARATION_MESSAGES = {
       `${code(name)} has not been declared.`,
       suggest(suggestion, 'Declare it before this line, and check the spelling.')
     ),
+  windowsName: (name: string) =>
+    say(
+      `${code(name)} exists only on Windows, and the exam's compiler does not have it.`,
+      'Use a standard name instead, or write the function yourself.'
+    ),
   outOfScope: (name: string) =>
     say(
       `${code(name)} does not exist here, only inside the ${code('{ }')} or loop where it was declared.`,

@@ -140,6 +140,11 @@ export const EXPRESSION_MESSAGES = {
       `A ${code(name)} cannot be made from ${listTypes(types)}.`,
       'Check the constructor, or use `{ }` for a plain struct.'
     ),
+  unsignedAbsolute: () =>
+    say(
+      '`abs` does not take an unsigned value, such as a difference of two sizes.',
+      'Turn each value into an `int` first, like `abs((int)a.size() - (int)b.size())`.'
+    ),
   ambiguousCall: (name: string) =>
     say(
       `More than one ${code(name)} fits these values equally well.`,

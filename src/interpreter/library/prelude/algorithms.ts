@@ -1,6 +1,7 @@
 /**
  * Algorithms as C++ templates, one function to a line. `I`, `J` and `O` are iterator types, `T` a
- * value type, `F` a callable and `C` a comparator. A function that takes `C less` also gets a form
+ * value type, `F` a callable, `G` a random engine and `C` a comparator.
+ * A function that takes `C less` also gets a form
  * without it, in which `less(a, b)` is `a < b`.
  */
 export const TEMPLATES_BY_HEADER: Record<string, string> = {
@@ -14,6 +15,10 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     T* begin(T (&array)[N]) { return array; }
     auto end(T& range) { return range.end(); }
     T* end(T (&array)[N]) { return array + N; }
+    auto rbegin(T& range) { return range.rbegin(); }
+    auto rend(T& range) { return range.rend(); }
+    auto cbegin(const T& range) { return begin(range); }
+    auto cend(const T& range) { return end(range); }
     unsigned long size(const T& range) { return range.size(); }
     unsigned long size(T (&array)[N]) { return N; }
     void advance(I& it, long n) { for (; n > 0; n--) ++it; for (; n < 0; n++) --it; }
@@ -31,17 +36,23 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     T max(const T& a, const T& b, C less) { return less(a, b) ? b : a; }
     T min(initializer_list<T> values) { return *min_element(values.begin(), values.end()); }
     T max(initializer_list<T> values) { return *max_element(values.begin(), values.end()); }
+    T min(initializer_list<T> values, F before) { return *min_element(values.begin(), values.end(), before); }
+    T max(initializer_list<T> values, F before) { return *max_element(values.begin(), values.end(), before); }
+    pair<I, J> mismatch(I first, I last, J other) { while (first != last && *first == *other) ++first, ++other; return {first, other}; }
     void iter_swap(I a, J b) { swap(*a, *b); }
     void fill(I first, I last, const T& value) { for (; first != last; ++first) *first = value; }
     I fill_n(I first, long n, const T& value) { I last = next(first, n < 0 ? 0 : n); fill(first, last, value); return last; }
     O copy(I first, I last, O out) { for (; first != last; ++first, ++out) *out = *first; return out; }
     O copy_backward(I first, I last, O out) { while (first != last) *--out = *--last; return out; }
     bool equal(I first, I last, J other) { for (; first != last; ++first, ++other) if (!(*first == *other)) return false; return true; }
+    bool equal(I first, I last, J other, F equals) { for (; first != last; ++first, ++other) if (!equals(*first, *other)) return false; return true; }
+    bool equal(I first, I last, J other, J otherLast) { return distance(first, last) == distance(other, otherLast) && equal(first, last, other); }
     I lower_bound(I first, I last, const T& value, C less) { for (long n = distance(first, last); n > 0;) { I middle = next(first, n / 2); if (less(*middle, value)) { first = ++middle; n -= n / 2 + 1; } else n /= 2; } return first; }
     bool lexicographical_compare(I a, I aLast, J b, J bLast, C less) { for (; b != bLast; ++a, ++b) { if (a == aLast || less(*a, *b)) return true; if (less(*b, *a)) return false; } return false; }`,
 
   algorithm: `
     T __gcd(T a, T b) { while (b != 0) { T rest = a % b; a = b; b = rest; } return a; }
+    T clamp(const T& value, const T& low, const T& high) { return value < low ? low : high < value ? high : value; }
     pair<T, T> minmax(const T& a, const T& b) { return b < a ? pair<T, T>(b, a) : pair<T, T>(a, b); }
     pair<T, T> minmax(initializer_list<T> values) { return {min(values), max(values)}; }
     I min_element(I first, I last, C less) { I best = first; for (; first != last; ++first) if (less(*first, *best)) best = first; return best; }
@@ -52,6 +63,12 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     bool binary_search(I first, I last, const T& value, F before) { I it = lower_bound(first, last, value, before); return it != last && !before(value, *it); }
     pair<I, I> equal_range(I first, I last, const T& value) { return {lower_bound(first, last, value), upper_bound(first, last, value)}; }
     bool is_sorted(I first, I last, C less) { for (I previous = first; first != last; previous = first, ++first) if (previous != first && less(*first, *previous)) return false; return true; }
+    pair<I, I> equal_range(I first, I last, const T& value, F before) { return {lower_bound(first, last, value, before), upper_bound(first, last, value, before)}; }
+    I is_sorted_until(I first, I last, C less) { for (I previous = first; first != last; previous = first, ++first) if (previous != first && less(*first, *previous)) break; return first; }
+    bool is_heap(I first, I last, C less) { for (long i = 1; i < last - first; i++) { I parent = first + (i - 1) / 2; if (less(*parent, first[i])) return false; } return true; }
+    bool is_permutation(I first, I last, J other) { J otherLast = next(other, distance(first, last)); for (I it = first; it != last; ++it) if (count(first, last, *it) != count(other, otherLast, *it)) return false; return true; }
+    I partition_point(I first, I last, F test) { for (long n = distance(first, last); n > 0;) { I middle = next(first, n / 2); if (test(*middle)) { first = ++middle; n -= n / 2 + 1; } else n /= 2; } return first; }
+    I find_first_of(I first, I last, J choice, J choiceLast) { while (first != last && find(choice, choiceLast, *first) == choiceLast) ++first; return first; }
     I find(I first, I last, const T& value) { while (first != last && !(*first == value)) ++first; return first; }
     I find_if(I first, I last, F test) { while (first != last && !test(*first)) ++first; return first; }
     I find_if_not(I first, I last, F test) { while (first != last && test(*first)) ++first; return first; }
@@ -63,11 +80,16 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     bool none_of(I first, I last, F test) { for (; first != last; ++first) if (test(*first)) return false; return true; }
     void for_each(I first, I last, F visit) { for (; first != last; ++first) visit(*first); }
     void generate(I first, I last, F create) { for (; first != last; ++first) *first = create(); }
+    O generate_n(O out, long n, F create) { for (; n > 0; n--, ++out) *out = create(); return out; }
     O transform(I first, I last, O out, F change) { for (; first != last; ++first, ++out) *out = change(*first); return out; }
     O transform(I first, I last, J other, O out, F combine) { for (; first != last; ++first, ++other, ++out) *out = combine(*first, *other); return out; }
     O copy_n(I first, long n, O out) { return copy(first, next(first, n), out); }
     O copy_if(I first, I last, O out, F test) { for (; first != last; ++first) if (test(*first)) { *out = *first; ++out; } return out; }
     O reverse_copy(I first, I last, O out) { for (; first != last; ++out) *out = *--last; return out; }
+    O rotate_copy(I first, I middle, I last, O out) { return copy(first, middle, copy(middle, last, out)); }
+    O remove_copy(I first, I last, O out, const T& value) { for (; first != last; ++first) if (!(*first == value)) { *out = *first; ++out; } return out; }
+    O remove_copy_if(I first, I last, O out, F test) { for (; first != last; ++first) if (!test(*first)) { *out = *first; ++out; } return out; }
+    O unique_copy(I first, I last, O out) { for (I kept = first; first != last; ++first) if (kept == first || !(*kept == *first)) { kept = first; *out = *first; ++out; } return out; }
     void replace(I first, I last, const T& from, const T& to) { for (; first != last; ++first) if (*first == from) *first = to; }
     void replace_if(I first, I last, F test, const T& to) { for (; first != last; ++first) if (test(*first)) *first = to; }
     I remove(I first, I last, const T& value) { I out = first; for (; first != last; ++first) if (!(*first == value)) { *out = *first; ++out; } return out; }
@@ -77,19 +99,26 @@ export const TEMPLATES_BY_HEADER: Record<string, string> = {
     void reverse(I first, I last) { for (; first != last && first != --last; ++first) swap(*first, *last); }
     I rotate(I first, I middle, I last) { reverse(first, middle); reverse(middle, last); reverse(first, last); return next(first, distance(middle, last)); }
     I partition(I first, I last, F test) { for (;; ++first) { while (first != last && test(*first)) ++first; while (first != last && first != --last && !test(*last)); if (first == last) return first; swap(*first, *last); } }
+    I stable_partition(I first, I last, F test) { if (first == last) return first; auto value = *first; vector<decltype(value)> rest; I out = first; for (; first != last; ++first) { if (test(*first)) { *out = *first; ++out; } else rest.push_back(*first); } copy(rest.begin(), rest.end(), out); return out; }
     I search(I first, I last, J part, J partLast) { for (;; ++first) { I a = first; J b = part; while (b != partLast && a != last && *a == *b) ++a, ++b; if (b == partLast) return first; if (a == last) return last; } }
     J swap_ranges(I first, I last, J other) { for (; first != last; ++first, ++other) swap(*first, *other); return other; }
     void random_shuffle(I first, I last) { for (long i = 1; i < last - first; i++) swap(first[i], first[rand() % (i + 1)]); }
+    unsigned long __drawBelow(G& engine, unsigned long count) { int bitCount = engine.max() > 4294967295u ? 64 : 32; unsigned long threshold = (-count & engine.max()) % count; for (;;) { unsigned __int128 product = (unsigned __int128)engine() * count; if ((product & engine.max()) >= threshold) return product >> bitCount; } }
+    void shuffle(I first, I last, G&& engine) { unsigned long n = last - first, i = 1; if (n == 0) return; if (engine.max() / n < n) for (; i < n; i++) swap(first[i], first[__drawBelow(engine, i + 1)]); else if (n % 2 == 0) swap(first[i++], first[__drawBelow(engine, 2)]); for (; i < n; i += 2) { unsigned long both = __drawBelow(engine, (i + 1) * (i + 2)); swap(first[i], first[both / (i + 2)]); swap(first[i + 1], first[both % (i + 2)]); } }
     O merge(I a, I aLast, J b, J bLast, O out, C less) { for (; a != aLast && b != bLast; ++out) *out = less(*b, *a) ? *b++ : *a++; return copy(b, bLast, copy(a, aLast, out)); }
     void inplace_merge(I first, I middle, I last) { stable_sort(first, last); }
     void inplace_merge(I first, I middle, I last, F before) { stable_sort(first, last, before); }
     bool includes(I a, I aLast, J b, J bLast) { for (; b != bLast; ++a) { if (a == aLast || *b < *a) return false; if (!(*a < *b)) ++b; } return true; }
     O set_union(I a, I aLast, J b, J bLast, O out) { for (; a != aLast && b != bLast; ++out) { if (*b < *a) *out = *b++; else { if (!(*a < *b)) ++b; *out = *a++; } } return copy(b, bLast, copy(a, aLast, out)); }
     O set_intersection(I a, I aLast, J b, J bLast, O out) { while (a != aLast && b != bLast) { if (*a < *b) ++a; else if (*b < *a) ++b; else { *out = *a++; ++out; ++b; } } return out; }
+    O set_symmetric_difference(I a, I aLast, J b, J bLast, O out) { while (a != aLast && b != bLast) { if (*a < *b) { *out = *a++; ++out; } else if (*b < *a) { *out = *b++; ++out; } else ++a, ++b; } return copy(b, bLast, copy(a, aLast, out)); }
     O set_difference(I a, I aLast, J b, J bLast, O out) { while (a != aLast && b != bLast) { if (*a < *b) { *out = *a++; ++out; } else { if (!(*b < *a)) ++a; ++b; } } return copy(a, aLast, out); }`,
 
   cstdlib: `
-    void qsort(T* first, long count, long size, F compare) { stable_sort(first, first + count, [&](T& a, T& b) { return compare(&a, &b) < 0; }); }`,
+    void qsort(T* first, long count, long size, F compare) { stable_sort(first, first + count, [&](T& a, T& b) { return compare(&a, &b) < 0; }); }
+    void qsort(T (*rows)[N], long count, long size, F compare) { vector<long> order(count); iota(order.begin(), order.end(), 0); stable_sort(order.begin(), order.end(), [&](long a, long b) { return compare(rows[a], rows[b]) < 0; }); vector<T> sorted; for (long row : order) sorted.insert(sorted.end(), rows[row], rows[row] + N); for (long i = 0; i < count * N; i++) rows[i / N][i % N] = sorted[i]; }
+    T* bsearch(const K* key, T* first, long count, long size, F compare) { for (long low = 0; low < count;) { long middle = (low + count) / 2; int order = compare(key, first + middle); if (order == 0) return first + middle; if (order < 0) count = middle; else low = middle + 1; } return nullptr; }
+    T* realloc(T* block, long size) { T* resized = (T*)malloc(size); copy_n(block, min<long>(__getBlockLength(block), size / sizeof(T)), resized); free(block); return resized; }`,
 
   numeric: `
     T accumulate(I first, I last, T total) { for (; first != last; ++first) total = total + *first; return total; }

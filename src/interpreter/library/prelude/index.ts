@@ -1,5 +1,6 @@
 import type { PreludeEntry } from '../tableTypes';
 import { TEMPLATES_BY_HEADER } from './algorithms';
+import { RANDOM_SOURCES } from './random';
 
 const COMPARATOR_PARAMETER = ', C less)';
 
@@ -63,9 +64,14 @@ const EXCEPTION_SOURCES = {
   underflow_error: deriveException('underflow_error', 'runtime_error'),
 };
 
-export const PRELUDE_CLASSES: ReadonlyMap<string, PreludeEntry> = new Map(
-  Object.entries(EXCEPTION_SOURCES).map(([name, source]) => [name, { header: 'stdexcept', source }])
-);
+function describeClasses(header: string, sources: Record<string, string>) {
+  return Object.entries(sources).map(([name, source]) => [name, { header, source }] as const);
+}
+
+export const PRELUDE_CLASSES: ReadonlyMap<string, PreludeEntry> = new Map([
+  ...describeClasses('stdexcept', EXCEPTION_SOURCES),
+  ...describeClasses('random', RANDOM_SOURCES),
+]);
 
 /** The exceptions that the runtime itself throws. */
 export const RUNTIME_EXCEPTION_NAMES = [
