@@ -1,3 +1,6 @@
+import assert from 'node:assert/strict';
+
+import { MIN_TARGET_SIZE } from '../../../src/theme/metrics';
 import type { AppDriver, Scenario } from '../scenario';
 
 const EASY_LEVEL = 2;
@@ -9,6 +12,8 @@ type Board = {
   /** The controls to tap before each level's screenshot. */
   easyTaps: (string | RegExp)[];
   hardTaps: (string | RegExp)[];
+  /** Matches the label of a cell whose size is checked against `MIN_TARGET_SIZE`. */
+  cellLabel?: RegExp;
 };
 
 const BOARDS: Board[] = [
@@ -53,6 +58,7 @@ const BOARDS: Board[] = [
     title: 'Number Grid',
     easyTaps: ['Hint'],
     hardTaps: ['Number 1', /^Row 6, column \d: empty/, 'Notes off', 'Number 2', 'Number 6'],
+    cellLabel: /^Row 1, column 1:/,
   },
 ];
 
@@ -65,6 +71,14 @@ const UNLOCK_STATEMENTS = BOARDS.flatMap(({ id }) =>
 
 async function tapAll(app: AppDriver, labels: (string | RegExp)[]) {
   for (const label of labels) await app.tap(label);
+}
+
+async function checkTargetSize(app: AppDriver, label: RegExp) {
+  const box = await app.page.getByLabel(label).boundingBox();
+  assert(
+    box && Math.min(box.width, box.height) >= MIN_TARGET_SIZE,
+    `${label} measures ${box?.width} × ${box?.height}; expected at least ${MIN_TARGET_SIZE}`
+  );
 }
 
 /** Returns to the game list. Only a board with progress asks first. */
@@ -82,11 +96,12 @@ function createBoardScenario(difficulty: 'easy' | 'hard'): Scenario {
     setup: { statements: UNLOCK_STATEMENTS },
     isMain: isHard,
     async run(app) {
-      for (const { id, title, easyTaps, hardTaps } of BOARDS) {
+      for (const { id, title, easyTaps, hardTaps, cellLabel } of BOARDS) {
         await app.tap(new RegExp(`^${title}, `));
         await tapAll(app, [`Level ${isHard ? HARD_LEVEL : EASY_LEVEL}, available`, 'Start']);
         await tapAll(app, isHard ? hardTaps : easyTaps);
         await app.capture(id, difficulty);
+        if (cellLabel) await checkTargetSize(app, cellLabel);
         await leaveLevel(app);
       }
     },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, playResultHaptic, playSelectionHaptic, Row } from '@/components/ui';
 import { createRange } from '@/domain/range';
-import { spacing } from '@/theme';
+import { MIN_TARGET_SIZE, spacing } from '@/theme';
 
 import { BoardLayout } from '../../components/BoardLayout';
 import { BoardPanel, BoardText, CellGrid, InputKey } from '../../components/boardParts';
@@ -25,7 +25,7 @@ import {
 } from './rules';
 
 const CELL_GAP = 2;
-const BOX_GAP = 8;
+const BOX_GAP = 6;
 /** The input keys, and the gaps between rows of boxes. */
 const RESERVED_HEIGHT = 68;
 
@@ -36,12 +36,14 @@ export function Board({ levelNumber }: BoardProps) {
   const [selectedIndex, setSelectedIndex] = useState(puzzle.givens.indexOf(EMPTY));
   const [isNoting, setIsNoting] = useState(false);
   const [wrongEntryCount, setWrongEntryCount] = useState(0);
-  const cellSize = useCellSize({
+  const fittingCellSize = useCellSize({
     columnCount: size,
     rowCount: size,
     gap: CELL_GAP,
     reservedHeight: RESERVED_HEIGHT,
   });
+  // On a 320 pt screen, six cells of MIN_TARGET_SIZE fit only because `styles.panel` has less padding.
+  const cellSize = Math.max(MIN_TARGET_SIZE, fittingCellSize);
 
   const unsolvedIndexes = listUnsolvedIndexes(puzzle, cells);
   const isWon = unsolvedIndexes.length === 0;
