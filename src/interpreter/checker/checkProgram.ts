@@ -6,7 +6,6 @@ import { createConstant } from '../typedTree/expressions';
 import { createBlock, createEffect, type Statement } from '../typedTree/statements';
 import type { Program } from '../typedTree/symbols';
 import { isObjectType } from '../typedTree/typeQueries';
-import { INT } from '../typedTree/types';
 import { createCall, noteCall } from './calls/functionCalls';
 import type { Checker } from './checker';
 import { checkDeclaration } from './declarations/declarations';
@@ -22,7 +21,6 @@ function callMain(checker: Checker, declarations: DeclarationNode[]): Statement 
   }
   const { symbol } = entity.overloads[0];
   const { line } = symbol;
-  if (symbol.result.type !== INT || symbol.result.isConst) reject(line, messages.mainResultType());
   const hasObjectParameter = symbol.parameterTypes.some(
     ({ type, isReference }) => isReference || isObjectType(type)
   );

@@ -68,8 +68,17 @@ export function rejectUnknownName(
   if (isUnsupportedName(identifier)) rejectUnsupported(line, `\`${identifier}\``);
   const candidates = [...checker.scope.listVisibleNames(), ...KEYWORDS, ...listLibraryNames()];
   const suggestion = findNearestName(identifier, candidates);
+  if (!suggestion && /[^ -~]/.test(identifier))
+    reject(line, messages.textWithoutQuotes(identifier));
   if (isStd && !suggestion) rejectUnsupported(line, `\`std::${identifier}\``);
   return reject(line, messages.undeclaredName(identifier, suggestion));
+}
+
+/** Library functions whose bare name is far more often a forgotten variable than a function value. */
+export function isCommonVariableName(identifier: string): boolean {
+  return /^(count|min|max|fill|find|next|prev|end|begin|size|time|remove|distance)$/.test(
+    identifier
+  );
 }
 
 /** Rejects `name` unless it is a library name whose header and namespace are in effect. */
@@ -79,6 +88,9 @@ export function requireLibraryName(checker: Checker, name: NameNode): void {
   const entry = findLibraryName(identifier);
   if (!entry || checker.expiredNames.has(identifier))
     rejectUnknownName(checker, identifier, line, isInStd(name));
+  const ownName = findNearestName(identifier, checker.scope.listVisibleNames());
+  if (ownName && isCommonVariableName(identifier))
+    reject(line, messages.undeclaredName(identifier, ownName));
   if (!checker.headers.has(entry.header))
     reject(line, messages.missingInclude(identifier, entry.include));
   reject(line, messages.missingUsingNamespace(identifier));

@@ -10,7 +10,7 @@ import {
   type Expression,
 } from '../typedTree/expressions';
 import type { Field, Variable } from '../typedTree/symbols';
-import { isObjectType, isStreamType } from '../typedTree/typeQueries';
+import { isLibraryClass, isObjectType, isStreamType } from '../typedTree/typeQueries';
 import {
   byReference,
   byValue,
@@ -118,6 +118,12 @@ export function toLocation(checker: Checker, lvalue: Expression): Expression {
     default:
       return lvalue;
   }
+}
+
+/** Explains `cout = x` and `cin(x)`. */
+export function rejectStreamWithoutArrows({ type }: Expression, line: number): void {
+  if (isLibraryClass(type, 'ostream')) reject(line, messages.streamWithoutArrows('<<'));
+  if (isLibraryClass(type, 'istream')) reject(line, messages.streamWithoutArrows('>>'));
 }
 
 function isContainerKey(target: Expression): boolean {

@@ -910,3 +910,97 @@
       char s[] = "ab";
       strupr(s);
     }
+
+- name: cout called like a function
+  line: 4
+  mentions: ['`<<`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      cout("hi");
+    }
+
+- name: assignment to cout
+  line: 4
+  mentions: ['`<<`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      cout = "hi";
+    }
+
+- name: cin into a sum
+  line: 5
+  mentions: ['variable']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      int a = 0, b = 0;
+      cin >> a + b;
+    }
+
+- name: number before brackets
+  line: 5
+  mentions: ['`*`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      int a = 1;
+      cout << (a + 1)(a - 1);
+    }
+
+- name: Chinese text without quotes
+  line: 4
+  mentions: ['"你好"']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      cout << 你好;
+    }
+
+- name: misspelt variable that is a library name
+  line: 5
+  mentions: ['`conut`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      int conut = 0;
+      count++;
+    }
+
+- name: getline into a const string
+  line: 5
+  mentions: ['`const`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      const string s;
+      getline(cin, s);
+    }
+
+- name: text among the numbers of an array
+  line: 4
+  mentions: ['double quotes']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      int a[2] = {1, "x"};
+    }
+
+- name: main that returns a string
+  line: 3
+  mentions: ['`int`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    string main() {
+      return 0;
+    }

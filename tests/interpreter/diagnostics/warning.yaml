@@ -97,3 +97,16 @@
     int main() {
       getchar;
     }
+
+- name: case glued to its value
+  line: 6
+  mentions: ['`case1:`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      switch (1) {
+        case 0: break;
+        case1: break;
+      }
+    }

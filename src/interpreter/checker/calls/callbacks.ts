@@ -8,7 +8,12 @@ import {
   type Expression,
 } from '../../typedTree/expressions';
 import type { ClosureType, FunctionSymbol } from '../../typedTree/symbols';
-import { hasObservableCopy, isObjectType, isSameType } from '../../typedTree/typeQueries';
+import {
+  hasObservableCopy,
+  isArithmetic,
+  isObjectType,
+  isSameType,
+} from '../../typedTree/typeQueries';
 import {
   byValue,
   createFunctionType,
@@ -25,6 +30,7 @@ import {
   mayHoldState,
   referToVariable,
   reinterpret,
+  rejectStreamWithoutArrows,
   toOwned,
   toValue,
 } from '../values';
@@ -92,6 +98,9 @@ export function callValue(
   if (isFunctionObject(type)) return callFunctionObject(checker, type, values, line);
   const methods = findMethods(checker, type, 'operator()');
   if (methods) return callMethod(checker, methods.functions, callable, values, line);
+  rejectStreamWithoutArrows(callable, line);
+  if (isArithmetic(type) && callable.kind !== 'variable' && values.length === 1)
+    reject(line, messages.missingMultiplication());
   return reject(
     line,
     messages.notCallable(callable.kind === 'variable' ? callable.variable.name : type.name)

@@ -111,6 +111,8 @@ export function rejectCall(
     fitting[0].parameterTypes.slice(0, values.length).forEach((parameter, index) => {
       const { type } = values[index];
       if (findBinding(checker, values[index], parameter)) return;
+      if (type.key === parameter.type.key && values[index].isConst && values[index].isLvalue)
+        reject(line, messages.constArgument(name));
       if (type.key === parameter.type.key) reject(line, messages.referenceNeedsVariable());
       reject(line, messages.wrongArgumentType(name, index + 1, parameter.type.name, type.name));
     });

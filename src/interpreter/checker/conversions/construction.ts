@@ -6,6 +6,7 @@ import type { ClassType } from '../../typedTree/symbols';
 import {
   getLeafType,
   isArithmetic,
+  isCharacterType,
   isDerivedFrom,
   isLibraryClass,
 } from '../../typedTree/typeQueries';
@@ -16,7 +17,7 @@ import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
 import { findTupleConstruction } from '../library/tuples';
 import { bindOnce, createDefault, toOwned } from '../values';
-import { findConversion } from './implicit';
+import { convertTo, findConversion } from './implicit';
 import { Rank, type Conversion } from './ranks';
 
 /** An `implicit` construction, as in `T x = value`, cannot use an `explicit` constructor. */
@@ -156,7 +157,15 @@ export function construct(checker: Checker, type: Type, values: Expression[], li
   rejectIncompleteType(checker, type, line);
   const construction = findConstruction(checker, type, values, line, 'explicit');
   if (construction) return construction.apply();
-  if (values[0]?.kind === 'list') reject(line, messages.listMismatch(type.name));
+  if (values[0]?.kind === 'list') {
+    // A value that no element can hold is a more exact cause than the list as a whole.
+    const leafType = getLeafType(type);
+    const hasNumbers =
+      type.kind === 'array' && isArithmetic(leafType) && !isCharacterType(leafType);
+    for (const item of hasNumbers ? values[0].operands : [])
+      if (item.kind !== 'list') convertTo(checker, item, leafType);
+    reject(line, messages.listMismatch(type.name));
+  }
   const typeNames = values.map(value => value.type.name);
   return reject(line, messages.noMatchingConstructor(type.name, typeNames));
 }

@@ -12,6 +12,7 @@ import {
   byValue,
   createPointerType,
   getParameterKey,
+  INT,
   type QualifiedType,
 } from '../../typedTree/types';
 import { UNDEDUCED, type Checker } from '../checker';
@@ -142,6 +143,13 @@ export function declareFunction(checker: Checker, node: FunctionNode): void {
   const declared = checker.checkInScope(scope, () =>
     createOverload(checker, node, resolveParameterTypes(checker, node.type))
   );
+  const { result } = declared.symbol;
+  if (
+    name.identifier === 'main' &&
+    scope === checker.globalScope &&
+    (result.type !== INT || result.isConst)
+  )
+    reject(line, messages.mainResultType());
   if (node.type.isConstMethod && !qualifiedScope?.ownerClass)
     reject(line, messages.constOnFunction());
   const overloads = listOverloads(

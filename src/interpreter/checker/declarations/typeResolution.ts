@@ -107,7 +107,11 @@ export function resolveType(checker: Checker, node: TypeNode, autoType?: Type): 
       const isReference = isNamed
         ? entity?.kind === 'variable' && entity.variable.isReference
         : value.isLvalue;
-      return { type: value.type, isConst: value.isConst, isReference };
+      return {
+        type: value.type,
+        isConst: value.isConst,
+        isReference: isReference && !node.dropsReference,
+      };
     }
     case 'const':
       return { ...resolveInner(node.target), isConst: true };

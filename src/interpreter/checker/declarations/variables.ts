@@ -195,6 +195,15 @@ function deduceVector(
   return checker.construct(checker.getLibraryType('vector', [elementType], line), values, line);
 }
 
+/** C++17 deduces the arguments in `pair p{1, 2};`. */
+function rejectDeducedClass(checker: Checker, { type, initializer, line }: DeclaratorNode): void {
+  if (type.kind !== 'named' || type.name.templateArguments || !initializer) return;
+  const { identifier } = type.name;
+  if (!/^(pair|tuple|array|set|deque|function)$/.test(identifier) || lookUpName(checker, type.name))
+    return;
+  rejectUnsupported(line, `leaving out the \`< >\` after \`${identifier}\``);
+}
+
 function declareVariable(
   checker: Checker,
   declarator: DeclaratorNode,
@@ -213,16 +222,19 @@ function declareVariable(
         vector
       ),
     ];
+  rejectDeducedClass(checker, declarator);
   const statements: Statement[] = [];
   checker.lengthDeclarations = statements;
   const declared = applyConstexpr(checker.resolveType(declarator.type), specifiers);
   checker.lengthDeclarations = undefined;
   const variable = introduceVariable(checker, declarator, declared, specifiers, access);
+  const isMemberDeclaration = access !== undefined && !specifiers.includes('inline');
   const isOnlyDeclared =
-    specifiers.includes('extern') || access !== undefined || variable.constant !== undefined;
+    specifiers.includes('extern') || isMemberDeclaration || variable.constant !== undefined;
   if (!initializer && isOnlyDeclared) return [];
   if (!declared.isReference) rejectIncompleteType(checker, declared.type, line);
-  if (access && !declared.isConst) reject(line, messages.staticMemberInitializer(variable.name));
+  if (isMemberDeclaration && !declared.isConst)
+    reject(line, messages.staticMemberInitializer(variable.name));
   const value = initializer
     ? convertInitializer(
         checker,

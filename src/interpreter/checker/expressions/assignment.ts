@@ -14,7 +14,13 @@ import { convertTo } from '../conversions/implicit';
 import { matchLibraryMember } from '../library/members';
 import { findStringAppend } from '../library/operators';
 import { callPreludeFunction } from '../library/prelude';
-import { bindOnce, requireModifiable, toOwned, toValue } from '../values';
+import {
+  bindOnce,
+  rejectStreamWithoutArrows,
+  requireModifiable,
+  toOwned,
+  toValue,
+} from '../values';
 import { rejectOperands } from './binary';
 import { findUserOperation } from './overloadedOperators';
 import { findConflict, orderAssignedValue } from './unsequenced';
@@ -68,6 +74,7 @@ function createAssignment(checker: Checker, target: Expression, source: Expressi
   // The target is checked first for a better message, but counts as assigned only after the read.
   if (type.kind === 'array' || target.isConst || !target.isLvalue)
     requireModifiable(checker, target);
+  if (!isStreamType(source.type)) rejectStreamWithoutArrows(target, line);
   if (isStreamType(type)) reject(line, messages.streamCopy());
   const effects: Expression[] = [];
   const converted = orderAssignedValue(checker, target, convertTo(checker, source, type), effects);

@@ -32,6 +32,8 @@ export function rejectOperands(
   if (operator === '<<' && isOutput) reject(line, messages.cannotPrint(rightType.name));
   if (isInput && isLibraryClass(rightType, 'output_manipulator'))
     reject(line, messages.endlInInput());
+  if (operator === '>>' && isInput && right.isConst) reject(line, messages.constArgument('cin'));
+  if (operator === '>>' && isInput && !right.isLvalue) reject(line, messages.inputIntoValue());
   if (operator === '>>' && isInput) reject(line, messages.cannotRead(rightType.name));
   if (
     (isInput || isOutput || isLibraryClass(rightType, 'output_manipulator')) &&

@@ -17,7 +17,7 @@ import { isObjectType } from '../../typedTree/typeQueries';
 import { FLOAT, type Type } from '../../typedTree/types';
 import { createOverloadSet } from '../calls/callbacks';
 import type { Checker } from '../checker';
-import { requireLibraryName } from '../names';
+import { isCommonVariableName, requireLibraryName } from '../names';
 import { callLibraryMember } from './members';
 import { hasTypeQualifier, resolveQualifierType } from './types';
 import { resolveTypeWord } from './typeWords';
@@ -112,13 +112,10 @@ export function checkLibraryValue(checker: Checker, name: NameNode): Expression 
   requireLibraryName(checker, name);
   const constant = LIBRARY_CONSTANTS.get(identifier);
   if (constant) return createLibraryConstant(checker, constant, line);
-  // An undeclared `count` or `max` is far more often a forgotten variable than a function value.
-  if (
-    getLibraryNameKind(identifier) !== 'function' ||
-    (/^(count|min|max|fill|find|next|prev|end|begin|size|time|remove|distance)$/.test(identifier) &&
-      !name.templateArguments)
-  ) {
-    reject(line, messages.undeclaredName(identifier));
+  const isForgottenVariable = isCommonVariableName(identifier) && !name.templateArguments;
+  if (getLibraryNameKind(identifier) !== 'function' || isForgottenVariable) {
+    const suggestion = findNearestName(identifier, checker.scope.listVisibleNames());
+    reject(line, messages.undeclaredName(identifier, suggestion));
   }
   return createOverloadSet(identifier, line, (values, callLine) =>
     checker.applyLibraryFunction(name, values, callLine)

@@ -179,6 +179,8 @@ export function applyLibraryFunction(
     !getSignatures(LIBRARY_FUNCTIONS).has(identifier) &&
     !findPreludeFunctions(checker, identifier)
   ) {
+    if (/^(cin|cout)$/.test(identifier))
+      reject(line, messages.streamWithoutArrows(identifier === 'cin' ? '>>' : '<<'));
     if (/^(endl|flush|ws)$/.test(identifier)) rejectUnsupported(line, `calling \`${identifier}\``);
     reject(line, messages.notCallable(identifier));
   }

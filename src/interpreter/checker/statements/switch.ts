@@ -1,5 +1,6 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import { findNearestName } from '../../diagnostics/spelling';
 import type { StatementNode, SwitchNode } from '../../parser/ast';
 import type { Constant } from '../../typedTree/expressions';
 import type { Statement } from '../../typedTree/statements';
@@ -12,6 +13,10 @@ import { rejectSkippedInitialization } from './controlFlow';
 import { checkHeaderValue, withSetup } from './substatements';
 
 const MAX_CASE_RANGE_LENGTH = 1000;
+
+function isMistypedCase(label: string): boolean {
+  return label.startsWith('case') || findNearestName(label, ['default']) !== undefined;
+}
 
 /** Undefined stands for `default`. */
 function listCaseConstants(
@@ -39,6 +44,8 @@ export function checkSwitch(checker: Checker, node: SwitchNode): Statement {
   checker.context.switchDepth++;
   checker.unassignedReads.checkBranch(() => {
     for (const child of node.body.body) {
+      if (child.kind === 'label' && isMistypedCase(child.label))
+        checker.warn(child.line, messages.labelInSwitch(child.label));
       if (child.kind !== 'case') {
         body.push(...checker.checkStatement(child));
         continue;

@@ -21,6 +21,16 @@ export const EXPRESSION_MESSAGES = {
       `${code(operator)} cannot be used directly with ${code('cin')} or ${code('cout')}.`,
       'Check that the arrows are doubled, and put a comparison inside `( )`.'
     ),
+  streamWithoutArrows: (arrows: string) =>
+    say(
+      `This needs ${code(arrows)}, not ${code('=')} or round brackets.`,
+      `Write it like ${code(arrows === '<<' ? 'cout << x;' : 'cin >> x;')}.`
+    ),
+  inputIntoValue: () =>
+    say(
+      '`cin` can only read into a variable.',
+      'Read each variable by itself, like `cin >> a >> b`.'
+    ),
   streamCopy: () => say('A stream cannot be copied.', 'Use a reference, like `ostream& out`.'),
 
   floatRemainder: (type: string) =>
@@ -89,6 +99,10 @@ export const EXPRESSION_MESSAGES = {
         ? "Put one character in single quotes, like `'a'`."
         : 'Remove the quotes, or use a `string`.'
     ),
+  textInSingleQuotes: () =>
+    say('Single quotes hold exactly one character.', 'Put text in double quotes, like `"hello"`.'),
+  textWithoutQuotes: (text: string) =>
+    say(`${code(text)} has not been declared.`, `If it is text, write ${code(`"${text}"`)}.`),
   voidValue: () =>
     say(
       'A `void` function gives no value to use.',
@@ -114,6 +128,11 @@ export const EXPRESSION_MESSAGES = {
     say(
       `${code(name)} is not a function.`,
       'Use `[ ]` for an array and `*` to multiply, and check that no variable has the name of a function.'
+    ),
+  missingMultiplication: () =>
+    say(
+      'A number stands right before round brackets.',
+      'To multiply, write `*`, like `2 * (a + b)`.'
     ),
   wrongArgumentCount: (name: string, expected: number, given: number) =>
     say(
@@ -184,6 +203,11 @@ export const EXPRESSION_MESSAGES = {
     say(
       `${code(name)} may change the object, but the object is ${code('const')}.`,
       "Add `const` after the function's brackets, or use an object that can change."
+    ),
+  constArgument: (name: string) =>
+    say(
+      `${code(name)} would change a value that is ${code('const')}.`,
+      'Remove `const`, or pass a copy instead.'
     ),
   thisOutsideMethod: () =>
     say('`this` only exists inside a member function.', "Use the object's name instead."),

@@ -15,6 +15,11 @@ export const WARNING_MESSAGES = {
     ),
   functionNotCalled: (name: string) =>
     say(`${code(name)} does nothing without round brackets.`, `Write ${code(`${name}(…)`)}.`),
+  labelInSwitch: (label: string) =>
+    say(
+      `${code(`${label}:`)} is not a case of this ${code('switch')}, so nothing jumps to it.`,
+      'Write `case 1:` with a space, or `default:`.'
+    ),
   emptyBody: (keyword: string) =>
     say(
       `The ${code(';')} straight after ${code(keyword)} ends it, so it controls nothing.`,
