@@ -60,10 +60,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     files: ['src/interpreter/**'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': [
         'error',
         { patterns: [{ regex: '^[^.]', message: 'The interpreter imports only its own files.' }] },
