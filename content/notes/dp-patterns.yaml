@@ -51,8 +51,10 @@ example:
       cin >> a >> b;
       int n = a.size(), m = b.size();
       // One word empty: edit every letter.
-      for (int i = 0; i <= n; i++) dp[i][0] = i;
-      for (int j = 0; j <= m; j++) dp[0][j] = j;
+      for (int i = 0; i <= n; i++)
+        dp[i][0] = i;
+      for (int j = 0; j <= m; j++)
+        dp[0][j] = j;
       for (int i = 1; i <= n; i++)
         for (int j = 1; j <= m; j++) {
           int best = dp[i-1][j-1];
