@@ -58,3 +58,12 @@ test.each(['#define\u00a0N 5', '#\u00a0define N 5'])(
     expect(error).toMatchObject({ kind: 'compile', line: 1, fix: { from: '\u00a0', to: ' ' } });
   }
 );
+
+test.each([
+  ['\u2009', ' '],
+  ['\u200e', ''],
+  ['\u2060', ''],
+])('the invisible character %j is reported with the replacement %j', (from, to) => {
+  const { error } = runProgram(createProgram(`int ${from}count;`), '');
+  expect(error).toMatchObject({ kind: 'compile', line: BODY_LINE, fix: { from, to } });
+});

@@ -23,8 +23,11 @@ export type Lexeme = {
 const WHITESPACE = /[ \t\r\f\v]+/y;
 const WORD = /[\w$\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/y;
 const NUMBER = /\.?\d(?:[eEpP][+-]|'\w|[\w.])*/y;
-const LINE_COMMENT = /\/\/(?:\\\r?\n|[^\n])*/y;
+const LINE_COMMENT = /\/\/[^\n]*/y;
 const PUNCTUATION = /<<=|>>=|\.\.\.|->|\+\+|--|<<|>>|&&|\|\||::|##|[-+*/%&|^<>=!]=?|[~?:.#]/y;
+/** `<::` is `<` and `::`, as in `vector<::Point>`. */
+const DIGRAPH = /<%|%>|<:(?!:[^:>])|:>|%:%:|%:/y;
+const RAW_STRING_PREFIX = /^(u8|[LuU])R$/;
 const SINGLE_PUNCTUATION = '(){}[];,';
 
 function matchEnd(pattern: RegExp, text: string, start: number): number {
@@ -82,8 +85,14 @@ export function scanLexeme(text: string, start: number): Lexeme {
     if (end > start) return createLexeme('number', end);
   }
   const wordEnd = matchEnd(WORD, text, start);
-  if (wordEnd > start) return createLexeme('word', wordEnd);
-  const punctuationEnd = matchEnd(PUNCTUATION, text, start);
+  if (wordEnd > start) {
+    // The `R` of `u8R"(…)"` starts the next lexeme.
+    const isPrefix = text[wordEnd] === '"' && RAW_STRING_PREFIX.test(text.slice(start, wordEnd));
+    return createLexeme('word', isPrefix ? wordEnd - 1 : wordEnd);
+  }
+  const mayBeDigraph = second === '%' || second === ':' || second === '>';
+  const digraphEnd = mayBeDigraph ? matchEnd(DIGRAPH, text, start) : start;
+  const punctuationEnd = digraphEnd > start ? digraphEnd : matchEnd(PUNCTUATION, text, start);
   if (punctuationEnd > start) return createLexeme('punctuation', punctuationEnd);
   const isSurrogatePair = (text.codePointAt(start) ?? 0) > 0xffff;
   return createLexeme('unknown', start + (isSurrogatePair ? 2 : 1));

@@ -1,5 +1,6 @@
 import { isKeyword } from './keywords';
 import { scanLexeme, type Lexeme } from './scanner';
+import { TranslatedSource } from './translation';
 
 export type TokenKind =
   | 'identifier'
@@ -18,6 +19,8 @@ export type Token = {
   line: number;
   isLineStart: boolean;
   hasLeadingSpace: boolean;
+  /** The line of the `#define` whose body the token was copied from. */
+  definitionLine?: number;
 };
 
 const ALTERNATIVE_OPERATORS = new Map(
@@ -33,10 +36,14 @@ const ALTERNATIVE_OPERATORS = new Map(
     and_eq: '&=',
     or_eq: '|=',
     xor_eq: '^=',
+    '<%': '{',
+    '%>': '}',
+    '<:': '[',
+    ':>': ']',
+    '%:': '#',
+    '%:%:': '##',
   })
 );
-
-const LINE_CONTINUATION = /\\[ \t]*\n/y;
 
 function classifyLexeme(lexeme: Lexeme, text: string): TokenKind | undefined {
   if (lexeme.isUnterminated) return 'invalid';
@@ -56,35 +63,42 @@ function classifyLexeme(lexeme: Lexeme, text: string): TokenKind | undefined {
 }
 
 export function tokenize(rawSource: string): Token[] {
-  const source = rawSource.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const translated = new TranslatedSource(rawSource);
+  const { text: source, spliceIndices } = translated;
   const tokens: Token[] = [];
-  let line = 1;
+  let newlineCount = 0;
+  let spliceCount = 0;
   let isLineStart = true;
   let hasLeadingSpace = false;
   let index = 0;
   while (index < source.length) {
-    if (source[index] === '\\') {
-      LINE_CONTINUATION.lastIndex = index;
-      if (LINE_CONTINUATION.test(source)) {
-        index = LINE_CONTINUATION.lastIndex;
-        line++;
-        continue;
-      }
+    // Most gaps are one space, which does not justify a call to the scanner.
+    if (source[index] === ' ' && source[index + 1] !== ' ') {
+      hasLeadingSpace = true;
+      index++;
+      continue;
     }
     const lexeme = scanLexeme(source, index);
     const text = source.slice(index, lexeme.end);
     const kind = classifyLexeme(lexeme, text);
     if (kind) {
-      const spelling = kind === 'punctuation' ? (ALTERNATIVE_OPERATORS.get(text) ?? text) : text;
+      while (spliceCount < spliceIndices.length && spliceIndices[spliceCount] <= index)
+        spliceCount++;
+      let spelling = text;
+      if (kind === 'punctuation') spelling = ALTERNATIVE_OPERATORS.get(text) ?? text;
+      else if (kind === 'string' && text[0] === 'R') {
+        spelling = `R${translated.sliceOriginal(index + 1, lexeme.end)}`;
+      }
+      const line = 1 + newlineCount + spliceCount;
       tokens.push({ kind, text: spelling, line, isLineStart, hasLeadingSpace });
       isLineStart = false;
     }
     hasLeadingSpace = !kind;
     if (lexeme.kind === 'newline') {
       isLineStart = true;
-      line++;
+      newlineCount++;
     } else if (lexeme.kind === 'comment' || lexeme.kind === 'string') {
-      line += text.split('\n').length - 1;
+      newlineCount += text.split('\n').length - 1;
     }
     index = lexeme.end;
   }

@@ -45,7 +45,8 @@ export type TypeNode =
   | { kind: 'builtin'; name: string }
   | { kind: 'named'; name: NameNode }
   | { kind: 'auto'; line: number }
-  | { kind: 'decltype'; operand: ExpressionNode }
+  /** `dropsReference` marks g++'s `__typeof__`. */
+  | { kind: 'decltype'; operand: ExpressionNode; dropsReference?: boolean }
   | { kind: 'const'; target: TypeNode }
   | { kind: 'pointer'; target: TypeNode }
   | { kind: 'reference'; target: TypeNode; isRvalue: boolean }
@@ -87,7 +88,7 @@ export type NewNode = ExpressionOf<
 >;
 
 export type ExpressionNode =
-  | ExpressionOf<'number', { value: number | bigint; typeName: string }>
+  | ExpressionOf<'number', { value: number | bigint; typeName: string; isMulticharacter?: boolean }>
   | ExpressionOf<'string', { bytes: string }>
   | ExpressionOf<'nullptr' | 'this', object>
   | ExpressionOf<'name', { name: NameNode }>
@@ -115,7 +116,15 @@ export type ExpressionNode =
   | LambdaNode;
 
 export type Specifier =
-  'static' | 'typedef' | 'extern' | 'virtual' | 'friend' | 'explicit' | 'constexpr' | 'mutable';
+  | 'static'
+  | 'typedef'
+  | 'extern'
+  | 'virtual'
+  | 'friend'
+  | 'explicit'
+  | 'constexpr'
+  | 'mutable'
+  | 'inline';
 
 export type DeclaratorNode = {
   line: number;

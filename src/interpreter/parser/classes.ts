@@ -14,14 +14,19 @@ function acceptAccess(parser: Parser): Access | undefined {
 function parseOptionalTypeName(parser: Parser): string | undefined {
   if (parser.isAt('{')) return undefined;
   const name = parser.expectIdentifier();
+  if (parser.isAt('::')) rejectUnsupported(parser.token.line, '`struct` before a name with `::`');
   // `struct edge e;` must not hide a variable that is also called `edge`.
-  if (parser.isAt('{') || parser.isAt(':') || !parser.typeNames.has(name))
-    parser.declareName(name, 'type');
+  const isDefinition = parser.isAt('{') || parser.isAt(':');
+  if (parser.isValueInScope(name)) parser.typeNames.add(name);
+  else if (isDefinition || !parser.typeNames.has(name)) parser.declareName(name, 'type');
   return name;
 }
 
 /** Catches the `;` forgotten after `}` before the next declaration is misread as a variable. */
 function rejectMissingSemicolon(parser: Parser, closingLine: number): void {
+  // `} const origin = {};` still belongs to the declaration of the type.
+  const isQualifier = /^(const|static|typedef)$/.test(parser.token.text);
+  if (isQualifier && /^[=;,[]$/.test(parser.peek(2).text)) return;
   const isAtNextDeclaration =
     parser.token.line > closingLine &&
     (!(parser.isAtKind('identifier') || parser.isAtKind('punctuation')) ||
@@ -53,7 +58,10 @@ export function parseClassSpecifier(parser: Parser): ClassNode {
   if (!parser.isAt('{') && bases.length === 0) return { kind: 'class', line, name, bases };
   const opening = parser.expect('{');
   const members: ClassNode['members'] = [];
+  const enclosingParses = parser.deferredParses;
+  const deferredParses: (() => void)[] = [];
   parser.parseInScope(() => {
+    parser.deferredParses = deferredParses;
     while (!parser.isAt('}') && !parser.isAtKind('end')) {
       const label = acceptAccess(parser);
       if (label) {
@@ -63,7 +71,10 @@ export function parseClassSpecifier(parser: Parser): ClassNode {
         members.push({ access, declaration: parser.parseDeclaration('class', name) });
       }
     }
+    parser.deferredParses = undefined;
+    for (const parse of deferredParses) parse();
   });
+  parser.deferredParses = enclosingParses;
   rejectMissingSemicolon(parser, parser.expectClosing(opening).line);
   return { kind: 'class', line, name, bases, members };
 }
@@ -77,6 +88,7 @@ export function parseEnumSpecifier(parser: Parser): TypeNode {
   }
   const name = parseOptionalTypeName(parser);
   const underlyingType = parser.accept(':') ? parseTypeSpecifier(parser) : undefined;
+  if (underlyingType && parser.isAt(';')) rejectUnsupported(line, 'an `enum` without its `{ }`');
   const enumerators: EnumNode['enumerators'] = parser.parseList(parser.expect('{'), () => {
     const enumerator = { line: parser.token.line, name: parser.expectIdentifier() };
     if (!isScoped) parser.declareName(enumerator.name, 'value');

@@ -1,29 +1,22 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
-import type {
-  BindingNode,
-  DeclarationNode,
-  Specifier,
-  TemplateParameterNode,
-  TypeNode,
-  VariablesNode,
-} from './ast';
+import type { BindingNode, DeclarationNode, Specifier, TypeNode, VariablesNode } from './ast';
 import { parseInitializer, parsePointerOperators } from './declarators';
-import { parseArguments, parseInitializerValue } from './expressions';
-import { parseFunctionTail, parseSpecialFunctionHead, type FunctionHead } from './functions';
-import { createName } from './names';
-import { Parser } from './parser';
+import { parseArguments } from './expressions';
 import {
-  acceptSpecifier,
-  isAtTypeKeyword,
-  parseTypeId,
-  parseTypeSpecifier,
-} from './typeSpecifiers';
+  getSoleValue,
+  parseFunctionTail,
+  parseSpecialFunctionHead,
+  type FunctionHead,
+} from './functions';
+import { rejectMisplacedStatement } from './misplacedCode';
+import { createName } from './names';
+import type { Parser } from './parser';
+import { parseTemplate } from './templates';
+import { acceptSpecifier, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
 
 /** In a `header` (of `if`, `for` and the like), the caller consumes the terminator. */
 export type DeclarationContext = 'namespace' | 'class' | 'block' | 'header';
-
-const STATEMENT_KEYWORDS = /^(if|else|for|while|do|switch|return|break|continue)$/;
 
 /** using: 'using' ('namespace' name | identifier '=' type-id | name,+) ';' */
 function parseUsing(parser: Parser): DeclarationNode {
@@ -40,6 +33,7 @@ function parseUsing(parser: Parser): DeclarationNode {
   const isNamespace = parser.accept('namespace');
   const declarations: DeclarationNode[] = [];
   do {
+    parser.accept('typename');
     const name = parser.parseName(true);
     if (!isNamespace && name.qualifiers.length === 0) reject(line, messages.malformedUsing());
     declarations.push({ kind: 'using', line, name, isNamespace });
@@ -48,72 +42,42 @@ function parseUsing(parser: Parser): DeclarationNode {
   return { kind: 'group', line, declarations };
 }
 
-/** namespace: 'namespace' identifier? '{' declaration* '}' */
+/** declaration-block: '{' declaration* '}' */
+function parseDeclarationBlock(parser: Parser): DeclarationNode[] {
+  const opening = parser.expect('{');
+  const declarations = parser.parseNested(parseDeclarations);
+  parser.expectClosing(opening);
+  return declarations;
+}
+
+/** namespace: 'namespace' (identifier ('::' identifier)*)? declaration-block */
 function parseNamespace(parser: Parser): DeclarationNode {
   const { line } = parser.advance();
   const name = parser.isAt('{') ? undefined : parser.expectIdentifier();
   if (parser.isAt('=')) rejectUnsupported(line, 'namespace aliases');
   if (name === 'std' && parser.isAt(';')) reject(line, messages.malformedUsing());
   if (name) parser.declareName(name, 'namespace');
-  const opening = parser.expect('{');
-  const declarations = parser.parseNested(parseDeclarations);
-  parser.expectClosing(opening);
+  const declarations = parser.isAt('::')
+    ? [parser.parseNested(parseNamespace)]
+    : parseDeclarationBlock(parser);
   return { kind: 'namespace', line, name, declarations };
 }
 
-/** template-parameter: ('typename' | 'class') '...'? identifier ('=' type-id)? | type identifier */
-function parseTemplateParameter(parser: Parser): TemplateParameterNode & { isPack: boolean } {
-  const isType = parser.accept('typename') || parser.accept('class');
-  const valueType = isType ? undefined : parseTypeSpecifier(parser);
-  const isPack = isType && parser.accept('...');
-  const name = parser.expectIdentifier();
-  parser.declareName(name, isType ? 'type' : 'value');
-  if (!isType && parser.isAt('=')) rejectUnsupported(parser.token.line, 'default template values');
-  return {
-    name,
-    valueType,
-    isPack,
-    defaultType: parser.accept('=') ? parseTypeId(parser) : undefined,
-  };
-}
-
-/** template: 'template' '<' template-parameter,+ '>' (function | 'using' identifier '=' type-id ';') */
-function parseTemplate(parser: Parser, context: DeclarationContext): DeclarationNode {
+/** linkage: 'extern' string ('{' declaration* '}' | declaration), which changes nothing here */
+function parseLinkage(parser: Parser): DeclarationNode {
   const { line } = parser.advance();
-  const parameters: ReturnType<typeof parseTemplateParameter>[] = [];
-  parser.expect('<');
-  if (parser.isAt('>')) rejectUnsupported(line, 'template specializations');
-  const declaration = parser.parseInScope(() => {
-    do parameters.push(parseTemplateParameter(parser));
-    while (parser.accept(','));
-    parser.expect('>');
-    if (parser.isAt('struct') || parser.isAt('class')) rejectUnsupported(line, 'class templates');
-    if (context === 'class') rejectUnsupported(line, 'member templates');
-    return parser.parseNested(() => parseDeclaration(parser, context));
-  });
-  const isVariadic = parameters[parameters.length - 1].isPack;
-  if (
-    declaration.kind === 'variables' &&
-    declaration.specifiers.includes('typedef') &&
-    !isVariadic
-  ) {
-    const [{ name, type }] = declaration.declarators;
-    parser.declareName(name.identifier, 'typeTemplate');
-    return { kind: 'aliasTemplate', line, name: name.identifier, parameters, type };
-  }
-  if (declaration.kind !== 'function' || (isVariadic && declaration.type.parameters.length === 0)) {
-    return rejectUnsupported(line, 'this kind of template');
-  }
-  parser.declareName(declaration.name.identifier, 'template');
-  return { kind: 'template', line, parameters, isVariadic, function: declaration };
+  parser.advance();
+  if (!parser.isAt('{')) return parser.parseNested(() => parseDeclaration(parser, 'namespace'));
+  return { kind: 'group', line, declarations: parseDeclarationBlock(parser) };
 }
 
-/** binding: 'auto' '&'? '[' identifier,+ ']' ('=' initializer-value)? */
+/** binding: 'auto' '&'? '[' identifier,+ ']' initializer? */
 function parseBinding(parser: Parser, baseType: TypeNode, line: number): BindingNode {
   const type = parsePointerOperators(parser, baseType);
   const names = parser.parseList(parser.advance(), () => parser.expectIdentifier());
   for (const name of names) parser.declareName(name, 'value');
-  const value = parser.accept('=') ? parseInitializerValue(parser) : undefined;
+  const initializer = parseInitializer(parser);
+  const value = initializer && getSoleValue(parser, initializer);
   return { kind: 'binding', line, names, type, value };
 }
 
@@ -130,10 +94,16 @@ function parseFunction(parser: Parser, head: FunctionHead, context: DeclarationC
   if (head.role === 'ordinary' && parser.findNameKind(identifier) !== 'template') {
     parser.declareName(identifier, 'value');
   }
-  const isTerminated = /^[{:=]$/.test(parser.token.text);
-  const node = parseFunctionTail(parser, head);
+  const { node, isTerminated } = parseFunctionTail(parser, head);
   const declaration: DeclarationNode = node ?? { kind: 'group', line, declarations: [] };
-  return { declaration, isTerminated: isTerminated || !!node?.body || !!node?.isPure };
+  return { declaration, isTerminated };
+}
+
+function rejectBitField(parser: Parser): void {
+  const { text, line } = parser.token;
+  const width = parser.peek(1);
+  const hasWidth = width.line === line && width.kind !== 'keyword' && width.text !== '}';
+  if (text === ':' && hasWidth) rejectUnsupported(line, 'bit fields');
 }
 
 /** declarators: declarator (initializer | function-tail)? (',' …)* ';' */
@@ -142,6 +112,7 @@ function parseDeclarators(parser: Parser, node: VariablesNode, context: Declarat
   const declarations: DeclarationNode[] = [];
   const isTypedef = specifiers.includes('typedef');
   do {
+    if (context === 'class') rejectBitField(parser);
     const declarator = parser.parseDeclarator(baseType, 'named');
     const { type, name = parser.rejectUnexpected() } = declarator;
     if (type.kind === 'function' && !isTypedef) {
@@ -149,8 +120,11 @@ function parseDeclarators(parser: Parser, node: VariablesNode, context: Declarat
       if (parsed.isTerminated) return parsed.declaration;
       declarations.push(parsed.declaration);
     } else {
-      if (context === 'class' && parser.isAt(':')) rejectUnsupported(line, 'bit fields');
+      if (context === 'class') rejectBitField(parser);
       if (context === 'class' && parser.isAt('(')) reject(line, messages.memberParentheses());
+      if (/^([-+*/%]=|\+\+|--)$/.test(parser.token.text)) {
+        reject(line, messages.updateInDeclaration(parser.token.text));
+      }
       parser.declareName(name.identifier, isTypedef ? 'type' : 'value');
       declarators.push({ line: name.line, name, type, initializer: parseInitializer(parser) });
     }
@@ -161,23 +135,8 @@ function parseDeclarators(parser: Parser, node: VariablesNode, context: Declarat
   return declarations.length === 1 ? declarations[0] : group;
 }
 
-function rejectMisplacedStatement(parser: Parser): void {
-  const { text, line } = parser.token;
-  if (STATEMENT_KEYWORDS.test(text)) reject(line, messages.statementOutsideFunction());
-  if (parser.isAt('{')) reject(line, messages.blockOutsideFunction());
-  if (parser.isAt('include') || parser.isAt('define')) reject(line, messages.missingHash(text));
-  if (!parser.isAtKind('identifier') || isAtTypeKeyword(parser) || parser.isAtTypeName()) return;
-  const next = parser.peek(1);
-  if (next.text === 'namespace') reject(line, messages.malformedUsing());
-  if (next.text === '(' && !parser.findNameKind(text))
-    reject(line, messages.missingReturnType(text));
-  if (/^(=|<<|>>|\(|\[|\.|\+\+|--|\+=)$/.test(next.text)) {
-    reject(line, messages.statementOutsideFunction());
-  }
-}
-
 /**
- * declaration: using | namespace | template | static-assert | special-function
+ * declaration: using | namespace | linkage | template | static-assert | special-function
  *            | type-specifier (binding | declarators)? ';'
  */
 export function parseDeclaration(
@@ -186,9 +145,12 @@ export function parseDeclaration(
   className?: string
 ): DeclarationNode {
   const line = parser.token.line;
+  if (context === 'class' && parser.peek(1).text === 'namespace') parser.rejectUnexpected();
   if (parser.isAt('using')) return parseUsing(parser);
   if (parser.isAt('namespace')) return parseNamespace(parser);
-  if (parser.isAt('template')) return parseTemplate(parser, context);
+  if (parser.isAt('extern') && parser.peek(1).kind === 'string') return parseLinkage(parser);
+  if (parser.isAt('template'))
+    return parseTemplate(parser, context === 'class' ? context : 'namespace');
   if (parser.accept('static_assert')) {
     const [condition = parser.rejectUnexpected()] = parseArguments(parser);
     parser.expect(';');
@@ -196,7 +158,9 @@ export function parseDeclaration(
   }
   const specifiers: Specifier[] = [];
   while (acceptSpecifier(parser, specifiers));
-  if (parser.isAtKind('string')) parser.rejectUnexpected();
+  if (parser.isAt('namespace') || parser.isAt('template')) {
+    rejectUnsupported(line, `\`${specifiers.join(' ')} ${parser.token.text}\``);
+  }
   if (context === 'class' || context === 'namespace') {
     const head = parseSpecialFunctionHead(parser, specifiers, className);
     if (head) {
@@ -204,7 +168,7 @@ export function parseDeclaration(
       if (!isTerminated) parser.expect(';');
       return declaration;
     }
-    rejectMisplacedStatement(parser);
+    if (specifiers.length === 0) rejectMisplacedStatement(parser, context === 'class');
   }
   const baseType = parseTypeSpecifier(parser, specifiers);
   if (isAtBinding(parser, baseType)) {

@@ -1,5 +1,5 @@
 import { messages } from '../diagnostics/catalogue';
-import { reject } from '../diagnostics/programError';
+import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { FunctionTypeNode, InitializerNode, NameNode, ParameterNode, TypeNode } from './ast';
 import {
   parseArguments,
@@ -13,15 +13,17 @@ import { isAtSpecifier, isAtTypeId, parseTypeId, parseTypeSpecifier } from './ty
 export type NameMode = 'named' | 'optional' | 'abstract';
 type TypeWrapper = (type: TypeNode) => TypeNode;
 
-/** pointer-operators: ('*' 'const'? | '&' | '&&')* */
+/** pointer-operators: ('*' ('const' | 'volatile')* | '&' | '&&')* */
 export function parsePointerOperators(parser: Parser, baseType: TypeNode): TypeNode {
   let type = baseType;
   for (;;) {
+    if (type.kind === 'reference' && /^(\*|&&?)$/.test(parser.token.text))
+      parser.rejectUnexpected();
     if (parser.accept('*')) type = { kind: 'pointer', target: type };
     else if (parser.accept('const')) type = { kind: 'const', target: type };
     else if (parser.accept('&')) type = { kind: 'reference', target: type, isRvalue: false };
     else if (parser.accept('&&')) type = { kind: 'reference', target: type, isRvalue: true };
-    else return type;
+    else if (!parser.accept('volatile')) return type;
     parser.deepen();
   }
 }
@@ -36,29 +38,38 @@ export function parseParameter(parser: Parser): ParameterNode {
   return { line, name: name?.identifier, type, defaultValue };
 }
 
+/** exception-specification: ('noexcept' | 'throw') ('(' … ')')? */
+export function skipExceptionSpecification(parser: Parser): void {
+  const isThrowList = parser.isAt('throw') && parser.peek(1).text === '(';
+  if (!isThrowList && !parser.isAt('noexcept')) return;
+  parser.advance();
+  if (parser.isAt('(')) parser.skip(parser.findGroupEnd(0) ?? parser.rejectUnexpected());
+}
+
 /** function-suffix: '(' parameters ')' 'const'? exception-specification? ('->' type-id)? */
 export function parseFunctionSuffix(parser: Parser, returnType: TypeNode): FunctionTypeNode {
   const opening = parser.expect('(');
   if (parser.isAt('void') && parser.peek(1).text === ')') parser.advance();
   const parameters = parser.parseList(opening, () => parser.parseNested(parseParameter));
   const isConstMethod = parser.accept('const');
-  if ((parser.accept('noexcept') || parser.accept('throw')) && parser.isAt('(')) {
-    parser.parseList(parser.advance(), () => parser.advance());
+  parser.accept('volatile');
+  if (/^&&?$/.test(parser.token.text) && /^[{;]$/.test(parser.peek(1).text)) {
+    rejectUnsupported(opening.line, "`&` after a function's brackets");
   }
+  skipExceptionSpecification(parser);
   const declaredReturnType = parser.accept('->') ? parseTypeId(parser) : returnType;
   return { kind: 'function', returnType: declaredReturnType, parameters, isConstMethod };
 }
 
 /** Tells `int f(int a)` from the variable `int x(5)`. */
 function isAtParameterList(parser: Parser): boolean {
+  const end = parser.findGroupEnd(0);
+  if (end && parser.peek(end).text === '{') return true;
   return parser.lookAhead(() => {
     parser.advance();
     if (parser.isAt(')') || parser.isAt('...') || isAtSpecifier(parser)) return true;
     if (isAtTypeId(parser)) return true;
-    if (!parser.isAtKind('identifier')) return false;
-    if (parser.peek(1).kind === 'identifier') return true;
-    while (parser.isAtKind('identifier') || parser.isAt(',')) parser.advance();
-    return parser.isAt(')') && parser.peek(1).text === '{';
+    return parser.isAtKind('identifier') && parser.peek(1).kind === 'identifier';
   });
 }
 
@@ -70,6 +81,8 @@ export function parseDeclaratorSuffixes(parser: Parser, type: TypeNode, mode: Na
   if (!parser.isAt('[')) return type;
   const opening = parser.advance();
   const length = parser.isAt(']') ? undefined : parseAssignment(parser);
+  if (parser.isAt(',') && parser.peek(2).text === ']')
+    reject(opening.line, messages.commaBetweenSizes());
   parser.expectClosing(opening);
   const element = parser.isAt('[')
     ? parser.parseNested(() => parseDeclaratorSuffixes(parser, type, mode))
@@ -88,6 +101,22 @@ function createWrapper(inner: TypeNode, placeholder: TypeNode): TypeWrapper {
   return type => wrap(inner, type);
 }
 
+/** Tells the brackets of `int (*f)(int)` and `int (x)` from the parameter list of `int (int)`. */
+function isAtNestedDeclarator(parser: Parser, mode: NameMode): boolean {
+  if (!parser.isAt('(')) return false;
+  return parser.lookAhead(() => {
+    parser.advance();
+    if (parser.isAt('*') || parser.isAt('&')) return true;
+    if (mode === 'abstract') return false;
+    if (parser.isAt('(') || parser.isAt('operator')) return true;
+    return (
+      parser.isAtKind('identifier') &&
+      (mode === 'named' || !parser.isAtTypeName()) &&
+      parser.peek(1).kind !== 'identifier'
+    );
+  });
+}
+
 /** declarator: pointer-operators (name | '(' declarator ')')? declarator-suffixes */
 export function parseDeclarator(
   parser: Parser,
@@ -96,7 +125,7 @@ export function parseDeclarator(
 ): { name?: NameNode; type: TypeNode } {
   return parser.parseNested(() => {
     const type = parsePointerOperators(parser, baseType);
-    if (parser.isAt('(') && /^[*&]$/.test(parser.peek(1).text)) {
+    if (isAtNestedDeclarator(parser, mode)) {
       const opening = parser.advance();
       const placeholder: TypeNode = { kind: 'auto', line: opening.line };
       const inner = parseDeclarator(parser, placeholder, mode);

@@ -1,6 +1,7 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { ExpressionNode } from './ast';
+import { buildChain, type ChainLink } from './chains';
 import type { Parser } from './parser';
 
 const PRECEDENCE_LEVELS = [
@@ -26,9 +27,6 @@ const ADDITIVE_PRECEDENCE = PRECEDENCE_LEVELS.indexOf('+ -') + 1;
 
 const ASSIGNMENT_OPERATORS = new Set('= += -= *= /= %= &= |= ^= <<= >>='.split(' '));
 
-/** A link in a chain such as `a + b + c` costs later stages less stack than a bracket does. */
-const CHAIN_LINK_DEPTH = 0.5;
-
 export function isAssignmentOperator(operator: string): boolean {
   return ASSIGNMENT_OPERATORS.has(operator);
 }
@@ -39,25 +37,35 @@ function parseBinary(parser: Parser, minPrecedence: number): ExpressionNode {
   for (;;) {
     const precedence = PRECEDENCES.get(parser.token.text) ?? 0;
     if (precedence < minPrecedence) return left;
-    const { text: operator, line } = parser.advance();
-    parser.deepen(CHAIN_LINK_DEPTH);
-    const right = parser.parseNested(() => parseBinary(parser, precedence + 1));
-    left = { kind: 'binary', line, operator, left, right };
+    const links: ChainLink[] = [];
+    const parseRight = () => parseBinary(parser, precedence + 1);
+    do {
+      const { text: operator, line } = parser.advance();
+      links.push({ operator, line, right: parser.parseNested(parseRight) });
+    } while (PRECEDENCES.get(parser.token.text) === precedence);
+    left = buildChain(parser, left, links);
   }
 }
 
 /** A constant template argument, which ends at the first `>`. */
 export function parseTemplateValue(parser: Parser): ExpressionNode {
-  const left = parseBinary(parser, ADDITIVE_PRECEDENCE);
-  if (!parser.isAt('<<')) return left;
-  const { text: operator, line } = parser.advance();
-  return { kind: 'binary', line, operator, left, right: parseBinary(parser, ADDITIVE_PRECEDENCE) };
+  const first = parseBinary(parser, ADDITIVE_PRECEDENCE);
+  const links: ChainLink[] = [];
+  while (parser.isAt('<<')) {
+    const { text: operator, line } = parser.advance();
+    links.push({ operator, line, right: parseBinary(parser, ADDITIVE_PRECEDENCE) });
+  }
+  const { text, line } = parser.token;
+  if (/^([?&|^]|&&|\|\||[=!<]=)$/.test(text))
+    rejectUnsupported(line, `\`${text}\` between \`< >\``);
+  return buildChain(parser, first, links);
 }
 
 function parseAssignmentOperands(parser: Parser): ExpressionNode {
   if (parser.isAt('throw')) {
     const { line } = parser.advance();
-    return { kind: 'throw', line, operand: parser.isAt(';') ? undefined : parseAssignment(parser) };
+    const isRethrow = /^[;:,)]$/.test(parser.token.text);
+    return { kind: 'throw', line, operand: isRethrow ? undefined : parseAssignment(parser) };
   }
   const left = parseBinary(parser, 1);
   const { text: operator, line } = parser.token;
@@ -86,10 +94,13 @@ export function parseAssignment(parser: Parser): ExpressionNode {
 
 /** expression: assignment (',' assignment)* */
 export function parseExpression(parser: Parser): ExpressionNode {
-  const left = parseAssignment(parser);
-  if (!parser.isAt(',')) return left;
-  const { line } = parser.advance();
-  return { kind: 'binary', line, operator: ',', left, right: parser.parseNested(parseExpression) };
+  const first = parseAssignment(parser);
+  if (!parser.isAt(',')) return first;
+  const links: ChainLink[] = [];
+  while (parser.isAt(',')) {
+    links.push({ operator: ',', line: parser.advance().line, right: parseAssignment(parser) });
+  }
+  return parser.parseNested(() => buildChain(parser, first, links));
 }
 
 /** item: initializer-value '...'? */
@@ -100,6 +111,9 @@ function parseListItem(parser: Parser): ExpressionNode {
 
 /** designator: '.' identifier '=' | identifier ':' */
 function parseDesignator(parser: Parser): string | undefined {
+  if (parser.isAt('[') && parser.peek(2).text === ']' && parser.peek(3).text === '=') {
+    rejectUnsupported(parser.token.line, '`[index] =` in a list');
+  }
   const isDotted = parser.accept('.');
   if (!isDotted && !(parser.isAtKind('identifier') && parser.peek(1).text === ':'))
     return undefined;

@@ -3,16 +3,23 @@ import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type {
   BlockNode,
   CaptureNode,
+  ExpressionNode,
   FunctionNode,
   FunctionTypeNode,
+  InitializerNode,
   LambdaNode,
   MemberInitializerNode,
   NameNode,
   Specifier,
   TypeNode,
 } from './ast';
-import { parseFunctionSuffix, parsePointerOperators } from './declarators';
-import { parseArguments, parseAssignment, parseBracedList } from './expressions';
+import {
+  parseFunctionSuffix,
+  parseInitializer,
+  parsePointerOperators,
+  skipExceptionSpecification,
+} from './declarators';
+import { parseArguments, parseBracedList } from './expressions';
 import { createName } from './names';
 import type { Parser } from './parser';
 import { parseBlock } from './statements';
@@ -36,7 +43,7 @@ function parseMemberInitializers(parser: Parser): MemberInitializerNode[] {
   const initializers: MemberInitializerNode[] = [];
   if (!parser.accept(':')) return initializers;
   do {
-    const name = parser.parseName(true);
+    const name = parser.parseName(parser.peek(1).text !== '<');
     const values = parser.isAt('{') ? [parseBracedList(parser)] : parseArguments(parser);
     initializers.push({ name, values });
   } while (parser.accept(','));
@@ -46,9 +53,13 @@ function parseMemberInitializers(parser: Parser): MemberInitializerNode[] {
 /**
  * function-tail: ('override' | 'final')* ('=' ('0' | 'default') | member-initializers? block)?
  *
- * Returns undefined for a defaulted copy operation, which equals the implicit one.
+ * `node` is absent for a defaulted copy operation, which equals the implicit one. `isTerminated` is
+ * false when the declaration still needs its `;`.
  */
-export function parseFunctionTail(parser: Parser, head: FunctionHead): FunctionNode | undefined {
+export function parseFunctionTail(
+  parser: Parser,
+  head: FunctionHead
+): { node?: FunctionNode; isTerminated: boolean } {
   const line = head.name.line;
   let isOverride = false;
   while (parser.isAt('override') || parser.isAt('final')) {
@@ -65,24 +76,40 @@ export function parseFunctionTail(parser: Parser, head: FunctionHead): FunctionN
   if (parser.accept('=')) {
     if (parser.isAt('delete')) rejectUnsupported(line, '`= delete`');
     node.isPure = !parser.accept('default') && parser.expect('0').text === '0';
+    if (parser.isAt(',')) rejectUnsupported(line, 'several `= 0` functions in one declaration');
     parser.expect(';');
-    if (node.isPure) return node;
+    if (node.isPure) return { node, isTerminated: true };
     const body: BlockNode = { kind: 'block', line, endLine: line, body: [] };
-    return head.type.parameters.length === 0 ? { ...node, body } : undefined;
+    return {
+      node: head.type.parameters.length === 0 ? { ...node, body } : undefined,
+      isTerminated: true,
+    };
   }
   if (parser.isAt('try')) rejectUnsupported(line, '`try` around a whole function');
-  if (!parser.isAt('{') && !parser.isAt(':')) return node;
-  return parseInParameterScope(parser, head.type, () => {
-    if (head.role === 'constructor') node.memberInitializers = parseMemberInitializers(parser);
-    return { ...node, body: parseBlock(parser) };
+  if (!parser.isAt('{') && !parser.isAt(':')) return { node, isTerminated: false };
+  if (head.role === 'constructor') {
+    node.memberInitializers = parseInParameterScope(parser, head.type, () =>
+      parseMemberInitializers(parser)
+    );
+  }
+  parser.parseWhenClassIsComplete(() => {
+    node.body = parseInParameterScope(parser, head.type, () => parseBlock(parser));
   });
+  return { node, isTerminated: true };
 }
 
 function isAtConstructorOrDestructor(parser: Parser, className: string | undefined): boolean {
   if (parser.isAt('~')) return className !== undefined;
   const { text } = parser.token;
   if (text === className && parser.peek(1).text === '(') return true;
-  return parser.peek(1).text === '::' && [text, '~'].includes(parser.peek(2).text);
+  let offset = 0;
+  while (parser.peek(offset + 1).text === '::' && parser.peek(offset + 3).text === '::')
+    offset += 2;
+  const lastName = parser.peek(offset + 2).text;
+  return (
+    parser.peek(offset + 1).text === '::' &&
+    (lastName === parser.peek(offset).text || lastName === '~')
+  );
 }
 
 /**
@@ -117,6 +144,14 @@ export function parseSpecialFunctionHead(
   return { name, role, specifiers, type: parseFunctionSuffix(parser, returnType) };
 }
 
+/** Returns the `x` of `= x`, `(x)` or `{x}`. */
+export function getSoleValue(parser: Parser, initializer: InitializerNode): ExpressionNode {
+  if (initializer.style === 'copy') return initializer.value;
+  const [first] = initializer.values;
+  const values = first?.kind === 'list' ? first.values : initializer.values;
+  return values.length === 1 ? values[0] : reject(parser.token.line, messages.cannotDeduce());
+}
+
 /** lambda: '[' captures ']' function-suffix? 'mutable'? ('->' type-id)? block */
 export function parseLambda(parser: Parser): LambdaNode {
   const opening = parser.advance();
@@ -126,9 +161,11 @@ export function parseLambda(parser: Parser): LambdaNode {
     const isReference = parser.accept('&');
     if (isReference && !parser.isAtKind('identifier')) defaultCapture = '&';
     else if (parser.accept('=')) defaultCapture = '=';
+    else if (parser.isAt('*')) rejectUnsupported(opening.line, '`*this` in a capture list');
     else if (!parser.accept('this')) {
       const name = parser.expectIdentifier();
-      const value = parser.accept('=') ? parseAssignment(parser) : undefined;
+      const initializer = parseInitializer(parser);
+      const value = initializer && getSoleValue(parser, initializer);
       captures.push({ name, isReference, value });
     }
   });
@@ -137,6 +174,8 @@ export function parseLambda(parser: Parser): LambdaNode {
     ? parseFunctionSuffix(parser, returnType)
     : { kind: 'function', returnType, parameters: [], isConstMethod: false };
   const isMutable = parser.accept('mutable');
+  parser.accept('constexpr');
+  skipExceptionSpecification(parser);
   if (parser.accept('->')) type.returnType = parseTypeId(parser);
   const body = parseInParameterScope(parser, type, () => parseBlock(parser));
   return { kind: 'lambda', line: opening.line, defaultCapture, captures, isMutable, type, body };

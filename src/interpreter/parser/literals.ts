@@ -4,6 +4,8 @@ import type { Token } from '../lexer/tokenize';
 import { encodeUtf8 } from '../runtime/io';
 import type { ExpressionNode } from './ast';
 
+/** Nearly every literal is one of these, which need no analysis of base, suffix or range. */
+const SMALL_DECIMAL = /^(0|[1-9]\d{0,8})$/;
 const INTEGER = /^(0x[\da-f]+|0b[01]+|0[0-7]*|[1-9]\d*)(u?l{0,2}|l{1,2}u)$/;
 const FLOAT = /^((?:\d+\.\d*|\.\d+)(?:e[+-]?\d+)?|\d+e[+-]?\d+)([fl]?)$/;
 const ESCAPE = /\\(x[\da-fA-F]+|[0-7]{1,3}|u[\da-fA-F]{4}|U[\da-fA-F]{8}|[^])/g;
@@ -19,7 +21,6 @@ const SIMPLE_ESCAPES: Record<string, string> = {
   r: '\r',
   t: '\t',
   v: '\v',
-  '\n': '',
 };
 
 /** Picks the first type that holds `value`, in the standard's order for the suffix and base. */
@@ -36,6 +37,8 @@ function chooseIntegerType(value: bigint, suffix: string, isDecimal: boolean): s
 }
 
 export function parseNumberLiteral({ text, line }: Token): ExpressionNode {
+  if (SMALL_DECIMAL.test(text))
+    return { kind: 'number', line, value: BigInt(Number(text)), typeName: 'int' };
   const spelling = text.toLowerCase().replace(/'/g, '');
   const integer = INTEGER.exec(spelling);
   if (integer) {
@@ -49,11 +52,13 @@ export function parseNumberLiteral({ text, line }: Token): ExpressionNode {
     return { kind: 'number', line, value: Number(float[1]), typeName: FLOAT_TYPE_NAMES[float[2]] };
   }
   if (/^0x.*p/.test(spelling)) rejectUnsupported(line, 'hexadecimal decimals');
+  if (/^[\d.]+(ms|us|ns|min)$/.test(spelling)) rejectUnsupported(line, 'units of time');
   if (/^0\d+$/.test(spelling)) reject(line, messages.invalidOctal(text));
   return reject(line, messages.invalidNumber(text));
 }
 
-function decodeEscape(escape: string): string {
+function decodeEscape(escape: string, line: number): string {
+  if (/^[xuU]$/.test(escape)) reject(line, messages.invalidEscape(`\\${escape}`));
   if (/^[0-7]/.test(escape)) return String.fromCharCode(parseInt(escape, 8) & 0xff);
   if (escape.length === 1) return SIMPLE_ESCAPES[escape] ?? escape;
   if (escape[0] === 'x') return String.fromCharCode(parseInt(escape.slice(1).slice(-2), 16));
@@ -61,16 +66,26 @@ function decodeEscape(escape: string): string {
 }
 
 /** Returns the UTF-8 bytes between the quotes of a string or character literal. */
-export function decodeQuotedText(text: string): string {
+export function decodeQuotedText({ text, line }: Token): string {
   if (text[0] === 'R') return encodeUtf8(text.slice(text.indexOf('(') + 1, text.lastIndexOf(')')));
-  return encodeUtf8(text.slice(1, -1)).replace(ESCAPE, (_, escape: string) => decodeEscape(escape));
+  return encodeUtf8(text.slice(1, -1)).replace(ESCAPE, (_, escape: string) =>
+    decodeEscape(escape, line)
+  );
 }
 
 /** Several bytes, as in `'ab'` or `'中'`, make an `int` whose digits in base 256 they are. */
-export function parseCharacterLiteral({ text, line }: Token): ExpressionNode {
-  const bytes = decodeQuotedText(text);
+export function parseCharacterLiteral(token: Token): ExpressionNode {
+  const { line } = token;
+  const bytes = decodeQuotedText(token);
   if (bytes.length === 0) reject(line, messages.emptyCharacter());
   let value = 0;
   for (let index = 0; index < bytes.length; index++) value = (value << 8) | bytes.charCodeAt(index);
-  return { kind: 'number', line, value, typeName: bytes.length === 1 ? 'char' : 'int' };
+  const isMulticharacter = bytes.length > 1;
+  return {
+    kind: 'number',
+    line,
+    value,
+    typeName: isMulticharacter ? 'int' : 'char',
+    isMulticharacter,
+  };
 }

@@ -103,9 +103,10 @@ export function isTypeName(parser: Parser, name: NameNode): boolean {
 }
 
 export function isAtTypeName(parser: Parser): boolean {
-  if (!parser.isAtKind('identifier')) return false;
+  const isGlobal = parser.isAt('::');
+  if ((isGlobal ? parser.peek(1) : parser.token).kind !== 'identifier') return false;
   const next = parser.peek(1).text;
-  if (next !== '::') {
+  if (!isGlobal && next !== '::') {
     const declaredKind = parser.findNameKind(parser.token.text);
     if (declaredKind) return declaredKind === 'type' || declaredKind === 'typeTemplate';
     const kind = getLibraryNameKind(parser.token.text);

@@ -1,7 +1,7 @@
 import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import type { ExpressionNode, NewNode, TypeNode } from './ast';
-import { parseDeclaratorSuffixes, parseInitializer } from './declarators';
+import { parseDeclaratorSuffixes, parseInitializer, parsePointerOperators } from './declarators';
 import { parseArguments, parseBracedList, parseExpression } from './expressions';
 import { parseLambda } from './functions';
 import { decodeQuotedText, parseCharacterLiteral, parseNumberLiteral } from './literals';
@@ -42,9 +42,24 @@ function parseKeywordPrimary(parser: Parser): ExpressionNode | undefined {
     parser.expectTemplateEnd();
     return { kind: 'cast', line, type, operand: parseParenthesized(parser, parseExpression) };
   }
-  return isBuiltinWord(text)
+  return isBuiltinWord(text) || text === 'decltype' || text === 'typename'
     ? parseConstruction(parser, parseTypeSpecifier(parser), line)
     : undefined;
+}
+
+/** string-literal: ('u8'? string)+ 's'? */
+function parseStringLiteral(parser: Parser): ExpressionNode {
+  const { line } = parser.token;
+  let bytes = '';
+  while (parser.isAtKind('string') || (parser.peek(1).kind === 'string' && parser.accept('u8'))) {
+    bytes += decodeQuotedText(parser.advance());
+  }
+  const literal: ExpressionNode = { kind: 'string', line, bytes };
+  if (parser.token.hasLeadingSpace) return literal;
+  if (parser.isAt('sv')) rejectUnsupported(line, '`string_view`');
+  if (!parser.accept('s')) return literal;
+  const name = { ...createName('string', line), qualifiers: [{ identifier: 'std' }] };
+  return { kind: 'construct', line, type: { kind: 'named', name }, values: [literal] };
 }
 
 /** primary: literal | name | construction | lambda | named-cast | '(' expression ')' */
@@ -52,15 +67,12 @@ function parsePrimary(parser: Parser): ExpressionNode {
   const { kind, text, line } = parser.token;
   if (kind === 'number') return parseNumberLiteral(parser.advance());
   if (kind === 'character') return parseCharacterLiteral(parser.advance());
-  if (kind === 'string') {
-    let bytes = '';
-    while (parser.isAtKind('string')) bytes += decodeQuotedText(parser.advance().text);
-    const literal: ExpressionNode = { kind: 'string', line, bytes };
-    if (parser.token.hasLeadingSpace || !parser.accept('s')) return literal;
-    const name = { ...createName('string', line), qualifiers: [{ identifier: 'std' }] };
-    return { kind: 'construct', line, type: { kind: 'named', name }, values: [literal] };
+  if (kind === 'string' || (text === 'u8' && parser.peek(1).kind === 'string'))
+    return parseStringLiteral(parser);
+  if (text === '[') {
+    const isLambda = /^([({]|mutable|->)$/.test(parser.peek(parser.findGroupEnd(0) ?? 0).text);
+    return isLambda ? parseLambda(parser) : reject(line, messages.squareBracketsAsValue());
   }
-  if (text === '[') return parseLambda(parser);
   if (text === '(') {
     if (parser.peek(1).text === '{') rejectUnsupported(line, 'a block inside an expression');
     const inner = parseParenthesized(parser, parseExpression);
@@ -71,7 +83,9 @@ function parsePrimary(parser: Parser): ExpressionNode {
   if (primary) return primary;
   parser.rejectIfUnsupported();
   if (kind === 'identifier' || text === '::' || text === 'operator') {
-    if (/^(L|u|U|u8)$/.test(text) && /^["']/.test(parser.peek(1).text)) {
+    const next = parser.peek(1);
+    const isPrefix = (next.kind === 'string' || next.kind === 'character') && !next.hasLeadingSpace;
+    if (isPrefix && /^(L|u|U|u8)$/.test(text)) {
       rejectUnsupported(line, 'wide characters');
     }
     const name = parser.parseName();
@@ -80,6 +94,10 @@ function parsePrimary(parser: Parser): ExpressionNode {
     return { kind: 'name', line, name };
   }
   const previous = parser.peek(-1);
+  if (text === '&&' && previous.text === '=' && parser.peek(1).kind === 'identifier') {
+    rejectUnsupported(line, 'the address of a label');
+  }
+  if (previous.text + text === '*/') reject(line, messages.unopenedComment());
   if (/^[;{}]?$/.test(previous.text)) parser.rejectUnexpected();
   return reject(previous.line, messages.expectedValue(previous.text));
 }
@@ -98,6 +116,9 @@ function parsePostfix(parser: Parser, primary: ExpressionNode): ExpressionNode {
       operand = { kind: 'subscript', line, object: operand, index };
     } else if (text === '.' || text === '->') {
       parser.advance();
+      if (parser.isAt('*') && !parser.token.hasLeadingSpace)
+        rejectUnsupported(line, 'pointers to members');
+      parser.accept('template');
       const name = parser.parseName(true);
       operand = { kind: 'member', line, object: operand, name, isArrow: text === '->' };
     } else if (text === '++' || text === '--') {
@@ -110,13 +131,20 @@ function parsePostfix(parser: Parser, primary: ExpressionNode): ExpressionNode {
   }
 }
 
-/** new: 'new' type-specifier '*'* ('[' expression ']')* initializer? */
+/** new-type: type-specifier pointer-operators ('[' expression ']')* */
+function parseNewType(parser: Parser): TypeNode {
+  if (parser.isAt('(')) rejectUnsupported(parser.token.line, '`new` followed by brackets');
+  let type = parseTypeSpecifier(parser);
+  if (parser.isAt('*')) type = parsePointerOperators(parser, type);
+  return parser.isAt('[') ? parseDeclaratorSuffixes(parser, type, 'named') : type;
+}
+
+/** new: 'new' (new-type | '(' type-id ')') initializer? */
 function parseNew(parser: Parser): NewNode {
   const { line } = parser.advance();
-  if (parser.isAt('(')) rejectUnsupported(line, '`new` followed by brackets');
-  let baseType = parseTypeSpecifier(parser);
-  while (parser.accept('*')) baseType = { kind: 'pointer', target: baseType };
-  const type = parser.isAt('[') ? parseDeclaratorSuffixes(parser, baseType, 'named') : baseType;
+  const type = isAtParenthesizedType(parser)
+    ? parseParenthesized(parser, parseTypeId)
+    : parseNewType(parser);
   const initializer = parser.isAt('=') ? undefined : parseInitializer(parser);
   if (type.kind !== 'array') return { kind: 'new', line, type, initializer };
   const length = type.length ?? reject(line, messages.missingArraySize());
@@ -137,10 +165,14 @@ export function parseUnary(parser: Parser): ExpressionNode {
     parser.advance();
     return { kind: 'unary', line, operator: text, operand: parseOperand(parser) };
   }
-  if (isAtParenthesizedType(parser)) {
+  if (text === '(' && isAtParenthesizedType(parser)) {
     const type = parseParenthesized(parser, parseTypeId);
     if (parser.isAt('{')) return parsePostfix(parser, parseConstruction(parser, type, line));
     return { kind: 'cast', line, type, operand: parseOperand(parser) };
+  }
+  if (text === '::' && /^(new|delete)$/.test(parser.peek(1).text)) {
+    parser.advance();
+    return parseUnary(parser);
   }
   if (kind !== 'keyword') return parsePostfix(parser, parsePrimary(parser));
   if (parser.accept('sizeof')) {

@@ -23,9 +23,12 @@ export function createParser(tokens: Token[]): Parser {
 }
 
 /** program: declaration* */
-export function parseProgram(tokens: Token[]): DeclarationNode[] {
-  const parser = createParser(tokens);
+export function parseTranslationUnit(parser: Parser): DeclarationNode[] {
   const declarations = parseDeclarations(parser);
   if (!parser.isAtKind('end')) parser.rejectUnexpected();
   return declarations;
+}
+
+export function parseProgram(tokens: Token[]): DeclarationNode[] {
+  return parseTranslationUnit(createParser(tokens));
 }

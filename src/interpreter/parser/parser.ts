@@ -11,11 +11,12 @@ export type NameKind = 'type' | 'value' | 'template' | 'typeTemplate' | 'namespa
 /** `token` differs from the token at `index` once half of a `>>` has been consumed. */
 type Position = { index: number; token: Token };
 
-const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
+export const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
 
 const UNSUPPORTED_WORDS = new Set(
   `alignas alignof asm char16_t char32_t dynamic_cast export reinterpret_cast thread_local typeid
-  union wchar_t __asm__ __float128`.split(/\s+/)
+  union wchar_t noexcept _Complex __alignof __alignof__ __asm __asm__ __complex__ __float128
+  __label__ __thread`.split(/\s+/)
 );
 
 /** The token cursor and name table that all parse functions share. */
@@ -24,7 +25,10 @@ export class ParserState {
   token: Token;
   /** Every type name declared in any scope, for recognising `Outer::Inner`. */
   readonly typeNames = new Set<string>();
-  private index = 0;
+  /** The index of the current token. After an error, it tells how far parsing got. */
+  index = 0;
+  /** The method bodies of the class being parsed, which may use members declared after them. */
+  deferredParses?: (() => void)[];
   private readonly parsedArguments = new Map<number, [TemplateArgumentNode[], Position]>();
   private nestingDepth = 0;
   private readonly endToken: Token;
@@ -66,8 +70,8 @@ export class ParserState {
     const previous = this.peek(-1);
     if (text !== ';') reject(previous.line, messages.expectedToken(text, previous.text));
     if (this.isAt(')') || this.isAt(']')) this.rejectUnexpected();
-    const isOperand = this.token.kind !== 'punctuation' && this.token.kind !== 'keyword';
-    if (isOperand && this.token.line === previous.line && !this.isAtKind('end')) {
+    if (this.token.line === previous.line && !this.isAtKind('end') && !this.isAt('}')) {
+      if (this.isAtKind('punctuation')) this.rejectUnexpected();
       reject(previous.line, messages.missingOperator(previous.text, this.token.text));
     }
     return reject(previous.line, messages.missingSemicolon());
@@ -79,11 +83,13 @@ export class ParserState {
     if (this.isAt(closing)) return this.advance();
     this.rejectIfUnsupported();
     const previous = this.peek(-1);
-    if (this.token.kind !== 'punctuation' && this.token.line === previous.line) {
-      reject(previous.line, messages.missingOperator(previous.text, this.token.text));
+    if (this.token.line === previous.line && !this.isAtKind('end')) {
+      if (!this.isAtKind('punctuation')) {
+        reject(previous.line, messages.missingOperator(previous.text, this.token.text));
+      }
+      if (!/^[;{})\]]$/.test(this.token.text)) this.rejectUnexpected();
     }
-    const line = this.isAtKind('end') ? opening.line : previous.line;
-    return reject(line, messages.unclosedBracket(opening.text, closing));
+    return reject(opening.line, messages.unclosedBracket(opening.text, closing));
   }
 
   expectIdentifier(): string {
@@ -91,7 +97,8 @@ export class ParserState {
     this.rejectIfUnsupported();
     const { kind, text, line } = this.token;
     if (kind === 'keyword') reject(line, messages.keywordAsName(text));
-    if (kind === 'number') reject(line, messages.nameStartsWithDigit(text));
+    if (text === '[' && this.peek(1).text === ']') reject(line, messages.bracketsBeforeName());
+    if (kind === 'number' && /[a-z_]/i.test(text)) reject(line, messages.nameStartsWithDigit(text));
     return reject(this.peek(-1).line, messages.expectedName(this.peek(-1).text));
   }
 
@@ -125,6 +132,38 @@ export class ParserState {
     return result;
   }
 
+  /** Returns the offset after the bracket that closes the one at `offset`, if one does. */
+  findGroupEnd(offset: number): number | undefined {
+    const opening = this.peek(offset).text;
+    const closing = CLOSING_BRACKETS[opening];
+    for (let index = this.index + offset, depth = 0; index < this.tokens.length; index++) {
+      const { text } = this.tokens[index];
+      if (text === opening) depth++;
+      else if (text === closing && --depth === 0) return index + 1 - this.index;
+    }
+    return undefined;
+  }
+
+  /** Moves to the token at `offset` without parsing. */
+  skip(offset: number): void {
+    this.index += offset;
+    this.token = this.peek(0);
+  }
+
+  /** Runs `parse` on the `{…}` at the cursor: at once, or at the end of the enclosing class. */
+  parseWhenClassIsComplete(parse: () => void): void {
+    const { index, deferredParses } = this;
+    const length = deferredParses && this.isAt('{') && this.findGroupEnd(0);
+    if (!length) return parse();
+    this.skip(length);
+    deferredParses.push(() =>
+      this.lookAhead(() => {
+        this.skip(index - this.index);
+        parse();
+      })
+    );
+  }
+
   /** Look-ahead reads a name several times, which would be exponential in nested templates. */
   memoizeTemplateArguments(this: Parser, parse: (parser: Parser) => TemplateArgumentNode[]) {
     const startIndex = this.index;
@@ -156,9 +195,9 @@ export class ParserState {
     if (this.nestingDepth > MAX_NESTING_DEPTH) reject(this.token.line, messages.tooDeep());
   }
 
-  parseNested<Result>(this: Parser, parse: (parser: Parser) => Result): Result {
+  parseNested<Result>(this: Parser, parse: (parser: Parser) => Result, levelCount = 1): Result {
     const depth = this.nestingDepth;
-    this.deepen();
+    this.deepen(levelCount);
     const result = parse(this);
     this.nestingDepth = depth;
     return result;
@@ -174,6 +213,11 @@ export class ParserState {
   declareName(name: string, kind: NameKind): void {
     this.scopes[this.scopes.length - 1].set(name, kind);
     if (kind === 'type') this.typeNames.add(name);
+  }
+
+  /** True when the innermost scope has a variable or function called `name`. */
+  isValueInScope(name: string): boolean {
+    return this.scopes[this.scopes.length - 1].get(name) === 'value';
   }
 
   findNameKind(name: string): NameKind | undefined {

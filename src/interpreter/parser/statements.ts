@@ -5,15 +5,17 @@ import { KEYWORDS } from '../lexer/keywords';
 import type { Token } from '../lexer/tokenize';
 import { getLibraryNameKind } from '../library/names';
 import type { BlockNode, ConditionNode, StatementNode, TryNode } from './ast';
+import { CHAIN_LINK_DEPTH } from './chains';
 import { parseParameter } from './declarators';
 import { parseAssignment, parseExpression, parseInitializerValue } from './expressions';
 import type { Parser } from './parser';
 import { isAtSpecifier, isAtTypeId } from './typeSpecifiers';
 
-function isAtDeclaration(parser: Parser): boolean {
+function isAtDeclaration(parser: Parser, isStatementStart = false): boolean {
   const { kind, text, line } = parser.token;
   if (isAtSpecifier(parser) || text === 'using' || text === 'static_assert') return true;
-  if (isAtTypeId(parser)) return true;
+  if (text === 'namespace' && parser.peek(2).text === '=') return true;
+  if (isAtTypeId(parser, isStatementStart)) return true;
   // Two names in a row can only be a declaration, whose unknown type the checker reports.
   const next = parser.peek(1);
   if (kind !== 'identifier' || next.kind !== 'identifier' || next.line !== line) return false;
@@ -22,9 +24,9 @@ function isAtDeclaration(parser: Parser): boolean {
 }
 
 /** header-clause: declaration | expression, without its terminator */
-function parseHeaderClause(parser: Parser): StatementNode {
+function parseHeaderClause(parser: Parser, isStatementStart = false): StatementNode {
   const line = parser.token.line;
-  return isAtDeclaration(parser)
+  return isAtDeclaration(parser, isStatementStart)
     ? { kind: 'declaration', line, declaration: parser.parseDeclaration('header') }
     : { kind: 'expression', line, expression: parseExpression(parser) };
 }
@@ -43,30 +45,54 @@ function expectHeaderStart(parser: Parser, keyword: Token): Token {
   return parser.advance();
 }
 
+/** `if (a) && (b)` would otherwise be reported as a missing value. */
+function expectConditionEnd(parser: Parser, opening: Token): void {
+  parser.expectClosing(opening);
+  const { text, line } = parser.token;
+  if (/^(&&|\|\||[=!<>]=|[<>%])$/.test(text))
+    reject(line, messages.conditionOutsideParentheses(text));
+}
+
 /** condition: '(' header-clause ')' */
 function parseCondition(parser: Parser, keyword: Token): ConditionNode {
   const opening = expectHeaderStart(parser, keyword);
   const condition = toCondition(parseHeaderClause(parser));
-  parser.expectClosing(opening);
+  expectConditionEnd(parser, opening);
   return condition;
 }
 
-/** if: 'if' '(' (header-clause ';')? header-clause ')' statement ('else' statement)? */
+/** selection-header: '(' (header-clause? ';')? header-clause ')' */
+function parseSelectionHeader(parser: Parser, keyword: Token) {
+  const opening = expectHeaderStart(parser, keyword);
+  const hasEmptyInitializer = parser.accept(';');
+  const firstClause = parseHeaderClause(parser);
+  const initializer = !hasEmptyInitializer && parser.accept(';') ? firstClause : undefined;
+  const condition = toCondition(initializer ? parseHeaderClause(parser) : firstClause);
+  expectConditionEnd(parser, opening);
+  return { initializer, condition };
+}
+
+/** if: 'if' selection-header statement ('else' statement)? */
 function parseIfStatement(parser: Parser, keyword: Token): StatementNode {
   if (parser.isAt('constexpr')) rejectUnsupported(keyword.line, '`if constexpr`');
-  const opening = expectHeaderStart(parser, keyword);
-  const firstClause = parseHeaderClause(parser);
-  const initializer =
-    firstClause.kind === 'declaration' && parser.accept(';') ? firstClause : undefined;
-  const condition = toCondition(initializer ? parseHeaderClause(parser) : firstClause);
-  parser.expectClosing(opening);
+  const { initializer, condition } = parseSelectionHeader(parser, keyword);
   const whenTrue = parseStatement(parser);
-  const whenFalse = parser.accept('else') ? parseStatement(parser) : undefined;
+  const whenFalse = parser.accept('else')
+    ? parser.parseNested(parseUnnestedStatement, parser.isAt('if') ? CHAIN_LINK_DEPTH : 1)
+    : undefined;
   return { kind: 'if', line: keyword.line, initializer, condition, whenTrue, whenFalse };
 }
 
-function expectForSeparator(parser: Parser): void {
-  if (!parser.accept(';')) reject(parser.peek(-1).line, messages.malformedFor());
+/** `openingIndex` is the token index of the header's `(`. */
+function expectForSeparator(parser: Parser, openingIndex: number): void {
+  if (parser.accept(';')) return;
+  const start = openingIndex - parser.index;
+  let separatorCount = 0;
+  for (let offset = start, end = parser.findGroupEnd(start) ?? start; offset < end; offset++) {
+    if (parser.peek(offset).text === ';') separatorCount++;
+  }
+  if (separatorCount !== 2) reject(parser.peek(-1).line, messages.malformedFor());
+  parser.expect(';');
 }
 
 /**
@@ -75,8 +101,9 @@ function expectForSeparator(parser: Parser): void {
  */
 function parseForStatement(parser: Parser, keyword: Token): StatementNode {
   const { line } = keyword;
+  const openingIndex = parser.index;
   const opening = expectHeaderStart(parser, keyword);
-  const initializer = parser.isAt(';') ? undefined : parseHeaderClause(parser);
+  const initializer = parser.isAt(';') ? undefined : parseHeaderClause(parser, true);
   if (initializer?.kind === 'declaration' && parser.accept(':')) {
     const { declaration } = initializer;
     if (declaration.kind !== 'variables' && declaration.kind !== 'binding') {
@@ -86,11 +113,11 @@ function parseForStatement(parser: Parser, keyword: Token): StatementNode {
     parser.expectClosing(opening);
     return { kind: 'rangeFor', line, declaration, range, body: parseStatement(parser) };
   }
-  expectForSeparator(parser);
+  expectForSeparator(parser, openingIndex);
   const condition = parser.isAt(';') ? undefined : toCondition(parseHeaderClause(parser));
-  expectForSeparator(parser);
+  expectForSeparator(parser, openingIndex);
   const step = parser.isAt(')') ? undefined : parseExpression(parser);
-  if (parser.isAt(';') && parser.peek(1).text === ')') reject(line, messages.malformedFor());
+  if (parser.isAt(';') && parser.peek(1).line === line) reject(line, messages.malformedFor());
   parser.expectClosing(opening);
   const body = parseStatement(parser);
   return { kind: 'loop', line, keyword: 'for', initializer, condition, step, body };
@@ -111,18 +138,34 @@ function parseDoStatement(parser: Parser, { line }: Token): StatementNode {
   return { kind: 'loop', line, keyword: 'do', condition, body };
 }
 
-/** switch: 'switch' condition block */
+/** switch: 'switch' selection-header statement */
 function parseSwitchStatement(parser: Parser, keyword: Token): StatementNode {
-  const value = parseCondition(parser, keyword);
-  if (parser.isAt('case')) rejectUnsupported(keyword.line, '`switch` without `{ }`');
-  return { kind: 'switch', line: keyword.line, value, body: parseBlock(parser) };
+  const { line } = keyword;
+  const { initializer, condition: value } = parseSelectionHeader(parser, keyword);
+  if (parser.isAt('case') || parser.isAt('default'))
+    rejectUnsupported(line, '`switch` without `{ }`');
+  const createBlock = (body: StatementNode[]): BlockNode => ({
+    kind: 'block',
+    line,
+    endLine: parser.peek(-1).line,
+    body,
+  });
+  const body = parser.isAt('{') ? parseBlock(parser) : createBlock([parseStatement(parser)]);
+  const statement: StatementNode = { kind: 'switch', line, value, body };
+  return initializer ? createBlock([initializer, statement]) : statement;
+}
+
+function expectLabelEnd(parser: Parser): void {
+  const { line } = parser.expect(':');
+  if (parser.isAt('}')) reject(line, messages.labelWithoutStatement());
 }
 
 /** case: ('case' assignment ('...' assignment)? | 'default') ':' */
 function parseCaseLabel(parser: Parser, { text, line }: Token): StatementNode {
   const value = text === 'case' ? parseAssignment(parser) : undefined;
   const lastValue = value && parser.accept('...') ? parseAssignment(parser) : undefined;
-  parser.expect(':');
+  if (parser.isAt(',')) reject(line, messages.severalCaseValues());
+  expectLabelEnd(parser);
   return { kind: 'case', line, value, lastValue };
 }
 
@@ -142,6 +185,7 @@ function parseTryStatement(parser: Parser, { line }: Token): StatementNode {
 /** jump: ('return' expression? | 'goto' identifier | 'break' | 'continue') ';' */
 function parseJumpStatement(parser: Parser, { text, line }: Token): StatementNode {
   let statement: StatementNode;
+  if (text === 'goto' && parser.isAt('*')) rejectUnsupported(line, 'the address of a label');
   if (text === 'goto') statement = { kind: 'goto', line, label: parser.expectIdentifier() };
   else if (text === 'break' || text === 'continue') statement = { kind: text, line };
   else if (parser.isAt(';') || parser.isAt('}')) statement = { kind: 'return', line };
@@ -179,10 +223,10 @@ function parseUnnestedStatement(parser: Parser): StatementNode {
   }
   if (kind === 'identifier' && parser.peek(1).text === ':') {
     parser.advance();
-    parser.advance();
+    expectLabelEnd(parser);
     return { kind: 'label', line, label: text };
   }
-  if (isAtDeclaration(parser)) {
+  if (isAtDeclaration(parser, true)) {
     return { kind: 'declaration', line, declaration: parser.parseDeclaration('block') };
   }
   const expression = parseExpression(parser);

@@ -7,7 +7,9 @@ import type { Parser } from './parser';
 const BUILTIN_WORDS = new Set(
   'void bool char short int long signed unsigned float double __int128'.split(' ')
 );
-const TYPE_KEYWORDS = new Set('const volatile auto decltype typename struct class enum'.split(' '));
+const TYPE_KEYWORDS = new Set(
+  'const volatile auto decltype __typeof__ typename struct class enum'.split(' ')
+);
 const SPECIFIERS: readonly Specifier[] = [
   'static',
   'typedef',
@@ -17,9 +19,10 @@ const SPECIFIERS: readonly Specifier[] = [
   'explicit',
   'constexpr',
   'mutable',
+  'inline',
 ];
-const IGNORED_WORDS = new Set(['inline', 'register', 'volatile', 'typename']);
-const SPECIFIER_WORDS = new Set<string>([...SPECIFIERS, 'inline', 'register']);
+const IGNORED_WORDS = new Set(['register', 'volatile', 'typename']);
+const SPECIFIER_WORDS = new Set<string>([...SPECIFIERS, 'register']);
 
 export function isBuiltinWord(text: string): boolean {
   return BUILTIN_WORDS.has(text);
@@ -33,8 +36,32 @@ export function isAtSpecifier(parser: Parser): boolean {
   return SPECIFIER_WORDS.has(parser.token.text);
 }
 
-/** True at a type that does not begin a value such as `int(x)` or `Point{1, 2}`. */
-export function isAtTypeId(parser: Parser): boolean {
+/**
+ * Matches the brackets of a declarator such as `(*name[3])`, `(&)` or `((name))` at the cursor, and
+ * returns what they contain and the token after them.
+ */
+function matchNestedDeclarator(parser: Parser) {
+  let offset = 0;
+  let depth = 0;
+  let isIndirect = false;
+  for (; /^([(*&]|const)$/.test(parser.peek(offset).text); offset++) {
+    if (parser.peek(offset).text === '(') depth++;
+    else isIndirect = true;
+  }
+  const hasName = parser.peek(offset).kind === 'identifier';
+  if (hasName) offset++;
+  for (; depth > 0; depth--) {
+    while (parser.peek(offset).text === '[') offset = parser.findGroupEnd(offset) ?? offset + 1;
+    if (parser.peek(offset++).text !== ')') return undefined;
+  }
+  return { isIndirect, hasName, next: parser.peek(offset).text };
+}
+
+/**
+ * True at a type that does not begin a value such as `int(x)` or `Point{1, 2}`. At the start of a
+ * statement, `int(x);` declares `x`.
+ */
+export function isAtTypeId(parser: Parser, isStatementStart = false): boolean {
   const isKeyword = isAtTypeKeyword(parser);
   if (isKeyword && !BUILTIN_WORDS.has(parser.token.text)) return true;
   if (!isKeyword && !parser.isAtTypeName()) return false;
@@ -42,13 +69,10 @@ export function isAtTypeId(parser: Parser): boolean {
     if (isKeyword) parser.advance();
     else parser.parseName();
     if (!parser.isAt('(')) return !parser.isAt('{');
-    const isIndirect = parser.peek(1).text === '*' || parser.peek(1).text === '&';
-    if (!isIndirect) return false;
-    let offset = parser.peek(2).kind === 'identifier' ? 3 : 2;
-    if (parser.peek(offset).text === '[') {
-      while (parser.peek(offset).kind !== 'end' && parser.peek(offset++).text !== ']');
-    }
-    return parser.peek(offset).text === ')' && /^[([]$/.test(parser.peek(offset + 1).text);
+    const declarator = matchNestedDeclarator(parser);
+    if (!declarator) return false;
+    if (declarator.isIndirect && /^[([]$/.test(declarator.next)) return true;
+    return isStatementStart && declarator.hasName && /^[=;,[]$/.test(declarator.next);
   });
 }
 
@@ -70,26 +94,49 @@ function combineBuiltinWords(words: string[], line: number): string {
   return keepsSign ? `${signs[0]} ${size || 'int'}` : size || 'int';
 }
 
+/** decltype: 'decltype' '(' expression ')' | '__typeof__' '(' (expression | type-id) ')' */
+function parseDecltype(parser: Parser): TypeNode {
+  const dropsReference = parser.advance().text === '__typeof__';
+  const opening = parser.expect('(');
+  if (parser.isAt('auto')) rejectUnsupported(opening.line, '`decltype(auto)`');
+  if (
+    parser.isAt('(') &&
+    !dropsReference &&
+    parser.peek(parser.findGroupEnd(0) ?? 0).text === ')'
+  ) {
+    rejectUnsupported(opening.line, '`decltype((…))`');
+  }
+  const type: TypeNode =
+    dropsReference && isAtTypeId(parser)
+      ? parser.parseNested(parseTypeId)
+      : { kind: 'decltype', operand: parseExpression(parser), dropsReference };
+  parser.expectClosing(opening);
+  if (parser.isAt('::')) rejectUnsupported(opening.line, '`decltype` before `::`');
+  return type;
+}
+
 function parseNonBuiltinType(parser: Parser): TypeNode | undefined {
   if (parser.isAt('auto')) return { kind: 'auto', line: parser.advance().line };
   if (parser.isAt('struct') || parser.isAt('class'))
     return parser.parseNested(() => parser.parseClassSpecifier());
   if (parser.isAt('enum')) return parser.parseEnumSpecifier();
-  if (parser.accept('decltype')) {
-    const opening = parser.expect('(');
-    const operand = parseExpression(parser);
-    parser.expectClosing(opening);
-    if (parser.isAt('::')) rejectUnsupported(opening.line, '`decltype` before `::`');
-    return { kind: 'decltype', operand };
-  }
+  if (parser.isAt('decltype') || parser.isAt('__typeof__')) return parseDecltype(parser);
   parser.rejectIfUnsupported();
-  return parser.isAtKind('identifier') ? { kind: 'named', name: parser.parseName() } : undefined;
+  return parser.isAtKind('identifier') || parser.isAt('::')
+    ? { kind: 'named', name: parser.parseName() }
+    : undefined;
+}
+
+/** True at the `N` of `const N = 10;`. */
+function isAtUntypedName(parser: Parser): boolean {
+  return parser.peek(1).text === '=' && parser.isAtKind('identifier') && !parser.isAtTypeName();
 }
 
 /** Consumes one storage or function specifier, adding it to `specifiers` if it has an effect. */
 export function acceptSpecifier(parser: Parser, specifiers: Specifier[]): boolean {
   const { text } = parser.token;
   if (!SPECIFIER_WORDS.has(text) && !IGNORED_WORDS.has(text)) return false;
+  if (specifiers.some(specifier => specifier === text)) parser.rejectUnexpected();
   specifiers.push(...SPECIFIERS.filter(specifier => specifier === text));
   parser.advance();
   return true;
@@ -107,9 +154,12 @@ export function parseTypeSpecifier(parser: Parser, specifiers: Specifier[] = [])
   let isConst = false;
   for (;;) {
     if (acceptSpecifier(parser, specifiers)) continue;
+    if (isConst && parser.isAt('const')) parser.rejectUnexpected();
     if (parser.accept('const')) isConst = true;
     else if (type) break;
     else if (BUILTIN_WORDS.has(parser.token.text)) words.push(parser.advance().text);
+    else if (words.length === 0 && isAtUntypedName(parser))
+      reject(line, messages.missingType(parser.token.text));
     else if (words.length > 0 || !(type = parseNonBuiltinType(parser))) break;
   }
   if (words.length > 0) type = { kind: 'builtin', name: combineBuiltinWords(words, line) };

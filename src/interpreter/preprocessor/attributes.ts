@@ -16,17 +16,20 @@ function skipBrackets(tokens: Token[], start: number): number {
   return index;
 }
 
+function isAtStandardAttribute(tokens: Token[], index: number): boolean {
+  if (tokens[index + 1]?.text !== '[') return false;
+  return (
+    tokens[skipBrackets(tokens, index + 1)]?.text === ']' && tokens[index + 2].kind !== 'number'
+  );
+}
+
 /** Drops `[[…]]` and `__attribute__((…))`, which only advise the compiler. */
 export function removeAttributes(tokens: Token[]): Token[] {
   const kept: Token[] = [];
   for (let index = 0; index < tokens.length;) {
     const { text } = tokens[index];
     if (text === '__attribute__') index = skipBrackets(tokens, index + 1);
-    else if (
-      text === '[' &&
-      tokens[index + 1]?.text === '[' &&
-      tokens[index + 2]?.kind === 'identifier'
-    )
+    else if (text === '[' && isAtStandardAttribute(tokens, index))
       index = skipBrackets(tokens, index);
     else kept.push(tokens[index++]);
   }

@@ -2,12 +2,13 @@ import { messages } from '../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../diagnostics/programError';
 import { findNearestName } from '../diagnostics/spelling';
 import { rejectInvalidToken } from '../lexer/invalidTokens';
-import { tokenize, type Token } from '../lexer/tokenize';
-import { isUnsupportedHeader, listProvidedHeaders, SUPPORTED_HEADERS } from '../library/headers';
+import type { Token } from '../lexer/tokenize';
 import type { Deadline } from '../runtime/deadline';
 import { removeAttributes } from './attributes';
-import { evaluateCondition } from './conditions';
-import { joinTokens, MacroExpander, VARIADIC_PARAMETER } from './macros';
+import { evaluateCondition, isMacroDefined } from './conditions';
+import { expectMacroName, parseMacro } from './definitions';
+import { resolveInclude } from './includes';
+import { joinTokens, MacroExpander } from './macros';
 
 export type PreprocessedSource = {
   tokens: Token[];
@@ -15,42 +16,36 @@ export type PreprocessedSource = {
   headers: Set<string>;
 };
 
-type Conditional = { line: number; isActive: boolean; hasTakenBranch: boolean };
+type Conditional = { line: number; isActive: boolean; hasTakenBranch: boolean; hasElse?: boolean };
 
-const PREDEFINED_MACROS = {
-  __cplusplus: '201103L',
-  __GNUC__: '12',
-  __linux__: '1',
-  __typeof: 'decltype',
-  __typeof__: 'decltype',
-  PRId64: '"ld"',
-  PRIu64: '"lu"',
-  SCNd64: '"ld"',
-  SCNu64: '"lu"',
-};
 const DIRECTIVE_NAMES = ['include', 'define', 'undef', 'ifdef', 'ifndef', 'endif', 'pragma'];
+const CONDITIONAL_DIRECTIVE = /^(if|ifdef|ifndef|elif|else|endif)$/;
+const IGNORED_DIRECTIVE = /^(pragma|warning|ident)$/;
+const UNSUPPORTED_DIRECTIVE = /^(line|\d+|assert|pragma (pack|push_macro|pop_macro))$/;
 
 class Preprocessor {
-  readonly output: PreprocessedSource = { tokens: [], headers: new Set() };
+  readonly tokens: Token[] = [];
+  readonly headers = new Set<string>();
   private readonly conditionals: Conditional[] = [];
+  /** Text is expanded only when the macros may change, since an `#if` may split an argument list. */
+  private unexpandedTokens: Token[] = [];
 
-  constructor(private readonly expander: MacroExpander) {
-    for (const [name, text] of Object.entries(PREDEFINED_MACROS)) {
-      expander.macros.set(name, { body: tokenize(text) });
-    }
-  }
+  constructor(readonly expander: MacroExpander) {}
 
   run(tokens: Token[]): void {
-    const isDirectiveStart = (token: Token) => token.isLineStart && token.text === '#';
-    for (let start = 0, end = 1; start < tokens.length; start = end++) {
-      if (isDirectiveStart(tokens[start])) {
-        while (end < tokens.length && !tokens[end].isLineStart) end++;
-        if (end > start + 1) this.runDirective(tokens[start + 1], tokens.slice(start + 2, end));
-      } else {
-        while (end < tokens.length && !isDirectiveStart(tokens[end])) end++;
-        if (this.isActive()) this.emitText(tokens.slice(start, end));
+    let isActive = true;
+    for (let index = 0; index < tokens.length;) {
+      const token = tokens[index++];
+      if (token.text === '#' && token.isLineStart) {
+        const start = index;
+        while (index < tokens.length && !tokens[index].isLineStart) index++;
+        if (index > start) this.runDirective(tokens[start], tokens.slice(start + 1, index));
+        isActive = this.isActive();
+      } else if (isActive) {
+        this.unexpandedTokens.push(token);
       }
     }
+    this.flushText();
     const unclosed = this.conditionals.pop();
     if (unclosed) reject(unclosed.line, messages.missingEndif());
   }
@@ -59,88 +54,78 @@ class Preprocessor {
     return this.conditionals[this.conditionals.length - 1]?.isActive ?? true;
   }
 
-  private emitText(tokens: Token[]): void {
-    for (const token of this.expander.expand(tokens)) {
-      if (token.kind === 'invalid') rejectInvalidToken(token);
-      this.output.tokens.push(token);
+  private flushText(): void {
+    const expanded = this.expander.expand(this.unexpandedTokens);
+    this.unexpandedTokens = [];
+    for (let index = 0; index < expanded.length; index++) {
+      const token = expanded[index];
+      if (token.kind === 'invalid') rejectInvalidToken(token, expanded[index + 1]);
+      this.tokens.push(token);
     }
   }
 
   private runDirective(directive: Token, operands: Token[]): void {
-    const { text: name, line } = directive;
-    if (directive.kind === 'invalid' && this.isActive()) rejectInvalidToken(directive);
-    if (name === 'if' || name === 'ifdef' || name === 'ifndef') {
-      const isEnclosingActive = this.isActive();
-      const isActive = isEnclosingActive && this.testCondition(directive, operands);
-      this.conditionals.push({ line, isActive, hasTakenBranch: isActive || !isEnclosingActive });
-    } else if (name === 'elif' || name === 'else' || name === 'endif') {
-      const conditional = this.conditionals.pop() ?? reject(line, messages.missingIf(name));
-      if (name === 'endif') return;
-      conditional.isActive = !conditional.hasTakenBranch && this.testCondition(directive, operands);
-      conditional.hasTakenBranch ||= conditional.isActive;
-      this.conditionals.push(conditional);
+    if (CONDITIONAL_DIRECTIVE.test(directive.text)) {
+      this.runConditionalDirective(directive, operands);
     } else if (this.isActive()) {
+      this.flushText();
       this.runActiveDirective(directive, operands);
     }
   }
 
-  private testCondition({ text: name, line }: Token, operands: Token[]): boolean {
-    if (name === 'else') return true;
-    if (operands.length === 0) reject(line, messages.incompleteDirective(name));
-    if (name === 'if' || name === 'elif') return evaluateCondition(operands, this.expander, line);
-    return this.expander.macros.has(operands[0].text) === (name === 'ifdef');
-  }
-
-  private runActiveDirective({ text: name, line }: Token, operands: Token[]): void {
-    if (name === 'include') this.includeHeader(operands, line);
-    else if (name === 'define') this.defineMacro(operands, line);
-    else if (name === 'undef') this.expander.macros.delete(operands[0]?.text);
-    else if (name === 'error') reject(line, messages.errorDirective(joinTokens(operands)));
-    else if (name === 'line' || (name === 'pragma' && operands[0]?.text === 'pack')) {
-      rejectUnsupported(line, `\`#${name} ${joinTokens(operands)}\``);
-    } else if (name !== 'pragma' && name !== 'warning') {
-      reject(line, messages.unknownDirective(name, findNearestName(name, DIRECTIVE_NAMES)));
-    }
-  }
-
-  private includeHeader(operands: Token[], line: number): void {
-    const match = /^<([^>]+)>|^"([^"]+)"/.exec(joinTokens(operands));
-    if (!match) {
-      const invalidToken = operands.find(token => token.kind === 'invalid');
-      if (invalidToken) rejectInvalidToken(invalidToken);
-      reject(line, messages.malformedInclude());
-    }
-    const header = (match[1] ?? match[2]).replace(/\\/g, '/');
-    const providedHeaders = listProvidedHeaders(header);
-    if (!providedHeaders) {
-      const suggestion = !isUnsupportedHeader(header) && findNearestName(header, SUPPORTED_HEADERS);
-      if (suggestion) reject(line, messages.misspeltHeader(header, suggestion));
-      rejectUnsupported(line, `the header \`<${header}>\``);
-    }
-    for (const providedHeader of providedHeaders) this.output.headers.add(providedHeader);
-  }
-
-  private defineMacro([name, ...rest]: Token[], line: number): void {
-    if (name?.kind === 'invalid') rejectInvalidToken(name);
-    if (name?.kind !== 'identifier' && name?.kind !== 'keyword') {
-      reject(line, messages.incompleteDirective('define'));
-    }
-    if (rest[0]?.text !== '(' || rest[0].hasLeadingSpace) {
-      this.expander.macros.set(name.text, { body: rest });
+  private runConditionalDirective(directive: Token, operands: Token[]): void {
+    const { text: name, line } = directive;
+    if (name.startsWith('if')) {
+      const isEnclosingActive = this.isActive();
+      const isActive = isEnclosingActive && this.testCondition(directive, operands);
+      this.conditionals.push({ line, isActive, hasTakenBranch: isActive || !isEnclosingActive });
       return;
     }
-    const closeIndex = rest.findIndex(token => token.text === ')');
-    if (closeIndex < 0) reject(line, messages.unclosedBracket('(', ')'));
-    const parameters = rest
-      .slice(1, closeIndex)
-      .filter(token => token.text !== ',')
-      .map(token => (token.text === '...' ? VARIADIC_PARAMETER : token.text));
-    this.expander.macros.set(name.text, { parameters, body: rest.slice(closeIndex + 1) });
+    const conditional = this.conditionals.pop() ?? reject(line, messages.missingIf(name));
+    if (name === 'endif') return;
+    if (conditional.hasElse) reject(line, messages.missingIf(name));
+    conditional.isActive = !conditional.hasTakenBranch && this.testCondition(directive, operands);
+    conditional.hasTakenBranch ||= conditional.isActive;
+    conditional.hasElse = name === 'else';
+    this.conditionals.push(conditional);
+  }
+
+  private testCondition(directive: Token, operands: Token[]): boolean {
+    const { text: name, line } = directive;
+    if (name === 'else') return true;
+    if (name === 'if' || name === 'elif') return evaluateCondition(operands, this, line);
+    return isMacroDefined(expectMacroName(directive, operands[0]), this) === (name === 'ifdef');
+  }
+
+  private runActiveDirective(directive: Token, operands: Token[]): void {
+    const { kind, text: name, line } = directive;
+    const { macros } = this.expander;
+    if (kind === 'invalid') rejectInvalidToken(directive);
+    if (name === 'include' || name === 'include_next' || name === 'import') {
+      const header = operands[0]?.kind === 'identifier' ? this.expander.expand(operands) : operands;
+      for (const providedHeader of resolveInclude(header, line)) this.headers.add(providedHeader);
+    } else if (name === 'define') {
+      macros.set(expectMacroName(directive, operands[0]), parseMacro(operands.slice(1), line));
+    } else if (name === 'undef') {
+      macros.delete(expectMacroName(directive, operands[0]));
+    } else if (name === 'error') {
+      reject(line, messages.errorDirective(joinTokens(operands)));
+    } else if (name === 'using') {
+      reject(line, messages.malformedUsing());
+    } else if (name === '<' || /^include./.test(name)) {
+      reject(line, messages.malformedInclude());
+    } else if (
+      UNSUPPORTED_DIRECTIVE.test(name === 'pragma' ? `pragma ${operands[0]?.text}` : name)
+    ) {
+      rejectUnsupported(line, `\`#${name} ${joinTokens(operands)}\``);
+    } else if (!IGNORED_DIRECTIVE.test(name)) {
+      reject(line, messages.unknownDirective(name, findNearestName(name, DIRECTIVE_NAMES)));
+    }
   }
 }
 
 export function preprocess(tokens: Token[], deadline: Deadline): PreprocessedSource {
   const preprocessor = new Preprocessor(new MacroExpander(deadline));
   preprocessor.run(tokens);
-  return { ...preprocessor.output, tokens: removeAttributes(preprocessor.output.tokens) };
+  return { tokens: removeAttributes(preprocessor.tokens), headers: preprocessor.headers };
 }

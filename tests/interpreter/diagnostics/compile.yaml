@@ -658,7 +658,7 @@
     #include <iostream>
     using namespace std;
     int main() {
-        if (true);
+        if (true) cout << 0;
         cout << 1;
         else cout << 2;
     }
@@ -1004,3 +1004,611 @@
     string main() {
       return 0;
     }
+
+- name: missing closing brace of an inner block
+  line: 4
+  mentions: ["`}`", "after line 5"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        for (int i = 0; i < 3; i++) {
+            cout << i;
+        cout << endl;
+    }
+
+- name: missing closing brace before the next function
+  line: 3
+  mentions: ["`}`", "after line 4"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int getOne() {
+        return 1;
+    int main() {
+        cout << getOne();
+    }
+
+- name: missing closing brace before else
+  line: 4
+  mentions: ["`}`", "after line 5"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (true) {
+            cout << 1;
+         else {
+            cout << 2;
+        }
+    }
+
+- name: missing closing brace and semicolon of a struct
+  line: 3
+  mentions: ["`}`", "after line 4"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Point {
+        int x;
+    int main() {
+        Point p;
+    }
+
+- name: missing opening brace of a loop
+  line: 4
+  mentions: ["`{`", "line 6"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        while (false)
+            cout << 1;
+        }
+        return 0;
+    }
+
+- name: missing opening brace of a function
+  line: 3
+  mentions: ["`{`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main()
+        cout << 1;
+    }
+
+- name: extra closing brace in the middle of main
+  line: 7
+  mentions: ["`}`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (true) {
+            cout << 1;
+        }
+        }
+        return 0;
+    }
+
+- name: missing closing parenthesis of main
+  line: 3
+  mentions: ["missing a `)`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main( {
+        int n;
+    }
+
+- name: main without parentheses
+  line: 3
+  mentions: ["`main()`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main {
+        cout << 1;
+    }
+
+- name: closing bracket of the wrong kind
+  line: 5
+  mentions: ["should be a `]`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[2] = {};
+        cout << a[1);
+    }
+
+- name: semicolon after an if that has an else
+  line: 4
+  mentions: ["`;`", "`if (…)`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (true);
+            cout << 1;
+        else cout << 2;
+    }
+
+- name: semicolon after a for whose body uses the counter
+  line: 4
+  mentions: ["`;`", "`for (…)`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        for (int i = 0; i < 3; i++);
+            cout << i;
+    }
+
+- name: semicolon after a switch header
+  line: 4
+  mentions: ["`switch (…)`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        switch (1);
+        { case 1: break; }
+    }
+
+- name: semicolon between a block and else
+  line: 5
+  mentions: ["`;` after `}`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (true) {
+        };
+        else {}
+    }
+
+- name: missing semicolon before a dereference
+  line: 4
+  mentions: ["missing a `;`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1, *p = &a
+        *p = 2;
+    }
+
+- name: first of two missing semicolons
+  line: 4
+  mentions: ["missing a `;`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a = 1
+        int b = 2
+        cout << a;
+    }
+
+- name: comma that ends a declaration
+  line: 4
+  mentions: ["should be a `;`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a, b,
+        cin >> a;
+    }
+
+- name: colon that ends a statement
+  line: 4
+  mentions: ["should be a `;`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        return 0:
+    }
+
+- name: semicolon between parameters
+  line: 3
+  mentions: ["should be a `,`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int add(int a; int b) { return a + b; }
+    int main() {
+    }
+
+- name: decimal point between arguments
+  line: 4
+  mentions: ["`.`", "`,`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << max(1. 2);
+    }
+
+- name: missing comma in scanf
+  line: 5
+  mentions: ["`,` is missing"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int n;
+        scanf("%d" &n);
+    }
+
+- name: name with a space
+  line: 4
+  mentions: ["remove the space"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int my age = 3;
+    }
+
+- name: missing equals sign in a declaration
+  line: 4
+  mentions: ["`=`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int total 0;
+    }
+
+- name: compound assignment in a declaration
+  line: 4
+  mentions: ["`+=`", "Leave out the type"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int total += 1;
+    }
+
+- name: missing arrows before endl
+  line: 4
+  mentions: ["`<<` is missing"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << "Hi" endl;
+    }
+
+- name: words without quotes
+  line: 4
+  mentions: ["double quotes"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << Hello world;
+    }
+
+- name: space inside an operator
+  line: 4
+  mentions: ["`>=`", "space"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (2 > = 1) cout << 1;
+    }
+
+- name: not-equal sign of another language
+  line: 4
+  mentions: ["`!=`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (2 <> 1) cout << 1;
+    }
+
+- name: else with a condition
+  line: 5
+  mentions: ["else if"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (false) {
+        } else (true) {
+        }
+    }
+
+- name: elif
+  line: 5
+  mentions: ["`else if`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (false) {
+        } elif (true) {
+        }
+    }
+
+- name: capitalized for
+  line: 4
+  mentions: ["`for`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        For (int i = 0; i < 3; i++) cout << i;
+    }
+
+- name: type joined to its name
+  line: 4
+  mentions: ["`long long`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        longlong total = 0;
+    }
+
+- name: repeated keyword
+  line: 4
+  mentions: ["twice"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        const const int size = 1;
+    }
+
+- name: condition split over two pairs of parentheses
+  line: 4
+  mentions: ["whole condition"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        if (1 < 2) && (2 < 3) cout << 1;
+    }
+
+- name: missing operator in a for condition
+  line: 4
+  mentions: ["between `i` and `3`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        for (int i = 0; i 3; i++) cout << i;
+    }
+
+- name: case with two values
+  line: 5
+  mentions: ["only one value"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        switch (1) {
+        case 1, 2: break;
+        }
+    }
+
+- name: label at the end of a block
+  line: 5
+  mentions: ["statement"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        switch (1) {
+        default:
+        }
+    }
+
+- name: square brackets around a list
+  line: 4
+  mentions: ["`{ }`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int a[3] = [1, 2, 3];
+    }
+
+- name: square brackets before the name
+  line: 4
+  mentions: ["after an array's name"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int[] a = {1, 2};
+    }
+
+- name: comma between array sizes
+  line: 4
+  mentions: ["a[3][4]"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int grid[3, 4];
+    }
+
+- name: constant without a type
+  line: 3
+  mentions: ["no type"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    const N = 10;
+    int main() {
+    }
+
+- name: statement in a struct
+  line: 5
+  mentions: ["struct or class"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Point {
+        int x;
+        x = 1;
+    };
+    int main() {
+    }
+
+- name: library call outside every function
+  line: 3
+  mentions: ["outside every function"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    ios::sync_with_stdio(false);
+    int main() {
+    }
+
+- name: semicolon in a define
+  line: 3
+  mentions: ["#define", "`;`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #define N 10;
+    int main() {
+        int a[N];
+    }
+
+- name: equals sign in a define
+  line: 3
+  mentions: ["#define", "`=`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #define N = 10
+    int main() {
+        cout << N;
+    }
+
+- name: repeated macro parameter
+  line: 3
+  mentions: ["different names"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #define ADD(a, a) a
+    int main() {
+    }
+
+- name: second else directive
+  line: 5
+  mentions: ["#else"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #if 1
+    #else
+    #else
+    #endif
+    int main() {
+    }
+
+- name: division by zero in a directive
+  line: 3
+  mentions: ["#if"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #if 1 / 0
+    #endif
+    int main() {
+    }
+
+- name: function name as a header
+  line: 3
+  mentions: ["`algorithm`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #include <sort>
+    int main() {
+    }
+
+- name: two headers in one include
+  line: 3
+  mentions: ["one header on each line"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    #include <cmath, cstdio>
+    int main() {
+    }
+
+- name: remark without comment slashes
+  line: 4
+  mentions: ["`//`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << 1; 输出结果
+    }
+
+- name: nested block comments
+  line: 4
+  mentions: ["`*/`"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        /* outer /* inner */ outer */
+    }
+
+- name: backslash before a closing quote
+  line: 4
+  mentions: ["backslash"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << "C:\";
+    }
+
+- name: incomplete character code
+  line: 4
+  mentions: ["backslash"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << "C:\Users";
+    }
+
+- name: pasted Markdown fence
+  line: 1
+  mentions: ["backticks"]
+  source: |
+    ```cpp
+    int main() {}
+    ```
+
+- name: pasted line numbers
+  line: 1
+  mentions: ["line numbers"]
+  source: |
+    1 int main() {
+    2 }
+
+- name: pasted HTML entities
+  line: 1
+  mentions: ["&lt;"]
+  source: |
+    #include &lt;iostream&gt;
+    int main() {}

@@ -82,3 +82,59 @@
       int a[3] = {1, 2, 3}, i = 0;
       swap(a[i], a[++i]);
     }
+
+- name: __has_include
+  line: 3
+  source: |
+    #include <iostream>
+    using namespace std;
+    #if __has_include(<cmath>)
+    #endif
+    int main() {
+    }
+
+- name: push_macro
+  line: 3
+  source: |
+    #include <iostream>
+    using namespace std;
+    #pragma push_macro("N")
+    int main() {
+    }
+
+- name: address of a label
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        void *target = &&done;
+        done: return 0;
+    }
+
+- name: noexcept operator
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << noexcept(1 + 1);
+    }
+
+- name: inline namespace
+  line: 3
+  source: |
+    #include <iostream>
+    using namespace std;
+    inline namespace first {}
+    int main() {
+    }
+
+- name: wide raw string
+  line: 4
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        cout << sizeof(LR"(a)");
+    }

@@ -11,7 +11,29 @@ export const SYNTAX_MESSAGES = {
     say('This program is too long to run here.', `Keep it under ${limit} characters.`),
   tooDeep: () =>
     say('This code is nested too deeply.', 'Split it into smaller steps or functions.'),
+  chainTooLong: (operator: string) =>
+    say(
+      `This expression has too many ${code(operator)} in a row.`,
+      'Split it into several statements, or use a loop.'
+    ),
 
+  markdownFence: () =>
+    say(
+      'This line of backticks is not C++, it only marks code on a web page.',
+      'Delete this line, and the one like it at the other end of the program.'
+    ),
+  htmlEntity: () =>
+    say(
+      'Copying from a web page has turned symbols into codes like `&lt;`.',
+      'Change `&lt;` to `<`, `&gt;` to `>` and `&amp;` to `&`.'
+    ),
+  numberOutsideFunction: () =>
+    say(
+      'This line starts with a number, which is not code.',
+      'Remove any line numbers that you copied, and type input in the input box.'
+    ),
+  textOutsideComment: () =>
+    say('C++ tries to read these words as code.', 'To make them a comment, start them with `//`.'),
   lookalikeCharacter: (from: string, to: string): Message => ({
     ...say(
       `${code(from)} looks like ${code(to)}, but C++ only knows the English one.`,
@@ -36,6 +58,16 @@ export const SYNTAX_MESSAGES = {
       'This text is missing its closing `"`.',
       'Add a `"` where the text ends, on the same line.'
     ),
+  escapedClosingQuote: () =>
+    say(
+      'The `\\` before `"` keeps this text from ending.',
+      'To print a backslash, write two: `\\\\`.'
+    ),
+  invalidEscape: (escape: string) =>
+    say(
+      `${code(escape)} starts a character code, but its digits are missing.`,
+      'To print a backslash, write two: `\\\\`.'
+    ),
   unclosedCharacter: () =>
     say(
       "This character is missing its closing `'`.",
@@ -43,6 +75,11 @@ export const SYNTAX_MESSAGES = {
     ),
   unclosedComment: () =>
     say('This comment starts with `/*` but never ends.', 'Add `*/` where the comment should stop.'),
+  unopenedComment: () =>
+    say(
+      'This `*/` has no comment to end.',
+      'Add the `/*`, and do not put one `/* */` inside another.'
+    ),
   emptyCharacter: () =>
     say(
       'There is no character between these single quotes.',
@@ -66,13 +103,26 @@ export const SYNTAX_MESSAGES = {
     ),
   incompleteDirective: (name: string) =>
     say(`${code(`#${name}`)} needs a name after it.`, 'Write the name on the same line.'),
+  malformedDirective: (name: string) =>
+    say(
+      `C++ cannot work out this ${code(`#${name}`)}.`,
+      'Use only whole numbers, macros and operators in it.'
+    ),
+  malformedMacroParameters: () =>
+    say(
+      "This macro's parameters must be different names with commas between them.",
+      'Write it like `#define ADD(a, b) ((a) + (b))`.'
+    ),
   malformedInclude: () =>
     say(
       '`#include` needs a header name between `<` and `>`.',
       'Write it like `#include <iostream>`.'
     ),
-  misspeltHeader: (header: string, suggestion: string) =>
-    say(`There is no header called ${code(header)}.`, suggest(suggestion, '')),
+  misspeltHeader: (header: string, suggestion?: string) =>
+    say(
+      `There is no header called ${code(header)}.`,
+      suggest(suggestion, 'Name one header on each line, like `#include <iostream>`.')
+    ),
   missingHash: (name: string) =>
     say(`${code(name)} is missing its ${code('#')}.`, `Write ${code(`#${name}`)}.`),
   missingEndif: () => say('This `#if` is never closed.', 'Add `#endif` where it should end.'),
@@ -163,6 +213,36 @@ export const SYNTAX_MESSAGES = {
     ),
   malformedUsing: () =>
     say('This `using` line is not quite right.', 'Write `using namespace std;`.'),
+  conditionOutsideParentheses: (operator: string) =>
+    say(
+      `The round brackets of the condition end before ${code(operator)}.`,
+      'Put one pair of `( )` around the whole condition.'
+    ),
+  severalCaseValues: () =>
+    say('A `case` takes only one value.', 'Write a `case` for each, like `case 1: case 2:`.'),
+  labelWithoutStatement: () =>
+    say('A statement must come after this `:`.', 'Add one, such as `break;` in a `switch`.'),
+  squareBracketsAsValue: () =>
+    say(
+      '`[ ]` can only come after the name of an array.',
+      'Use `( )` to group a calculation, and `{ }` for a list of values.'
+    ),
+  commaBetweenSizes: () =>
+    say('Each size of an array needs its own `[ ]`.', 'Write it like `int a[3][4];`.'),
+  updateInDeclaration: (operator: string) =>
+    say(
+      `A new variable has no value yet for ${code(operator)} to change.`,
+      'Leave out the type if the variable already exists, or use `=`.'
+    ),
+  bracketsBeforeName: () =>
+    say("The `[ ]` go after an array's name.", 'Write it like `int a[10];`.'),
+  missingType: (name: string) =>
+    say(`${code(name)} has no type in front of it.`, `Give it one, like ${code(`int ${name}`)}.`),
+  statementInClass: () =>
+    say(
+      'This statement is inside a struct or class, but outside its functions.',
+      'Move it into a function, and check for a missing `};` above it.'
+    ),
   elseWithoutIf: () =>
     say(
       'This `else` has no `if` right before it.',
