@@ -6,7 +6,7 @@ import { createConstant } from '../typedTree/expressions';
 import { createBlock, createEffect, type Statement } from '../typedTree/statements';
 import type { Program } from '../typedTree/symbols';
 import { isObjectType } from '../typedTree/typeQueries';
-import { createCall, noteCall } from './calls/functionCalls';
+import { checkLazyBody, createCall, noteCall } from './calls/functionCalls';
 import type { Checker } from './checker';
 import { checkDeclaration } from './declarations/declarations';
 
@@ -33,15 +33,25 @@ function callMain(checker: Checker, declarations: DeclarationNode[]): Statement 
   return createEffect(createCall(symbol, values, line));
 }
 
+/** A check may add further checks and request further bodies. Each check sees all bodies so far. */
+function runFinalChecks(checker: Checker): void {
+  const { finalChecks, requestedBodies } = checker;
+  for (let index = 0; index < finalChecks.length || requestedBodies.length > 0;) {
+    const symbol = requestedBodies.pop();
+    if (symbol) checkLazyBody(checker, symbol);
+    else finalChecks[index++]();
+  }
+}
+
 /** Resolves names and types, and lowers the syntax tree to the typed tree. */
 export function checkProgram(checker: Checker, declarations: DeclarationNode[]): Program {
   const body = declarations.flatMap(declaration => {
     const statements = checkDeclaration(checker, declaration);
     return [...checker.staticMemberDeclarations.splice(0), ...statements];
   });
-  body.push(callMain(checker, declarations));
-  // A check may add further checks.
-  for (let index = 0; index < checker.finalChecks.length; index++) checker.finalChecks[index]();
+  const mainCall = callMain(checker, declarations);
+  runFinalChecks(checker);
+  body.push(...checker.staticMemberDeclarations, mainCall);
   const { entry, functions, staticVariables } = checker;
   entry.body = createBlock(body, 1);
   return { entry, functions, staticVariables };

@@ -67,6 +67,10 @@ export class CheckerState {
   readonly staticMemberDeclarations: Statement[] = [];
   /** Checks that need the whole program, such as whether a called function has a body. */
   readonly finalChecks: (() => void)[] = [];
+  /** Checks the body of a class template's member function, which happens only if it is used. */
+  readonly lazyBodies = new Map<FunctionSymbol, () => void>();
+  /** The functions that were used before they had a body. */
+  readonly requestedBodies: FunctionSymbol[] = [];
   /** Member function bodies, which are checked once the outermost class is complete. */
   deferredBodies?: (() => void)[];
   /** Evaluates the lengths of the variable-length arrays in the declaration being checked. */

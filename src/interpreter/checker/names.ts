@@ -21,10 +21,18 @@ export function findQualifierScope(
   line: number
 ): Scope | undefined {
   let scope: Scope | undefined;
-  for (const { identifier } of qualifiers) {
+  for (let index = 0; index < qualifiers.length; index++) {
+    const { identifier, templateArguments } = qualifiers[index];
     const entity = (scope ? scope.findMember(identifier) : checker.scope.find(identifier))?.entity;
-    const type =
-      entity?.kind === 'type' ? entity.type.type : checker.scope.findTag(identifier)?.type;
+    const name = {
+      ...qualifiers[index],
+      qualifiers: qualifiers.slice(0, index),
+      line,
+      isGlobal: false,
+    };
+    const isNamedType = entity?.kind === 'type' || (entity && templateArguments);
+    const type = (isNamedType ? checker.resolveTypeName(name) : checker.scope.findTag(identifier))
+      ?.type;
     if (entity?.kind === 'namespace') scope = entity.scope;
     else if (type?.kind === 'class') scope = checker.getClassDetails(type).scope;
     else if (type?.kind === 'enum') scope = checker.enumScopes.get(type);

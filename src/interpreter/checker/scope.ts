@@ -1,6 +1,8 @@
 import {
   type Access,
+  type ClassTemplateNode,
   type ExpressionNode,
+  type FunctionNode,
   type TemplateNode,
   type AliasTemplateNode,
 } from '../parser/ast';
@@ -23,7 +25,21 @@ export type FunctionTemplate = {
   scope: Scope;
   /** True for the library's own templates, which are instantiated for each calling line. */
   isSynthetic: boolean;
+  /** Present for a member template. */
+  access?: Access;
   instances: Map<string, Overload>;
+};
+
+/** `scope` binds the template's parameters. */
+export type ClassInstance = { type: ClassType; scope: Scope };
+
+export type ClassTemplate = {
+  kind: 'classTemplate';
+  node: ClassTemplateNode;
+  scope: Scope;
+  instances: Map<string, ClassInstance>;
+  /** The member functions that are defined outside the class. */
+  memberDefinitions: FunctionNode[];
 };
 
 export type FunctionSet = {
@@ -39,6 +55,7 @@ export type Entity =
   | { kind: 'type'; type: QualifiedType }
   | { kind: 'namespace'; scope: Scope }
   | { kind: 'aliasTemplate'; node: AliasTemplateNode; scope: Scope }
+  | ClassTemplate
   | FunctionSet;
 
 export type Lookup = { entity: Entity; scope: Scope };
@@ -51,6 +68,9 @@ export class Scope {
   readonly importedScopes: Scope[] = [];
   /** The library names that `using` made visible; `*` stands for all of them. */
   readonly usedLibraryNames = new Set<string>();
+
+  /** Set in the scope that binds this template's parameters for one instance. */
+  classTemplate?: ClassTemplate;
 
   constructor(
     readonly parent?: Scope,
@@ -80,6 +100,10 @@ export class Scope {
     return (
       usedLibraryNames.has('*') || usedLibraryNames.has(name) || !!parent?.isLibraryNameUsed(name)
     );
+  }
+
+  isInClassTemplate(): boolean {
+    return this.classTemplate !== undefined || !!this.parent?.isInClassTemplate();
   }
 
   isInside(scope: Scope): boolean {

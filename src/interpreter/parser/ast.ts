@@ -167,7 +167,11 @@ export type BindingNode = {
 };
 
 /** A parameter with a `valueType` is a constant such as `int N`; the others are types. */
-export type TemplateParameterNode = { name: string; valueType?: TypeNode; defaultType?: TypeNode };
+export type TemplateParameterNode = {
+  name: string;
+  valueType?: TypeNode;
+  defaultArgument?: TemplateArgumentNode;
+};
 
 export type TemplateNode = {
   kind: 'template';
@@ -186,12 +190,21 @@ export type AliasTemplateNode = {
   type: TypeNode;
 };
 
+export type ClassTemplateNode = {
+  kind: 'classTemplate';
+  line: number;
+  name: string;
+  parameters: TemplateParameterNode[];
+  definition: ClassNode;
+};
+
 export type DeclarationNode =
   | VariablesNode
   | FunctionNode
   | BindingNode
   | TemplateNode
   | AliasTemplateNode
+  | ClassTemplateNode
   | { kind: 'group'; line: number; declarations: DeclarationNode[] }
   | { kind: 'namespace'; line: number; name?: string; declarations: DeclarationNode[] }
   | { kind: 'using'; line: number; name: NameNode; isNamespace: boolean }

@@ -15,6 +15,7 @@ function parseOptionalTypeName(parser: Parser): string | undefined {
   if (parser.isAt('{')) return undefined;
   const name = parser.expectIdentifier();
   if (parser.isAt('::')) rejectUnsupported(parser.token.line, '`struct` before a name with `::`');
+  if (parser.findNameKind(name) === 'typeTemplate') return name;
   // `struct edge e;` must not hide a variable that is also called `edge`.
   const isDefinition = parser.isAt('{') || parser.isAt(':');
   if (parser.isValueInScope(name)) parser.typeNames.add(name);
@@ -49,8 +50,9 @@ function parseBaseClause(parser: Parser, defaultAccess: Access): ClassNode['base
 }
 
 /** class-specifier: ('struct' | 'class') identifier? (base-clause? '{' (access ':' | member)* '}')? */
-export function parseClassSpecifier(parser: Parser): ClassNode {
+export function parseClassSpecifier(parser: Parser): TypeNode {
   const { line, text: keyword } = parser.advance();
+  if (parser.peek(1).text === '<') return { kind: 'named', name: parser.parseName() };
   const name = parseOptionalTypeName(parser);
   parser.accept('final');
   let access: Access = keyword === 'class' ? 'private' : 'public';

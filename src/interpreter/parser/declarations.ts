@@ -150,7 +150,7 @@ export function parseDeclaration(
   if (parser.isAt('namespace')) return parseNamespace(parser);
   if (parser.isAt('extern') && parser.peek(1).kind === 'string') return parseLinkage(parser);
   if (parser.isAt('template'))
-    return parseTemplate(parser, context === 'class' ? context : 'namespace');
+    return parseTemplate(parser, context === 'class' ? context : 'namespace', className);
   if (parser.accept('static_assert')) {
     const [condition = parser.rejectUnexpected()] = parseArguments(parser);
     parser.expect(';');

@@ -1,4 +1,4 @@
-import type { ClassNode, DeclarationNode, ExpressionNode, NameNode, TypeNode } from './ast';
+import type { DeclarationNode, ExpressionNode, NameNode, TypeNode } from './ast';
 import type { DeclarationContext } from './declarations';
 import type { NameMode } from './declarators';
 
@@ -9,7 +9,7 @@ import type { NameMode } from './declarators';
 export type ParserEntryPoints = {
   parseDeclaration(context: DeclarationContext, className?: string): DeclarationNode;
   parseDeclarator(baseType: TypeNode, mode: NameMode): { name?: NameNode; type: TypeNode };
-  parseClassSpecifier(): ClassNode;
+  parseClassSpecifier(): TypeNode;
   parseEnumSpecifier(): TypeNode;
   parseName(isMember?: boolean): NameNode;
   isAtTypeName(): boolean;

@@ -102,6 +102,10 @@ function isAtConstructorOrDestructor(parser: Parser, className: string | undefin
   if (parser.isAt('~')) return className !== undefined;
   const { text } = parser.token;
   if (text === className && parser.peek(1).text === '(') return true;
+  if (parser.peek(1).text === '<' && parser.findNameKind(text) === 'typeTemplate') {
+    const { identifier, qualifiers } = parser.lookAhead(() => parser.parseName(true));
+    return qualifiers.length > 0 && (identifier === text || identifier[0] === '~');
+  }
   let offset = 0;
   while (parser.peek(offset + 1).text === '::' && parser.peek(offset + 3).text === '::')
     offset += 2;

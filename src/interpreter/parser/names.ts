@@ -11,7 +11,7 @@ export function createName(identifier: string, line: number): NameNode {
 }
 
 /** template-argument: type-id | constant-expression */
-function parseTemplateArgument(parser: Parser): TemplateArgumentNode {
+export function parseTemplateArgument(parser: Parser): TemplateArgumentNode {
   const isUndeclaredType =
     parser.isAtKind('identifier') &&
     !parser.findNameKind(parser.token.text) &&
@@ -57,11 +57,21 @@ function isAtTemplateArguments(parser: Parser, identifier: string, isStandard: b
   return kind === 'function' && parser.lookAhead(() => parser.advance() && isAtTypeId(parser));
 }
 
+/** `Stack<T>::push` in a declarator, and `input.read<int>()`. */
+function isAtMemberTemplateArguments(parser: Parser, identifier: string): boolean {
+  const kind = parser.isAt('<') && parser.templateKinds.get(identifier);
+  if (kind !== 'template') return kind === 'typeTemplate';
+  return parser.lookAhead(() => parser.advance() && isAtTypeId(parser));
+}
+
 function parseNameSegment(parser: Parser, isStandard: boolean, isMember: boolean): NameSegment {
   if (parser.accept('operator')) return { identifier: parseOperatorName(parser) };
   if (parser.accept('~')) return { identifier: `~${parser.expectIdentifier()}` };
   const identifier = parser.expectIdentifier();
-  if (isMember || !isAtTemplateArguments(parser, identifier, isStandard)) return { identifier };
+  const hasArguments = isMember
+    ? isAtMemberTemplateArguments(parser, identifier)
+    : isAtTemplateArguments(parser, identifier, isStandard);
+  if (!hasArguments) return { identifier };
   return { identifier, templateArguments: parser.memoizeTemplateArguments(parseTemplateArguments) };
 }
 
@@ -96,6 +106,7 @@ export function isTypeName(parser: Parser, name: NameNode): boolean {
   if (qualifier?.identifier === 'std') return isLibraryTypeName(name);
   if (qualifier) {
     if (qualifier.identifier === name.identifier) return false;
+    if (parser.templateKinds.get(name.identifier) === 'typeTemplate') return true;
     return parser.typeNames.has(name.identifier) || isMemberTypeName(name.identifier);
   }
   const kind = parser.findNameKind(name.identifier);

@@ -25,6 +25,8 @@ export class ParserState {
   token: Token;
   /** Every type name declared in any scope, for recognising `Outer::Inner`. */
   readonly typeNames = new Set<string>();
+  /** Likewise every template, for recognising one that is a member of a class or namespace. */
+  readonly templateKinds = new Map<string, NameKind>();
   /** The index of the current token. After an error, it tells how far parsing got. */
   index = 0;
   /** The method bodies of the class being parsed, which may use members declared after them. */
@@ -32,7 +34,7 @@ export class ParserState {
   private readonly parsedArguments = new Map<number, [TemplateArgumentNode[], Position]>();
   private nestingDepth = 0;
   private readonly endToken: Token;
-  private readonly scopes = [new Map<string, NameKind>()];
+  private scopes = [new Map<string, NameKind>()];
 
   constructor(private readonly tokens: Token[]) {
     const line = tokens[tokens.length - 1]?.line ?? 1;
@@ -156,10 +158,15 @@ export class ParserState {
     const length = deferredParses && this.isAt('{') && this.findGroupEnd(0);
     if (!length) return parse();
     this.skip(length);
+    // These include the parameters of a member template.
+    const memberScopes = this.scopes.slice();
     deferredParses.push(() =>
       this.lookAhead(() => {
+        const { scopes } = this;
+        this.scopes = memberScopes;
         this.skip(index - this.index);
         parse();
+        this.scopes = scopes;
       })
     );
   }
@@ -213,6 +220,7 @@ export class ParserState {
   declareName(name: string, kind: NameKind): void {
     this.scopes[this.scopes.length - 1].set(name, kind);
     if (kind === 'type') this.typeNames.add(name);
+    if (kind === 'template' || kind === 'typeTemplate') this.templateKinds.set(name, kind);
   }
 
   /** True when the innermost scope has a variable or function called `name`. */
@@ -225,7 +233,7 @@ export class ParserState {
       const kind = this.scopes[index].get(name);
       if (kind) return kind;
     }
-    return this.typeNames.has(name) ? 'type' : undefined;
+    return this.typeNames.has(name) ? 'type' : this.templateKinds.get(name);
   }
 }
 

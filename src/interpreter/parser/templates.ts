@@ -1,10 +1,11 @@
 import { rejectUnsupported } from '../diagnostics/programError';
 import { getLibraryNameKind } from '../library/names';
 import type { DeclarationNode, TemplateParameterNode } from './ast';
+import { parseTemplateArgument } from './names';
 import type { Parser } from './parser';
-import { isAtTypeId, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
+import { isAtTypeId, parseTypeSpecifier } from './typeSpecifiers';
 
-/** template-parameter: ('typename' | 'class') '...'? identifier ('=' type-id)? | type identifier */
+/** template-parameter: ('typename' | 'class') '...'? identifier | type identifier, then ('=' template-argument)? */
 function parseTemplateParameter(parser: Parser): TemplateParameterNode & { isPack: boolean } {
   const { line } = parser.token;
   if (parser.isAt('template')) rejectUnsupported(line, 'a template as a template parameter');
@@ -15,12 +16,11 @@ function parseTemplateParameter(parser: Parser): TemplateParameterNode & { isPac
     rejectUnsupported(line, 'this kind of template parameter');
   const name = parser.expectIdentifier();
   parser.declareName(name, isType ? 'type' : 'value');
-  if (!isType && parser.isAt('=')) rejectUnsupported(parser.token.line, 'default template values');
   return {
     name,
     valueType,
     isPack,
-    defaultType: parser.accept('=') ? parseTypeId(parser) : undefined,
+    defaultArgument: parser.accept('=') ? parseTemplateArgument(parser) : undefined,
   };
 }
 
@@ -31,11 +31,24 @@ function declareRecursiveName(parser: Parser): void {
   const { kind, text } = parser.peek(offset);
   const isNewName =
     kind === 'identifier' && !parser.findNameKind(text) && !getLibraryNameKind(text);
-  if (isNewName && parser.peek(offset + 1).text === '(') parser.declareName(text, 'template');
+  const isQualified = parser.peek(offset - 1).text === '::';
+  if (isNewName && !isQualified && parser.peek(offset + 1).text === '(')
+    parser.declareName(text, 'template');
 }
 
-/** template: 'template' '<' template-parameter,+ '>' (function | 'using' identifier '=' type-id ';') */
-export function parseTemplate(parser: Parser, context: 'namespace' | 'class'): DeclarationNode {
+/** Declares the name after `struct`, so that the body can use `Name<T>`. */
+function declareClassTemplateName(parser: Parser): void {
+  const { text, line } = parser.peek(1);
+  if (parser.peek(2).text === '<') rejectUnsupported(line, 'template specializations');
+  parser.declareName(text, 'typeTemplate');
+}
+
+/** template: 'template' '<' template-parameter,+ '>' (function | class | 'using' identifier '=' type-id ';') */
+export function parseTemplate(
+  parser: Parser,
+  context: 'namespace' | 'class',
+  className?: string
+): DeclarationNode {
   const { line } = parser.advance();
   const parameters: ReturnType<typeof parseTemplateParameter>[] = [];
   if (isAtTypeId(parser)) rejectUnsupported(line, 'explicit template instantiation');
@@ -45,10 +58,10 @@ export function parseTemplate(parser: Parser, context: 'namespace' | 'class'): D
     do parameters.push(parseTemplateParameter(parser));
     while (parser.accept(','));
     parser.expect('>');
-    if (parser.isAt('struct') || parser.isAt('class')) rejectUnsupported(line, 'class templates');
-    if (context === 'class') rejectUnsupported(line, 'member templates');
-    declareRecursiveName(parser);
-    return parser.parseNested(() => parser.parseDeclaration(context));
+    if (parser.isAt('template')) rejectUnsupported(line, 'a member template outside its class');
+    if (parser.isAt('struct') || parser.isAt('class')) declareClassTemplateName(parser);
+    else declareRecursiveName(parser);
+    return parser.parseNested(() => parser.parseDeclaration(context, className));
   });
   const isVariadic = parameters[parameters.length - 1].isPack;
   if (
@@ -60,9 +73,18 @@ export function parseTemplate(parser: Parser, context: 'namespace' | 'class'): D
     parser.declareName(name.identifier, 'typeTemplate');
     return { kind: 'aliasTemplate', line, name: name.identifier, parameters, type };
   }
+  if (declaration.kind === 'variables' && declaration.declarators.length === 0 && !isVariadic) {
+    const { baseType: definition, specifiers } = declaration;
+    if (specifiers.includes('friend')) return declaration;
+    if (definition.kind === 'class' && definition.name) {
+      parser.declareName(definition.name, 'typeTemplate');
+      return { kind: 'classTemplate', line, name: definition.name, parameters, definition };
+    }
+  }
   if (declaration.kind !== 'function' || (isVariadic && declaration.type.parameters.length === 0)) {
     return rejectUnsupported(line, 'this kind of template');
   }
-  parser.declareName(declaration.name.identifier, 'template');
+  if (declaration.name.qualifiers.length === 0)
+    parser.declareName(declaration.name.identifier, 'template');
   return { kind: 'template', line, parameters, isVariadic, function: declaration };
 }

@@ -10,7 +10,7 @@ const LN2_LOW = 1.9082149292705877e-10;
 /** Multiplying by this splits a double into two halves whose products are exact. */
 const SPLITTER = 2 ** 27 + 1;
 
-function getHighHalf(value: number): number {
+export function getHighHalf(value: number): number {
   const scaled = value * SPLITTER;
   return scaled - (scaled - value);
 }

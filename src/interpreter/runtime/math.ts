@@ -1,5 +1,6 @@
 /** `<cmath>`, where it differs from JavaScript's `Math`. */
 import { computeLogarithm } from './logarithm';
+import { computePower } from './power';
 
 /** Halves round away from zero. */
 function round(value: number): number {
@@ -8,19 +9,6 @@ function round(value: number): number {
 
 function roundToEven(value: number): number {
   return Math.abs(value % 1) === 0.5 ? 2 * Math.round(value / 2) : Math.round(value);
-}
-
-/** glibc's `pow` is exact whenever the result is representable, and programs truncate it to `int`. */
-function pow(base: number, exponent: number): number {
-  if (base === 1) return 1;
-  const result = Math.pow(base, exponent);
-  const isIntegerPower =
-    exponent >= 0 && exponent % 1 === 0 && base % 1 === 0 && Math.abs(base) > 1;
-  if (!isIntegerPower || !(Math.abs(result) < 1e40)) return result;
-  if (Math.abs(result) < 2 ** 48) return Math.round(result);
-  let exact = 1n;
-  for (let count = 0; count < exponent; count++) exact *= BigInt(base);
-  return Number(exact.toString());
 }
 
 /** Makes `inverse` exact on the whole powers that `floor(log2(n))` and the like depend on. */
@@ -40,7 +28,7 @@ export const math = {
   log: computeLogarithm,
   round,
   roundToEven,
-  pow,
+  pow: computePower,
   log2: snapToInteger(Math.log2, exponent => 2 ** exponent),
-  log10: snapToInteger(Math.log10, exponent => pow(10, exponent)),
+  log10: snapToInteger(Math.log10, exponent => computePower(10, exponent)),
 };

@@ -26,6 +26,8 @@ function findRootVariable(expression: Expression): Variable | undefined {
     case 'element':
     case 'address':
       return findRootVariable(first);
+    case 'sequence':
+      return findRootVariable(expression.operands[expression.operands.length - 1]);
     case 'intrinsic':
       return first && isObjectType(first.type) ? findRootVariable(first) : undefined;
     default:

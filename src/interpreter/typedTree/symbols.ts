@@ -1,7 +1,7 @@
 import type { Access, ExpressionNode } from '../parser/ast';
 import type { Constant, Expression } from './expressions';
 import type { Statement } from './statements';
-import type { IntegerType, QualifiedType } from './types';
+import type { IntegerType, QualifiedType, Type } from './types';
 
 export type Variable = QualifiedType & {
   id: number;
@@ -56,6 +56,8 @@ export type ClassType = NamedType<'class'> & {
   id: number;
   /** `pair` and `tuple` are classes whose operations the checker provides. */
   tupleKind?: 'pair' | 'tuple';
+  /** Present in an instance of a class template. */
+  templateArguments?: (Type | number | undefined)[];
   isComplete: boolean;
   size: number;
   alignment: number;

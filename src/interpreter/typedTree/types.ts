@@ -23,6 +23,8 @@ export type FunctionType = TypeOf<'function'> & {
   result: QualifiedType;
   parameters: QualifiedType[];
   isWrapper: boolean;
+  /** Set when it was written with `*`, so that a further `*` makes a real pointer. */
+  isPointer?: boolean;
 };
 
 export type LibraryType = TypeOf<'library'> & {

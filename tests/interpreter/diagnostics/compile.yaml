@@ -1612,3 +1612,19 @@
   source: |
     #include &lt;iostream&gt;
     int main() {}
+
+- name: used member that does not fit the template argument
+  line: 6
+  mentions: ['`.size`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    template <class T>
+    struct Holder {
+      T value;
+      int getLength() { return value.size(); }
+    };
+    int main() {
+      Holder<int> number = {7};
+      cout << number.getLength();
+    }

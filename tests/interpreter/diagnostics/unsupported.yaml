@@ -16,12 +16,13 @@
     #include <pthread.h>
     int main() {}
 
-- name: class template
-  line: 3
+- name: class template specialization
+  line: 4
   source: |
     #include <iostream>
     using namespace std;
     template <typename T> struct Box { T value; };
+    template <> struct Box<bool> {};
     int main() {
         Box<int> box;
     }

@@ -110,3 +110,13 @@
         case1: break;
       }
     }
+
+- name: text in single quotes
+  line: 4
+  mentions: ['double quotes']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      cout << 'hi';
+    }

@@ -55,7 +55,7 @@ function checkMemberCall(checker: Checker, callee: MemberNode, node: CallNode): 
   if (lookup.entity.kind !== 'functions') {
     return checker.callValue(referToMember(checker, object, lookup, name), values, node.line);
   }
-  return callMethod(checker, lookup.entity, object, values, node.line, name.qualifiers.length > 0);
+  return callMethod(checker, lookup.entity, object, values, node.line, name);
 }
 
 export function checkCall(checker: Checker, node: CallNode): Expression {
@@ -70,7 +70,7 @@ export function checkCall(checker: Checker, node: CallNode): Expression {
       const ownerClass = lookup.scope.ownerClass;
       if (!ownerClass) return callNamedFunction(checker, name, lookup.entity, values, line);
       const self = findSelf(checker, line, ownerClass);
-      return callMethod(checker, lookup.entity, self, values, line, name.qualifiers.length > 0);
+      return callMethod(checker, lookup.entity, self, values, line, name);
     }
   }
   return checker.callValue(

@@ -42,9 +42,17 @@ export function checkAccess(
   reject(line, messages.inaccessibleMember(name, owner.name, access));
 }
 
+export function checkLazyBody(checker: Checker, symbol: FunctionSymbol): void {
+  const checkBody = checker.lazyBodies.get(symbol);
+  checker.lazyBodies.delete(symbol);
+  checkBody?.();
+}
+
 /** Requires that `symbol` has a body by the end of the program. */
 export function noteCall(checker: Checker, symbol: FunctionSymbol, line: number): void {
   if (symbol.body) return;
+  if (symbol.result === UNDEDUCED) checkLazyBody(checker, symbol);
+  else checker.requestedBodies.push(symbol);
   checker.finalChecks.push(() => {
     if (!symbol.body) reject(line, messages.missingBody(symbol.name));
   });
@@ -90,15 +98,20 @@ export function matchFunction(
   checker: Checker,
   functions: FunctionSet,
   values: Expression[],
-  line: number
+  line: number,
+  allowsUserDefined = true
 ) {
-  return findBestMatch(checker, listFunctionCandidates(checker, functions, values), values, line);
+  const candidates = listFunctionCandidates(checker, functions, values);
+  return findBestMatch(checker, candidates, values, line, allowsUserDefined);
+}
+
+export function getMatchedOverload({ candidate }: FunctionMatch, line: number): Overload {
+  return 'overload' in candidate ? candidate.overload : candidate.instantiate(line);
 }
 
 /** Calls the function that `match` chose, which needs no object. */
 export function callFunction(checker: Checker, match: FunctionMatch, line: number): Expression {
-  const { candidate, conversions } = match;
-  const overload = 'overload' in candidate ? candidate.overload : candidate.instantiate(line);
+  const overload = getMatchedOverload(match, line);
   noteCall(checker, overload.symbol, line);
-  return createCall(overload.symbol, createArguments(checker, overload, conversions), line);
+  return createCall(overload.symbol, createArguments(checker, overload, match.conversions), line);
 }

@@ -1,6 +1,7 @@
 /** Calls to member functions that the learner declared. */
 import { messages } from '../../diagnostics/catalogue';
 import { reject } from '../../diagnostics/programError';
+import type { NameNode, TemplateArgumentNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
 import { BOOL, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
@@ -9,14 +10,15 @@ import { Rank, type Conversion } from '../conversions/ranks';
 import { callLibraryMember, hasLibraryMember } from '../library/members';
 import type { FunctionSet, Overload, Scope } from '../scope';
 import { createDefault } from '../values';
-import { checkAccess, createArguments, createCall, noteCall } from './functionCalls';
 import {
-  findBestMatch,
-  listCandidates,
-  rejectCall,
-  type Match,
-  type UserCandidate,
-} from './overloads';
+  checkAccess,
+  createArguments,
+  createCall,
+  getMatchedOverload,
+  noteCall,
+  type FunctionMatch,
+} from './functionCalls';
+import { findBestMatch, listCandidates, rejectCall } from './overloads';
 
 export type Methods = { functions: FunctionSet; scope: Scope };
 
@@ -30,60 +32,74 @@ export function findMethods(checker: Checker, type: Type, name: string): Methods
 }
 
 /** The overload whose `const` agrees with the object's wins a tie. */
-function listMethodCandidates(overloads: Overload[], object: Expression | undefined) {
+function listMethodCandidates(
+  checker: Checker,
+  { overloads, templates }: FunctionSet,
+  object: Expression | undefined,
+  values: Expression[],
+  templateArguments?: TemplateArgumentNode[]
+) {
   const isConst = object?.isConst ?? false;
-  return overloads.flatMap(overload =>
-    listCandidates([overload], Number(overload.symbol.isConst === isConst))
-  );
+  return [
+    ...(templateArguments ? [] : overloads).flatMap(overload =>
+      listCandidates([overload], Number(overload.symbol.isConst === isConst))
+    ),
+    ...checker.listTemplateCandidates(templates, values, templateArguments ?? []),
+  ];
 }
 
 export function matchMethod(
   checker: Checker,
-  methods: Methods,
+  { functions }: Methods,
   object: Expression,
   values: Expression[],
   line: number
 ) {
-  return findBestMatch(
-    checker,
-    listMethodCandidates(methods.functions.overloads, object),
-    values,
-    line
-  );
+  const candidates = listMethodCandidates(checker, functions, object, values);
+  return findBestMatch(checker, candidates, values, line);
 }
 
 /** `isQualified` marks `Base::f()`, which bypasses virtual dispatch. */
 export function applyMethod(
   checker: Checker,
-  { candidate: { overload }, conversions }: Match<UserCandidate>,
+  match: FunctionMatch,
   object: Expression | undefined,
   line: number,
   isQualified = false
 ): Expression {
+  const overload = getMatchedOverload(match, line);
   const { symbol } = overload;
   checkAccess(checker, overload.scope, overload.access, symbol.name, line);
   const isVirtual = symbol.virtualSlot !== undefined && !isQualified;
   if (!isVirtual || !checker.pureFunctions.has(symbol)) noteCall(checker, symbol, line);
-  const operands = createArguments(checker, overload, conversions);
+  const operands = createArguments(checker, overload, match.conversions);
   if (symbol.isStatic) return createCall(symbol, operands, line);
   if (!object) reject(line, messages.memberWithoutObject(symbol.name));
   if (object.isConst && !symbol.isConst) reject(line, messages.nonConstMethod(symbol.name));
   return createCall(symbol, [object, ...operands], line, isVirtual);
 }
 
+/** `name` is given when the source names the function. */
 export function callMethod(
   checker: Checker,
-  { overloads }: FunctionSet,
+  functions: FunctionSet,
   object: Expression | undefined,
   values: Expression[],
   line: number,
-  isQualified = false
+  name?: NameNode
 ): Expression {
-  const candidates = listMethodCandidates(overloads, object);
+  const candidates = listMethodCandidates(
+    checker,
+    functions,
+    object,
+    values,
+    name?.templateArguments
+  );
+  const displayName = name?.identifier ?? candidates[0]?.name ?? 'this operator';
   const match =
     findBestMatch(checker, candidates, values, line) ??
-    rejectCall(checker, overloads[0].symbol.name, candidates, values, line);
-  return applyMethod(checker, match, object, line, isQualified);
+    rejectCall(checker, displayName, candidates, values, line);
+  return applyMethod(checker, match, object, line, !!name?.qualifiers.length);
 }
 
 /** Finds an `operator T()` whose result converts to `to`. */

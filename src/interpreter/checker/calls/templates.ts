@@ -1,29 +1,25 @@
 /** Function templates and `auto`: deduces type parameters, and checks one body per result. */
-import { messages } from '../../diagnostics/catalogue';
-import { reject, rejectUnsupported } from '../../diagnostics/programError';
+import { rejectUnsupported } from '../../diagnostics/programError';
 import { MAX_INSTANTIATION_DEPTH } from '../../limits';
-import type {
-  AliasTemplateNode,
-  NameNode,
-  TemplateArgumentNode,
-  TemplateParameterNode,
-  TypeNode,
-} from '../../parser/ast';
-import { createConstant, type Expression } from '../../typedTree/expressions';
-import { BOOL, byValue, INT, type QualifiedType, type Type } from '../../typedTree/types';
+import type { TemplateArgumentNode, TypeNode } from '../../parser/ast';
+import type { Expression } from '../../typedTree/expressions';
+import { BOOL, getParameterKey, type QualifiedType, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { checkFunctionBody } from '../declarations/functionBodies';
 import { createOverload, resolveParameterTypes } from '../declarations/functions';
 import { relocateTemplate } from '../library/prelude';
-import { Scope, type FunctionTemplate, type Overload } from '../scope';
+import type { FunctionTemplate, Overload, Scope } from '../scope';
 import { getDecayedType } from '../values';
 import type { Candidate } from './overloads';
 import { expandParameterPack } from './parameterPacks';
+import {
+  bindRemainingParameters,
+  createBindingScope,
+  getBindingKey,
+  type Bindings,
+} from './templateBindings';
 
 export type InstantiableCandidate = Candidate & { instantiate: (line: number) => Overload };
-
-/** Each parameter's name maps to undefined until it is deduced. */
-type Bindings = Map<string, Type | number | undefined>;
 
 const AUTO = 'auto';
 
@@ -36,20 +32,26 @@ function bindParameter(bindings: Bindings, name: string, value: Type | number): 
     : bound.key === value.key;
 }
 
+function listTemplateArguments(type: Type): (Type | number | undefined)[] {
+  if (type.kind === 'library') return [...type.typeArguments, type.count];
+  if (type.kind !== 'class') return [];
+  return type.templateArguments ?? (type.tupleKind ? type.fields.map(field => field.type) : []);
+}
+
 function matchTemplateArguments(
   nodes: TemplateArgumentNode[],
   type: Type,
   bindings: Bindings
 ): boolean {
-  const tupleTypes = type.kind === 'class' ? type.fields.map(field => field.type) : [];
-  const types = type.kind === 'library' ? type.typeArguments : tupleTypes;
+  const actualArguments = listTemplateArguments(type);
   return nodes.every((node, index) => {
-    if ('type' in node) return !types[index] || matchPattern(node.type, types[index], bindings);
-    const count = type.kind === 'library' ? type.count : undefined;
+    const actual = actualArguments[index];
+    if ('type' in node)
+      return typeof actual !== 'object' || matchPattern(node.type, actual, bindings);
     return (
       node.value.kind !== 'name' ||
-      count === undefined ||
-      bindParameter(bindings, node.value.name.identifier, count)
+      typeof actual !== 'number' ||
+      bindParameter(bindings, node.value.name.identifier, actual)
     );
   });
 }
@@ -104,6 +106,30 @@ function adaptReference(declared: QualifiedType, value: Expression | undefined):
   return { ...declared, isConst: declared.isConst || value.isConst, isRvalueReference };
 }
 
+/** A binding holds no `const`, so `T*` and `pair<K, V>` take theirs from the argument. */
+function adaptConstParts(
+  declared: QualifiedType,
+  pattern: TypeNode,
+  value: Expression | undefined
+) {
+  const { type } = declared;
+  const given = value && getDecayedType(value);
+  const isConstPointer =
+    pattern.kind === 'pointer' &&
+    pattern.target.kind === 'named' &&
+    type.kind === 'pointer' &&
+    given?.kind === 'pointer' &&
+    given.isConstTarget &&
+    given.target.key === type.target.key;
+  const isMapEntry =
+    type.kind === 'class' &&
+    given?.kind === 'class' &&
+    type.tupleKind === 'pair' &&
+    given.tupleKind === 'pair' &&
+    type.fields.every((field, index) => field.type.key === given.fields[index].type.key);
+  return isConstPointer || isMapEntry ? { ...declared, type: given } : declared;
+}
+
 export function containsAuto(node: TypeNode): boolean {
   return node.kind === 'auto' || ('target' in node && containsAuto(node.target));
 }
@@ -129,41 +155,6 @@ export function deduceAuto(checker: Checker, pattern: TypeNode, value: Expressio
   return keepsConstTarget ? { ...declared, type: decayedType } : declared;
 }
 
-/** Binds the `explicit` arguments, then the defaults of whatever is still unknown. */
-function bindRemainingParameters(
-  checker: Checker,
-  parameters: TemplateParameterNode[],
-  explicit: TemplateArgumentNode[],
-  bindings: Bindings
-): void {
-  parameters.forEach(({ name, defaultType }, index) => {
-    const argument =
-      explicit[index] ?? (bindings.get(name) === undefined && defaultType && { type: defaultType });
-    if (!argument) return;
-    bindings.set(
-      name,
-      'type' in argument
-        ? checker.resolveType(argument.type).type
-        : Number(checker.checkConstant(argument.value))
-    );
-  });
-}
-
-export function instantiateAlias(
-  checker: Checker,
-  node: AliasTemplateNode,
-  scope: Scope,
-  name: NameNode
-): QualifiedType {
-  const bindings: Bindings = new Map();
-  bindRemainingParameters(checker, node.parameters, name.templateArguments ?? [], bindings);
-  if (bindings.size < node.parameters.length)
-    reject(name.line, messages.missingTemplateArguments(name.identifier));
-  return checker.checkInScope(createBindingScope({ node, scope }, bindings), () =>
-    checker.resolveType(node.type)
-  );
-}
-
 function deduceBindings(
   checker: Checker,
   template: FunctionTemplate,
@@ -179,24 +170,8 @@ function deduceBindings(
   const isConsistent = values.every((value, index) =>
     matchArgument(node.type.parameters[index].type, value, bindings)
   );
-  bindRemainingParameters(checker, parameters, explicit, bindings);
+  bindRemainingParameters(checker, template, explicit, bindings);
   return isConsistent && ![...bindings.values()].includes(undefined) ? bindings : undefined;
-}
-
-function createBindingScope(
-  template: { node: { line: number }; scope: Scope },
-  bindings: Bindings
-): Scope {
-  const scope = new Scope(template.scope);
-  bindings.forEach((value, name) => {
-    if (typeof value === 'object') scope.entities.set(name, { kind: 'type', type: byValue(value) });
-    else
-      scope.entities.set(name, {
-        kind: 'constant',
-        value: createConstant(value ?? 0, INT, template.node.line),
-      });
-  });
-  return scope;
 }
 
 function instantiate(
@@ -215,7 +190,13 @@ function instantiate(
   const node = template.isSynthetic
     ? relocateTemplate(template.node.function, line)
     : template.node.function;
-  const overload = checker.checkInScope(scope, () => createOverload(checker, node, parameterTypes));
+  const overload = checker.checkInScope(scope, () =>
+    createOverload(checker, node, parameterTypes, template.access)
+  );
+  if (template.access) {
+    overload.symbol.ownerClass = template.scope.ownerClass;
+    overload.symbol.isStatic = node.specifiers.includes('static');
+  }
   overload.symbol.isSynthetic = template.isSynthetic;
   template.instances.set(instanceKey, overload);
   if (node.body) checkFunctionBody(checker, overload.symbol, node, scope);
@@ -250,17 +231,16 @@ export function listTemplateCandidates(
     const bindings = deduceBindings(checker, template, values, explicitArguments);
     if (!bindings) return [];
     const { type, name } = template.node.function;
-    const scope = createBindingScope(template, bindings);
+    const scope = createBindingScope(checker, template, bindings);
     const parameterTypes = checker
       .checkInScope(scope, () => resolveParameterTypes(checker, type))
-      .map((parameter, index) => adaptReference(parameter, values[index]));
-    const bindingKeys = [...bindings.values()].map(value =>
-      typeof value === 'object' ? value.key : value
-    );
-    const key = [
-      ...bindingKeys,
-      ...parameterTypes.map(({ isConst, isRvalueReference }) => [isConst, isRvalueReference]),
-    ].join();
+      .map((parameter, index) =>
+        adaptReference(
+          adaptConstParts(parameter, type.parameters[index].type, values[index]),
+          values[index]
+        )
+      );
+    const key = [getBindingKey(template, bindings), ...parameterTypes.map(getParameterKey)].join();
     return {
       name: name.identifier,
       parameterTypes,

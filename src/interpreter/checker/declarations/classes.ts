@@ -1,11 +1,12 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
-import type {
-  Access,
-  ClassNode,
-  DeclarationNode,
-  FunctionNode,
-  VariablesNode,
+import {
+  type Access,
+  type ClassNode,
+  type DeclarationNode,
+  type FunctionNode,
+  type TemplateNode,
+  type VariablesNode,
 } from '../../parser/ast';
 import type { ClassType, Field, FunctionSymbol } from '../../typedTree/symbols';
 import { isDerivedFrom } from '../../typedTree/typeQueries';
@@ -17,6 +18,7 @@ import { checkDeclaration } from './declarations';
 import {
   createOverload,
   declareFunction,
+  declareTemplate,
   defineFunction,
   hasSameSignature,
   listOverloads,
@@ -116,6 +118,18 @@ function declareFriend(
   }
 }
 
+function declareMemberTemplate(
+  checker: Checker,
+  type: ClassType,
+  node: TemplateNode,
+  access: Access
+): void {
+  const { specifiers, name, body } = node.function;
+  const isFriend = specifiers.includes('friend');
+  if (isFriend) checker.getClassDetails(type).friendNames.add(name.identifier);
+  if (body || !isFriend) declareTemplate(checker, node, isFriend ? undefined : access);
+}
+
 function declareMember(
   checker: Checker,
   type: ClassType,
@@ -124,6 +138,8 @@ function declareMember(
 ): void {
   if (node.kind === 'group') {
     for (const declaration of node.declarations) declareMember(checker, type, declaration, access);
+  } else if (node.kind === 'template') {
+    declareMemberTemplate(checker, type, node, access);
   } else if (node.kind !== 'function' && node.kind !== 'variables') {
     checkDeclaration(checker, node);
   } else if (node.specifiers.includes('friend')) {

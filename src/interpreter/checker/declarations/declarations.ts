@@ -12,6 +12,7 @@ import {
 } from '../names';
 import { Scope } from '../scope';
 import { declareBinding } from './bindings';
+import { declareClassTemplate, defineTemplateMember } from './classTemplates';
 import { declareFunction, declareTemplate } from './functions';
 import { declareVariables } from './variables';
 
@@ -72,7 +73,11 @@ export function checkDeclaration(checker: Checker, node: DeclarationNode): State
       declareFunction(checker, node);
       return [];
     case 'template':
-      declareTemplate(checker, node);
+      if (node.function.name.qualifiers.length > 0) defineTemplateMember(checker, node);
+      else declareTemplate(checker, node);
+      return [];
+    case 'classTemplate':
+      declareClassTemplate(checker, node);
       return [];
     case 'aliasTemplate':
       declareEntity(

@@ -110,9 +110,11 @@ export function defineFunction(
   scope: Scope
 ): void {
   if (!node.body) return;
-  if (symbol.body) reject(node.line, messages.redefinition(symbol.name));
+  if (symbol.body || checker.lazyBodies.has(symbol))
+    reject(node.line, messages.redefinition(symbol.name));
   const checkBody = () => checkFunctionBody(checker, symbol, node, scope);
-  if (checker.deferredBodies) checker.deferredBodies.push(checkBody);
+  if (scope.isInClassTemplate()) checker.lazyBodies.set(symbol, checkBody);
+  else if (checker.deferredBodies) checker.deferredBodies.push(checkBody);
   else checkBody();
 }
 
@@ -168,13 +170,15 @@ export function declareFunction(checker: Checker, node: FunctionNode): void {
   defineFunction(checker, (existing ?? declared).symbol, node, scope);
 }
 
-export function declareTemplate(checker: Checker, node: TemplateNode): void {
+/** `access` is given for a member template. */
+export function declareTemplate(checker: Checker, node: TemplateNode, access?: Access): void {
   const { name, body, line } = node.function;
-  if (!body || name.qualifiers.length > 0)
-    rejectUnsupported(line, 'a template declared apart from its body');
+  if (node.function.role !== 'ordinary')
+    rejectUnsupported(line, 'a constructor or conversion template');
+  if (!body) rejectUnsupported(line, 'a template declared apart from its body');
   const functions = getFunctionSet(
     checker,
-    getDeclaringScope(checker, node.function),
+    access ? checker.scope : getDeclaringScope(checker, node.function),
     name.identifier,
     line
   );
@@ -182,6 +186,7 @@ export function declareTemplate(checker: Checker, node: TemplateNode): void {
     node,
     scope: checker.scope,
     isSynthetic: false,
+    access,
     instances: new Map(),
   });
 }

@@ -15,7 +15,7 @@ import {
   type QualifiedType,
   type Type,
 } from '../../typedTree/types';
-import { instantiateAlias } from '../calls/templates';
+import { bindTypeArguments, createBindingScope } from '../calls/templateBindings';
 import type { Checker } from '../checker';
 import { convertArithmetic } from '../conversions/arithmetic';
 import { rejectNonConstant } from '../expressions/expressions';
@@ -23,6 +23,7 @@ import { resolveLibraryType } from '../library/types';
 import { lookUpName } from '../names';
 import { toValue } from '../values';
 import { defineClass } from './classes';
+import { instantiateClassTemplate } from './classTemplates';
 import { defineEnum } from './enums';
 import { resolveParameterTypes } from './functions';
 
@@ -69,9 +70,17 @@ function resolveLength(checker: Checker, node: ExpressionNode): number | Variabl
 export function resolveTypeName(checker: Checker, name: NameNode): QualifiedType {
   const lookup = lookUpName(checker, name);
   if (!lookup) return byValue(resolveLibraryType(checker, name));
-  if (lookup.entity.kind === 'type') return lookup.entity.type;
-  if (lookup.entity.kind === 'aliasTemplate')
-    return instantiateAlias(checker, lookup.entity.node, lookup.entity.scope, name);
+  // Inside a class template its bare name is the current instance, but `Name<…>` may be another.
+  const { classTemplate } = lookup.scope;
+  const namesTemplate = name.templateArguments && classTemplate?.node.name === name.identifier;
+  const entity = namesTemplate ? classTemplate : lookup.entity;
+  if (entity.kind === 'type') return entity.type;
+  if (entity.kind === 'classTemplate')
+    return byValue(instantiateClassTemplate(checker, entity, name));
+  if (entity.kind === 'aliasTemplate') {
+    const scope = createBindingScope(checker, entity, bindTypeArguments(checker, entity, name));
+    return checker.checkInScope(scope, () => resolveType(checker, entity.node.type));
+  }
   return reject(name.line, messages.notType(name.identifier));
 }
 
@@ -117,8 +126,9 @@ export function resolveType(checker: Checker, node: TypeNode, autoType?: Type): 
       return { ...resolveInner(node.target), isConst: true };
     case 'pointer': {
       const { type, isConst } = resolveInner(node.target);
+      const isBareFunction = type.kind === 'function' && !type.isWrapper && !type.isPointer;
       return byValue(
-        type.kind === 'function' && !type.isWrapper ? type : createPointerType(type, isConst)
+        isBareFunction ? { ...type, isPointer: true } : createPointerType(type, isConst)
       );
     }
     case 'reference':

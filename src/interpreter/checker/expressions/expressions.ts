@@ -89,6 +89,7 @@ export function checkExpression(checker: Checker, node: ExpressionNode): Express
   const { line } = node;
   switch (node.kind) {
     case 'number':
+      if (node.isMulticharacter) checker.warn(line, messages.textInSingleQuotes());
       return checkNumber(node);
     case 'string':
       return createStringLiteral(node.bytes, line);

@@ -3,6 +3,7 @@ import type { Type } from '../../typedTree/types';
 import { callFunction, matchFunction } from '../calls/functionCalls';
 import { applyMethod, findMethods, matchMethod } from '../calls/methods';
 import type { Checker } from '../checker';
+import { isComparisonOperator } from '../constantFolding';
 import { Rank } from '../conversions/ranks';
 
 function isUserOperand({ type }: Expression): boolean {
@@ -34,8 +35,14 @@ export function findUserOperation(
     checker.context.symbol === checker.entry ||
     operands.some(({ type }) => involvesUserType(type));
   const entity = isVisible ? checker.globalScope.entities.get(name) : undefined;
+  // `cout << 1` must not construct a learner's class from the 1 to use its operator.
+  const hasOwnClass = operands.some(
+    ({ type }) => type.kind === 'class' && !(type.tupleKind && isComparisonOperator(operator))
+  );
   const match =
-    entity?.kind === 'functions' ? matchFunction(checker, entity, operands, line) : undefined;
+    entity?.kind === 'functions'
+      ? matchFunction(checker, entity, operands, line, hasOwnClass)
+      : undefined;
   const needsConstruction = (conversions: { rank: number }[]) =>
     conversions.some(({ rank }) => rank >= Rank.userDefined);
   const prefersFunction =
@@ -44,10 +51,6 @@ export function findUserOperation(
     methodMatch &&
     needsConstruction(methodMatch.conversions);
   if (methodMatch && !prefersFunction) return applyMethod(checker, methodMatch, object, line);
-  if (!match) return undefined;
-  // `cout << 1` must not construct a learner's class from the 1 to use its operator.
-  const hasOwnClass = operands.some(({ type }) => type.kind === 'class' && !type.tupleKind);
-  return needsConstruction(match.conversions) && !hasOwnClass
-    ? undefined
-    : callFunction(checker, match, line);
+  const isConverted = match && !hasOwnClass && needsConstruction(match.conversions);
+  return match && !isConverted ? callFunction(checker, match, line) : undefined;
 }

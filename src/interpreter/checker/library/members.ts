@@ -80,7 +80,7 @@ function collectRange(
   const iteratorType = getDecayedType(first);
   if (iteratorType.kind === 'pointer' && isSameType(iteratorType.target, element)) {
     const operands = [createTraits(element, line), toValue(checker, first), toValue(checker, last)];
-    return createIntrinsic('new Vector($0).assignRange($1,$2,$line)', listType, line, operands);
+    return createIntrinsic('createVector($0).assignRange($1,$2,$line)', listType, line, operands);
   }
   const tag = createConstant(0, createPointerType(element), line);
   return reinterpret(callPreludeFunction(checker, '__collect', [first, last, tag], line), listType);
@@ -206,7 +206,7 @@ function findListConversion(
 
 function wrapStorage(storage: Expression, type: LibraryType): Expression {
   const { line } = storage;
-  return createPureIntrinsic('new Vector($1).adoptStorage($0)', type, line, [
+  return createPureIntrinsic('createVector($1).adoptStorage($0)', type, line, [
     storage,
     createTraits(type.typeArguments[0], line),
   ]);
