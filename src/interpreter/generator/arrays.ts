@@ -6,7 +6,8 @@ import type { ArrayType, Type } from '../typedTree/types';
 import { getRange, isAtomic, isRepeatable, joinCode, type Emitter } from './emitter';
 import { emitPointer, emitPointerLocation, emitPointerRead, type Location } from './locations';
 import { emitUnassignedMarker } from './objects';
-import { isSafe } from './optimizations/valueRanges';
+import { emitUnwrappedIndex } from './optimizations/deferredWrapping';
+import { isSafe } from './optimizations/intervals';
 import { getVariableName } from './variables';
 
 /** `offset` counts leaves from the start of `base`, which is a storage or, with `isPointer`, a pointer. */
@@ -29,26 +30,47 @@ function addOffset(offset: string, index: string, element: Type): string {
   return offset === '0' ? scaled : `${offset}+${scaled}`;
 }
 
+function emitErrorSite(emitter: Emitter, { line, arrayName }: ExpressionOf<'element'>): string {
+  return `${emitter.emitErrorArgument(line)},${emitter.emitErrorArgument(arrayName)}`;
+}
+
+/** The comparisons that the index of `element` has to pass, as far as its range leaves them open. */
+function listIndexLimits(emitter: Emitter, { operands: [{ type }, index] }: Expression): string[] {
+  if (type.kind !== 'array') return [];
+  const [min, max] = getRange(emitter, index);
+  return [
+    ...(min < 0 ? ['>=0'] : []),
+    ...(typeof type.length === 'number' && max < type.length ? [] : [`<${emitLength(type)}`]),
+  ];
+}
+
 /** Emits the index of `element`, with whichever bounds checks its range leaves necessary. */
 function emitCheckedIndex(
   emitter: Emitter,
   element: ExpressionOf<'element'>,
   code: string
 ): string {
-  const [{ type }, index] = element.operands;
-  if (type.kind !== 'array') return code;
-  const [min, max] = getRange(emitter, index);
+  const { type } = element.operands[0];
+  const limits = listIndexLimits(emitter, element);
+  if (type.kind !== 'array' || limits.length === 0) return code;
   const length = emitLength(type);
-  const limits = [
-    ...(min < 0 ? ['>=0'] : []),
-    ...(typeof type.length === 'number' && max < type.length ? [] : [`<${length}`]),
-  ];
-  if (limits.length === 0) return code;
   const value = isAtomic(code) ? code : emitter.createTemporary();
   const tests = limits.map(
     (limit, position) => (position === 0 && value !== code ? `(${value}=${code})` : value) + limit
   );
-  return `(${tests.join('&&')}?${value}:fail.index(${value},${length},${element.line},${emitter.addConstant(element.arrayName)}))`;
+  return `(${tests.join('&&')}?${value}:fail.index(${value},${length},${emitErrorSite(emitter, element)}))`;
+}
+
+/** An index that overflows fails its check, so it needs no wrapping unless the check is left out. */
+function emitIndexValue(emitter: Emitter, element: Expression): string {
+  const index = element.operands[1];
+  const isChecked = listIndexLimits(emitter, element).length === 2;
+  return (isChecked && emitUnwrappedIndex(emitter, index)) || emitter.emitValue(index);
+}
+
+function emitOffset(emitter: Emitter, index: Expression): string {
+  const code = emitter.emitValue(index);
+  return isSafe(getRange(emitter, index)) ? code : `integers.convertToOffset(${code})`;
 }
 
 /** Locates an array, or the element of one. The last index is left unchecked unless `isChecked`. */
@@ -82,13 +104,9 @@ function emitPosition(
     };
   }
   const position = emitPosition(emitter, operands[0], setup);
-  const code = emitter.emitValue(operands[1]);
-  const isNumber = isSafe(getRange(emitter, operands[1]));
   const index = isChecked
-    ? emitCheckedIndex(emitter, lvalue, code)
-    : isNumber
-      ? code
-      : `integers.convertToOffset(${code})`;
+    ? emitCheckedIndex(emitter, lvalue, emitIndexValue(emitter, lvalue))
+    : emitOffset(emitter, operands[1]);
   return { ...position, offset: addOffset(position.offset, index, type) };
 }
 
@@ -96,18 +114,20 @@ export function emitElementRead(emitter: Emitter, element: ExpressionOf<'element
   const { operands, type, line } = element;
   if (type.kind === 'array') rejectUnsupported(line, 'using a row of an array as a value');
   const setup: string[] = [];
-  const name = () => emitter.addConstant(element.arrayName);
+  // An object is truthy, and `||` is the cheaper test.
+  const emitFallback = (base: string, index: string) =>
+    `${isObjectType(type) ? '||' : '??'}fail.element(${base},${index},${emitErrorSite(emitter, element)})`;
   const isWholeArray = operands[0].kind === 'variable' || operands[0].kind === 'field';
   if (isWholeArray) {
     // A read out of bounds gives `undefined`, which is cheaper to test than the index.
     const { base } = emitPosition(emitter, operands[0], setup);
-    const code = emitter.emitValue(operands[1]);
-    if (!isObjectType(type) && emitCheckedIndex(emitter, element, code) === code)
+    const code = emitIndexValue(emitter, element);
+    if (!isObjectType(type) && listIndexLimits(emitter, element).length === 0)
       return joinCode(setup, `${base}[${code}]`);
     const index = isRepeatable(code, operands[1]) ? code : emitter.createTemporary();
     return joinCode(
       setup,
-      `(${base}[${index === code ? code : `${index}=${code}`}]??fail.element(${base},${index},${line},${name()}))`
+      `(${base}[${index === code ? code : `${index}=${code}`}]${emitFallback(base, index)})`
     );
   }
   const { base, isPointer, offset } = emitPosition(emitter, element, setup);
@@ -116,8 +136,8 @@ export function emitElementRead(emitter: Emitter, element: ExpressionOf<'element
   return joinCode(
     setup,
     isPointer
-      ? emitPointerRead(base, index, line)
-      : `(${base}[${index}]??fail.element(${base},${index},${line},${name()}))`
+      ? emitPointerRead(emitter, base, index, element)
+      : `(${base}[${index}]${emitFallback(base, index)})`
   );
 }
 
@@ -186,7 +206,7 @@ export function emitArrayValue(
   if (leafIndices.length === getLeafCount(type)) return values;
   emitter.frame.callsRuntime = true;
   const traits = emitter.emitTraits(getLeafType(type));
-  return `memory.initialize(${traits},${emitLeafCount(type)},${emitter.addConstant(leafIndices)},${values},${line})`;
+  return `memory.initialize(${traits},${emitLeafCount(type)},${emitter.defineConstant(leafIndices)},${values},${line})`;
 }
 
 export function emitArrayCopy(emitter: Emitter, array: Expression): string {

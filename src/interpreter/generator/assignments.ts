@@ -110,11 +110,11 @@ export function emitUpdate(
   const setup: string[] = [];
   const { write, read } = emitLocation(emitter, target, setup, true);
   const isStorageAtRisk = canMoveStorage(target, value);
-  const enclosing = frame.current;
+  const enclosing = frame.currentCode;
   const oldValue = yieldsOldValue || isStorageAtRisk ? emitter.store(write, setup) : read;
-  frame.current = { code: oldValue, target };
+  frame.currentCode = oldValue;
   const code = emitter.emitValue(value);
-  frame.current = enclosing;
+  frame.currentCode = enclosing;
   const assignment = `(${write}=${isStorageAtRisk ? emitter.store(code, setup) : code})`;
   return yieldsOldValue ? joinCode([...setup, assignment], oldValue) : joinCode(setup, assignment);
 }

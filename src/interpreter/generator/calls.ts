@@ -3,7 +3,7 @@ import type { FunctionSymbol } from '../typedTree/symbols';
 import { isObjectType } from '../typedTree/typeQueries';
 import { getFunctionName, joinCode, type Emitter } from './emitter';
 import { emitShell } from './objects';
-import { emitInlinedBaseCase } from './optimizations/baseCases';
+import { emitInlinedCall } from './optimizations/inlining';
 import { isPrivateVariable } from './variables';
 
 /** True when no other operand's side effect can change the value. */
@@ -85,17 +85,18 @@ function emitIndirectCall(
   return `${target}(${[...values, recursion.emitDepthArgument(frame.symbol)].join()})`;
 }
 
+/** `emitResult` emits the result of a call that is inlined. */
 export function emitCall(
   emitter: Emitter,
-  { callee, isVirtual, operands }: ExpressionOf<'call'>
+  { callee, isVirtual, operands }: ExpressionOf<'call'>,
+  emitResult: (result: Expression) => string
 ): string {
   const setup: string[] = [];
   const values = emitArguments(emitter, operands, setup, !callee.isStatic);
-  if (!isVirtual)
-    return joinCode(
-      setup,
-      emitInlinedBaseCase(emitter, callee, values, names => emitDirectCall(emitter, callee, names))
-    );
+  if (!isVirtual) {
+    const emitActualCall = (names: string[]) => emitDirectCall(emitter, callee, names);
+    return joinCode(setup, emitInlinedCall(emitter, callee, values, emitResult, emitActualCall));
+  }
   values[0] = emitter.reuse(values[0], setup);
   return joinCode(
     setup,

@@ -3,7 +3,7 @@ import type { Expression } from '../typedTree/expressions';
 import { getIntegerType } from '../typedTree/typeQueries';
 import { FLOAT, OFFSET, type IntegerType } from '../typedTree/types';
 import { getRange, getWideArithmeticName, joinCode, type Emitter } from './emitter';
-import { getTypeRange, isSafe, isWithin } from './optimizations/valueRanges';
+import { getTypeRange, isSafe, isWithin } from './optimizations/intervals';
 
 /** Keeps the low bits of a JavaScript number. */
 function emitTruncation(code: string, { size, isSigned }: IntegerType): string {

@@ -6,7 +6,9 @@ import type { Type } from '../typedTree/types';
 import type { ArrayPosition } from './arrays';
 import type { EmitterEntryPoints } from './entryPoints';
 import { Recursion } from './optimizations/recursion';
-import { ValueRanges, type Range } from './optimizations/valueRanges';
+import type { Range } from './optimizations/intervals';
+import { unboxVariables } from './optimizations/unboxing';
+import { ValueRanges } from './optimizations/valueRanges';
 
 /** The JavaScript labels that `break` and `continue` go to. */
 export type JumpTargets = { breakLabel?: string; continueLabel?: string };
@@ -21,8 +23,8 @@ export class Frame {
   hasTemporaryObject = false;
   /** Set when the current statement calls library code that may hit a limit. */
   callsRuntime = false;
-  /** The code for a `current` node, and the target that it reads. */
-  current?: { code: string; target: Expression };
+  /** The code for a `current` node. */
+  currentCode = '';
   jumpTargets: JumpTargets = {};
   /** For each label in scope, the code that jumps to it. */
   readonly gotos = new Map<string, string>();
@@ -43,7 +45,8 @@ export class Frame {
 
 /** The state that all emitting functions share. No text of the learner's enters the code. */
 export class EmitterState {
-  readonly constants: unknown[] = [];
+  /** The name for each value of the constant table. */
+  readonly constants = new Map<unknown, string>();
   /** Top-level declarations, such as a struct's copy function, by name. */
   readonly helpers = new Map<string, string>();
   readonly ranges: ValueRanges;
@@ -57,7 +60,8 @@ export class EmitterState {
     readonly traceMap?: TraceMap
   ) {
     this.recursion = new Recursion(program);
-    this.ranges = new ValueRanges(this.recursion.functions);
+    unboxVariables(this.recursion.functions);
+    this.ranges = new ValueRanges(this.recursion.functions, !traceMap);
     this.frame = new Frame(program.entry, false);
   }
 
@@ -100,17 +104,15 @@ export class EmitterState {
     return name;
   }
 
-  /** Returns code that reads `value` from the constant table. */
-  addConstant(value: unknown): string {
-    return `constants[${this.constants.push(value) - 1}]`;
+  /** Returns the name of a variable that holds `value`, from the constant table. */
+  defineConstant(value: unknown): string {
+    if (!this.constants.has(value)) this.constants.set(value, `c${this.constants.size}`);
+    return this.constants.get(value) ?? '';
   }
 
-  /** Like `addConstant`, but read once at start-up, for values on the fast path. */
-  defineConstant(value: string | bigint): string {
-    return this.defineHelper(
-      `${typeof value} ${value}`,
-      name => `var ${name}=${this.addConstant(value)};`
-    );
+  /** Hermes loads each literal of a function on every call, even one that only an error needs. */
+  emitErrorArgument(value: string | number): string {
+    return this.defineConstant(value);
   }
 
   emitNumber(value: Constant): string {
@@ -156,7 +158,7 @@ export function emitWithJumpTargets(
 }
 
 export function getRange(emitter: Emitter, expression: Expression): Range {
-  return emitter.ranges.getRange(expression, emitter.frame.current?.target);
+  return emitter.ranges.getRange(expression);
 }
 
 export function getWideArithmeticName(type: Type): string {

@@ -21,8 +21,10 @@ import {
   emitVirtualTable,
   emitZero,
   getDestructorName,
+  isCopiedInline,
 } from './objects';
 import { emitExtremumUpdate } from './optimizations/extremumUpdates';
+import { emitDivisibilityTest } from './optimizations/powersOfTwo';
 import { emitProbedValue } from './probes';
 import { emitVariableInitialization } from './scopes';
 import { getVariableName, isBoxed } from './variables';
@@ -42,6 +44,8 @@ function isCondition({ kind, type, isLvalue }: Expression): boolean {
 }
 
 function emitComparison(emitter: Emitter, comparison: ExpressionOf<'comparison'>): string {
+  const divisibilityTest = emitDivisibilityTest(emitter, comparison);
+  if (divisibilityTest) return divisibilityTest;
   const setup: string[] = [];
   const [left, right] = emitOrderedOperands(
     emitter,
@@ -81,6 +85,12 @@ function emitComparisonOf(
 export function emitCondition(emitter: Emitter, expression: Expression): string {
   const { operands } = expression;
   if (expression.kind === 'sequence') return emitSequence(emitter, expression, emitCondition);
+  if (
+    expression.kind === 'call' &&
+    expression.type === BOOL &&
+    !emitter.frame.hoisted.has(expression)
+  )
+    return emitCall(emitter, expression, emitter.emitCondition);
   if (!isCondition(expression) || emitter.frame.hoisted.has(expression))
     return emitValue(emitter, expression);
   switch (expression.kind) {
@@ -120,6 +130,18 @@ function emitFieldInitialization(
   { field, operands: [self, value] }: ExpressionOf<'initializeField'>
 ) {
   return `(${emitValue(emitter, self)}.${field.property}=${emitOwned(emitter, value)})`;
+}
+
+/** A small struct is copied inline, which needs its source in a variable. */
+function emitObjectCopy(emitter: Emitter, { type, operands }: Expression): string {
+  const setup: string[] = [];
+  const source = emitValue(emitter, operands[0]);
+  const code = emitCopy(
+    emitter,
+    type,
+    isCopiedInline(type) ? emitter.reuse(source, setup) : source
+  );
+  return joinCode(setup, code);
 }
 
 function emitNode(emitter: Emitter, expression: Expression): string {
@@ -165,13 +187,13 @@ function emitNode(emitter: Emitter, expression: Expression): string {
     case 'update':
       return emitUpdate(emitter, expression, expression.isPostfix);
     case 'current':
-      return emitter.frame.current?.code ?? '';
+      return emitter.frame.currentCode;
     case 'initialize':
       return `(${emitVariableInitialization(emitter, expression.variable, emitValue(emitter, operands[0]))})`;
     case 'initializeField':
       return emitFieldInitialization(emitter, expression);
     case 'call':
-      return emitCall(emitter, expression);
+      return emitCall(emitter, expression, emitter.emitValue);
     case 'callValue':
       return emitValueCall(emitter, expression);
     case 'construct':
@@ -183,7 +205,7 @@ function emitNode(emitter: Emitter, expression: Expression): string {
     case 'copy':
       return type.kind === 'array'
         ? emitArrayCopy(emitter, operands[0])
-        : emitCopy(emitter, type, emitValue(emitter, operands[0]));
+        : emitObjectCopy(emitter, expression);
     case 'aggregate':
       return emitAggregate(emitter, expression);
     case 'arrayValue':
@@ -231,12 +253,20 @@ export function emitOwned(emitter: Emitter, expression: Expression): string {
     : emitNode(emitter, expression);
 }
 
+/** True for a variable or a standard stream, whose evaluation does nothing. */
+function isName({ kind, operands, hasSideEffects }: Expression): boolean {
+  return kind === 'variable' || (kind === 'intrinsic' && operands.length === 0 && !hasSideEffects);
+}
+
 /** Emits an expression whose value is not used. */
 export function emitEffect(emitter: Emitter, expression: Expression): string {
   if (expression.kind === 'update') return emitUpdate(emitter, expression, false);
   if (expression.kind === 'assign')
     return emitExtremumUpdate(emitter, expression) ?? emitValue(emitter, expression);
-  if (expression.kind === 'sequence') return emitSequence(emitter, expression, emitEffect);
+  if (expression.kind === 'sequence') {
+    const effects = expression.operands.filter(operand => !isName(operand));
+    return `(${effects.map(operand => emitEffect(emitter, operand)).join() || '0'})`;
+  }
   if (expression.type.kind === 'array' && expression.isLvalue)
     return emitAddress(emitter, expression);
   return emitCondition(emitter, expression);

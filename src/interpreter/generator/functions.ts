@@ -36,8 +36,8 @@ function emitBody(emitter: Emitter, symbol: FunctionSymbol, statement: Statement
   const body =
     copies.join('') + emitTracedFunction(emitter, () => emitter.emitStatement(statement));
   // Calls without any loop can still take exponential time.
-  const fuelCheck = emitter.recursion.makesCalls(symbol)
-    ? emitFuelCheck(String(estimateCost(statement)), symbol.line)
+  const fuelCheck = emitter.recursion.canFanOut(symbol)
+    ? emitFuelCheck(emitter, String(estimateCost(statement)), symbol.line)
     : '';
   return (
     fuelCheck +
@@ -68,7 +68,7 @@ function emitForm(emitter: Emitter, symbol: FunctionSymbol, isResumable: boolean
   if (!emitter.recursion.isRecursive(symbol))
     return `function ${name}(${parameters.join()}){${emitLocals(frame)}${body}}`;
   // A library callback passes no depth, and so starts in the generator form.
-  const switchOver = `if(!(depth<${DIRECT_DEPTH_LIMIT}))return callStack.run(${getFunctionName(symbol, true)}(${parameters.join()}),${symbol.line});`;
+  const switchOver = `if(!(depth<${DIRECT_DEPTH_LIMIT}))return callStack.run(${getFunctionName(symbol, true)}(${parameters.join()}),${emitter.emitErrorArgument(symbol.line)});`;
   return `function ${name}(${[...parameters, 'depth'].join()}){${emitLocals(frame)}${opening}${switchOver}${body}}`;
 }
 

@@ -6,6 +6,7 @@ import { isObjectType } from '../typedTree/typeQueries';
 import { createEmitter } from './createEmitter';
 import { emitFunction, emitLocals } from './functions';
 import { emitZero } from './objects';
+import { emitEntryWithMain, findInlinableMain } from './optimizations/inlinedMain';
 import { emitVariableReader } from './probes';
 import { getVariableName, isBoxed } from './variables';
 
@@ -36,18 +37,25 @@ export function generateProgram(
   traceMap?: TraceMap
 ): GeneratedProgram {
   const emitter = createEmitter(program, traceMap);
-  const functions = program.functions.map(symbol => emitFunction(emitter, symbol));
-  const entry = emitter.emitStatement(getBody(program.entry));
+  const inlinedMain = findInlinableMain(emitter);
+  const functions = program.functions
+    .filter(symbol => symbol !== inlinedMain)
+    .map(symbol => emitFunction(emitter, symbol));
+  const entry = inlinedMain
+    ? emitEntryWithMain(emitter, inlinedMain)
+    : emitter.emitStatement(getBody(program.entry));
   const traceSetup = traceMap ? `trace.setGlobalReader(${emitVariableReader(emitter)});` : '';
   const code = [
     '"use strict";',
     `var ${runtimeNames.map(name => `${name}=runtime.${name}`).join()};`,
-    `var fuel=${POLL_INTERVAL},line=1,imul=math.imul,fround=math.fround;`,
+    ...[...emitter.constants.values()].map((name, index) => `var ${name}=constants[${index}];`),
+    'var imul=math.imul,fround=math.fround,getLine;',
+    `function run(){var fuel=${POLL_INTERVAL},line=1;getLine=function(){return line};`,
     ...program.staticVariables.map(emitStaticVariable),
     ...emitter.helpers.values(),
     ...functions,
-    `function run(){${emitLocals(emitter.frame)}${traceSetup}${entry}}`,
-    'return{run:run,getLine:function(){return line}};',
+    `${emitLocals(emitter.frame)}${traceSetup}${entry}}`,
+    'return{run:run,getLine:function(){return getLine?getLine():1}};',
   ].join('\n');
-  return { code, constants: emitter.constants };
+  return { code, constants: [...emitter.constants.keys()] };
 }

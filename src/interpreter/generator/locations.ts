@@ -16,9 +16,15 @@ export function createLocation(code: string): Location {
 }
 
 /** Reads the element `offset` places from a pointer. Both arguments must be repeatable. */
-export function emitPointerRead(pointer: string, offset: string, line: number): string {
+export function emitPointerRead(
+  emitter: Emitter,
+  pointer: string,
+  offset: string,
+  { type, line }: Expression
+): string {
   const index = offset === '0' ? `${pointer}.index` : `${pointer}.index+${offset}`;
-  return `(${pointer}.storage[${index}]??pointers.read(${pointer},${offset},${line}))`;
+  const fallback = `pointers.read(${pointer},${offset},${emitter.emitErrorArgument(line)})`;
+  return `(${pointer}.storage[${index}]${isObjectType(type) ? '||' : '??'}${fallback})`;
 }
 
 export function emitPointerLocation(
@@ -30,7 +36,7 @@ export function emitPointerLocation(
   const index = emitter.createTemporary();
   const storage = `${pointer}.storage`;
   const sum = offset === '0' ? `${pointer}.index` : `${pointer}.index+${offset}`;
-  const check = `${storage}[${index}=${sum}]!==undefined?${index}:${index}=pointers.locate(${pointer},${offset},${line})`;
+  const check = `${storage}[${index}=${sum}]!==undefined?${index}:${index}=pointers.locate(${pointer},${offset},${emitter.emitErrorArgument(line)})`;
   return { write: `${storage}[${check}]`, read: `${storage}[${index}]` };
 }
 
@@ -47,10 +53,15 @@ function emitPointerOperands(
   ];
 }
 
-export function emitDereference(emitter: Emitter, { operands, line }: Expression): string {
+export function emitDereference(emitter: Emitter, dereference: Expression): string {
+  const { operands, type } = dereference;
   const setup: string[] = [];
-  const code = emitPointerRead(...emitPointerOperands(emitter, operands, setup), line);
-  return joinCode(setup, code);
+  const [pointer, offset] = emitPointerOperands(emitter, operands, setup);
+  const code = emitPointerRead(emitter, pointer, offset, dereference);
+  const pointerType = operands[0].type;
+  const isIterator = pointerType.kind === 'pointer' && pointerType.isIterator;
+  const mayBeCached = type.kind === 'class' && operands.length === 1 && !isIterator;
+  return joinCode(setup, mayBeCached ? `(${pointer}.object||${code})` : code);
 }
 
 /** Returns the location of a scalar lvalue. With `isReused`, its code may appear several times. */

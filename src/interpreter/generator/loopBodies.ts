@@ -2,13 +2,13 @@
 import { visitExpressions, type Statement } from '../typedTree/statements';
 import { emitWithJumpTargets, getRange, type Emitter, type JumpTargets } from './emitter';
 import type { CountedLoop } from './optimizations/countedLoops';
-import { intersect, SAFE_RANGE, type Range } from './optimizations/valueRanges';
+import { intersect, SAFE_RANGE, type Range } from './optimizations/intervals';
 
 const NODES_PER_STEP = 50;
 
 /** Counts `cost` steps against the time until the deadline is next polled. */
-export function emitFuelCheck(cost: string, line: number): string {
-  return `if((fuel-=${cost})<0)fuel=deadline.poll(${line});`;
+export function emitFuelCheck(emitter: Emitter, cost: string, line: number): string {
+  return `if((fuel-=${cost})<0)fuel=deadline.poll(${emitter.emitErrorArgument(line)});`;
 }
 
 /** The steps of work that one run of `body` counts as. */
@@ -26,18 +26,12 @@ export function emitLoopBody(
   counted?: CountedLoop,
   counterRange: Range = SAFE_RANGE
 ): string {
-  const { assumptions } = emitter.ranges;
-  if (counted) {
-    const [min, max] = getRange(emitter, counted.bound);
-    const gap = counted.isInclusive ? 0 : 1;
-    const bounded: Range = counted.direction > 0 ? [-Infinity, max - gap] : [min + gap, Infinity];
-    const range = intersect(
-      intersect(getRange(emitter, counted.update.operands[0]), bounded),
-      counterRange
-    );
-    if (range[0] <= range[1]) assumptions.set(counted.counter, range);
-  }
-  const code = emitWithJumpTargets(emitter, targets, () => emitter.emitStatement(body));
-  if (counted) assumptions.delete(counted.counter);
-  return code;
+  const emit = () => emitWithJumpTargets(emitter, targets, () => emitter.emitStatement(body));
+  if (!counted) return emit();
+  const [min, max] = getRange(emitter, counted.bound);
+  const gap = counted.isInclusive ? 0 : 1;
+  const bounded: Range = counted.direction > 0 ? [-Infinity, max - gap] : [min + gap, Infinity];
+  const assumptions = new Map(emitter.ranges.context.assumptions);
+  assumptions.set(counted.counter, intersect(bounded, counterRange));
+  return emitter.ranges.runInContext({ assumptions }, emit);
 }

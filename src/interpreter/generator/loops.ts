@@ -1,42 +1,51 @@
 import type { Expression } from '../typedTree/expressions';
 import type { Statement, StatementOf } from '../typedTree/statements';
-import { getRange, type Emitter } from './emitter';
+import type { Emitter } from './emitter';
 import { emitTest } from './expressions';
 import { emitFuelCheck, emitLoopBody, estimateCost } from './loopBodies';
 import { emitChunkedLoop, isInnermost } from './optimizations/chunkedLoops';
-import { findCountedLoop, type CountedLoop } from './optimizations/countedLoops';
-import { isSafe } from './optimizations/valueRanges';
+import {
+  findCountedLoop,
+  findCounterStep,
+  type CountedLoop,
+  type CounterStep,
+} from './optimizations/countedLoops';
+import { isSafe } from './optimizations/intervals';
+import { canUnroll, emitGroupedLoop } from './optimizations/unrolling';
 import { emitProbedValue } from './probes';
-import { getVariableName } from './variables';
+import { getVariableName, isBoxed } from './variables';
 
 /** A loop this short, such as one over four directions, is paid for by the code around it. */
 const MAX_UNCHECKED_ITERATION_COUNT = 10;
 
-/** Like g++, this takes a counter that moves towards its bound not to overflow. */
-function hasPlainCounter(emitter: Emitter, loop: CountedLoop): boolean {
-  const { counter, update } = loop;
+/** Like g++, this takes the counter of a `for` loop not to overflow. */
+function hasPlainCounter(emitter: Emitter, step: CounterStep): boolean {
+  const { counter } = step;
   return (
     !counter.isCaptured &&
-    emitter.ranges.isMonotonic(loop) &&
-    isSafe(getRange(emitter, update.operands[0]))
+    !isBoxed(counter) &&
+    emitter.ranges.isMonotonic(step) &&
+    isSafe(emitter.ranges.getVariableRange(counter))
   );
 }
 
-function emitStep(emitter: Emitter, step: Expression, plainLoop: CountedLoop | undefined): string {
-  if (!plainLoop) return emitter.emitEffect(step);
-  const { counter, direction, stride } = plainLoop;
+function emitStep(emitter: Emitter, step: Expression, plainStep: CounterStep | undefined): string {
+  if (!plainStep) return emitter.emitEffect(step);
+  const { counter, direction, stride } = plainStep;
   return `${getVariableName(counter)}${direction > 0 ? '+=' : '-='}${emitter.emitValue(stride)}`;
 }
 
-function isShort(emitter: Emitter, { update }: CountedLoop, body: Statement): boolean {
-  const [min, max] = getRange(emitter, update.operands[0]);
+function isShort(emitter: Emitter, { counter }: CountedLoop, body: Statement): boolean {
+  const [min, max] = emitter.ranges.getVariableRange(counter);
   return max - min <= MAX_UNCHECKED_ITERATION_COUNT && isInnermost(body);
 }
 
 export function emitLoop(emitter: Emitter, loop: StatementOf<'loop'>): string {
   const { condition, step, body, line, isSynthetic } = loop;
   const counted = findCountedLoop(loop);
-  const plainLoop = counted && hasPlainCounter(emitter, counted) ? counted : undefined;
+  const counterStep = findCounterStep(loop);
+  const plainStep = counterStep && hasPlainCounter(emitter, counterStep) ? counterStep : undefined;
+  const plainLoop = plainStep && counted;
   const isUnchecked = plainLoop && isShort(emitter, plainLoop, body);
   const fastForm =
     counted && !isUnchecked && !emitter.traceMap ? emitChunkedLoop(emitter, loop, counted) : '';
@@ -44,11 +53,19 @@ export function emitLoop(emitter: Emitter, loop: StatementOf<'loop'>): string {
   const test = condition
     ? emitTest(emitter, condition, isSynthetic)
     : emitProbedValue(emitter, 'true', line);
-  const stepCode = step && emitter.emitFullExpression(() => emitStep(emitter, step, plainLoop));
+  const stepCode = step && emitter.emitFullExpression(() => emitStep(emitter, step, plainStep));
   const next = step && stepCode ? emitProbedValue(emitter, stepCode, step.line, isSynthetic) : '';
-  const fuelCheck = isUnchecked ? '' : emitFuelCheck(String(estimateCost(body)), line);
-  const iteration = `{${fuelCheck}${emitLoopBody(emitter, body, { breakLabel: label, continueLabel: label }, plainLoop)}}`;
+  const bodyCode = emitLoopBody(
+    emitter,
+    body,
+    { breakLabel: label, continueLabel: label },
+    plainLoop
+  );
+  const isGrouped = !isUnchecked && !fastForm && !loop.isDoWhile && !emitter.traceMap;
+  if (isGrouped && isInnermost(body) && canUnroll(body))
+    return emitGroupedLoop(emitter, loop, label, test, `${bodyCode}${next};`);
+  const fuelCheck = isUnchecked ? '' : emitFuelCheck(emitter, String(estimateCost(body)), line);
   return loop.isDoWhile
-    ? `${label}:do${iteration}while(${test});`
-    : `${fastForm}${label}:for(;${test};${next})${iteration}`;
+    ? `${label}:do{${fuelCheck}${bodyCode}}while(${test});`
+    : `${fastForm}${label}:for(;${test};${next}){${fuelCheck}${bodyCode}}`;
 }

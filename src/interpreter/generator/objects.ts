@@ -104,6 +104,16 @@ function emitPartCopy(emitter: Emitter, type: ClassType): string {
   );
 }
 
+export function isCopiedInline(type: Type): boolean {
+  return (
+    type.kind === 'class' &&
+    type.fields.length <= 4 &&
+    type.bases.length === 0 &&
+    type.fields.every(field => field.type.kind !== 'class') &&
+    !hasObservableCopy(type)
+  );
+}
+
 export function emitCopy(emitter: Emitter, type: Type, source: string): string {
   if (type.kind === 'array')
     return `memory.copyArray(${source},${emitter.emitTraits(getLeafType(type))})`;
@@ -114,11 +124,7 @@ export function emitCopy(emitter: Emitter, type: Type, source: string): string {
   }
   const emitMemberwise = (code: string) =>
     emitLiteral(emitter, type, field => emitFieldCopy(emitter, field, code));
-  const isFlat =
-    type.fields.length <= 4 &&
-    type.bases.length === 0 &&
-    type.fields.every(field => field.type.kind !== 'class');
-  if (isFlat && isAtomic(source) && !hasObservableCopy(type)) return emitMemberwise(source);
+  if (isCopiedInline(type) && isAtomic(source)) return emitMemberwise(source);
   const emitBody = () =>
     hasObservableCopy(type)
       ? `var object=${emitShell(emitter, type)};${emitPartCopy(emitter, type)}return object`

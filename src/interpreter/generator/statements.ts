@@ -70,13 +70,13 @@ function emitLabelledBlock(emitter: Emitter, body: Statement[], line: number): s
   const emitLabel = (statement: Statement) =>
     statement.kind === 'label' ? `case ${body.indexOf(statement) + 1}:` : undefined;
   const { prologue, cases } = emitCases(emitter, body, emitLabel);
-  return `${prologue}${position}=0;${loopLabel}:for(;;){${emitFuelCheck('1', line)}switch(${position}){case 0:${cases}}break}`;
+  return `${prologue}${position}=0;${loopLabel}:for(;;){${emitFuelCheck(emitter, '1', line)}switch(${position}){case 0:${cases}}break}`;
 }
 
 function emitTry(emitter: Emitter, { body, handlers }: StatementOf<'try'>): string {
   const caught = emitter.createLocal();
   const branches = handlers.map(({ caughtType, thrown, body: handlerBody }) => {
-    const test = `exceptions.matches(${caught},${emitter.addConstant(caughtType?.key)})`;
+    const test = `exceptions.matches(${caught},${emitter.defineConstant(caughtType?.key)})`;
     const binding = emitVariableInitialization(emitter, thrown, `${caught}.value`);
     const release =
       caughtType && needsDestructor(caughtType)
@@ -104,7 +104,7 @@ function emitIf(emitter: Emitter, first: StatementOf<'if'>): string {
   }
   const otherwise = rest ? emitStatement(emitter, rest) : '';
   if (branches.length === 1)
-    return `if(${branches[0].test}){${branches[0].body}}else{${otherwise}}`;
+    return `if(${branches[0].test}){${branches[0].body}}${otherwise && `else{${otherwise}}`}`;
   const label = emitter.createName('l');
   return `${label}:{${branches.map(({ test, body }) => `if(${test}){${body}break ${label}}`).join('')}${otherwise}}`;
 }

@@ -1,4 +1,5 @@
 /** Emits the runtime's description of a type (`Traits` in runtime/storage.ts). */
+import { estimateObjectBytes, HOST_OBJECT_BYTES } from '../runtime/census';
 import { isUnobservable } from '../typedTree/effects';
 import type { ClassType, FunctionSymbol } from '../typedTree/symbols';
 import {
@@ -22,6 +23,16 @@ function getTypedArrayName(type: Type): string | undefined {
   if (type.kind !== 'integer' && type.kind !== 'enum') return undefined;
   const { size, isSigned } = getIntegerType(type);
   return size > 4 ? undefined : `${isSigned ? 'Int' : 'Uint'}${size * 8}Array`;
+}
+
+/** An array or a container reserves its own storage. */
+function estimateHostSize(type: Type): number {
+  if (type.kind !== 'class') return isObjectType(type) ? 2 * HOST_OBJECT_BYTES : 0;
+  const fields = listAllFields(type);
+  return fields.reduce(
+    (size, field) => size + (field.isReference ? 0 : estimateHostSize(field.type)),
+    estimateObjectBytes(fields.length)
+  );
 }
 
 function emitFieldFills(emitter: Emitter, type: ClassType): string {
@@ -62,9 +73,10 @@ export function emitTraits(emitter: Emitter, type: Type): string {
     const typedArrayName = getTypedArrayName(type);
     const properties = {
       memory: 'memory',
-      name: emitter.addConstant(type.name),
+      name: emitter.defineConstant(type.name),
       size: getSize(type),
-      typeKeys: emitter.addConstant(listTypeKeys(type)),
+      hostSize: estimateHostSize(type),
+      typeKeys: emitter.defineConstant(listTypeKeys(type)),
       TypedArray: typedArrayName ? `typedArrays.${typedArrayName}` : 'undefined',
       isObject,
       isLazy:

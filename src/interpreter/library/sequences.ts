@@ -68,7 +68,7 @@ const RESIZABLE: OperationTable = {
   'iterator insert(iterator, T)': '$0.insert($1,[$2],$line)',
   'iterator insert(iterator, Elements)': '$0.insert($1,$2.toArray(),$line)',
   'iterator insert(iterator, index, const T&)':
-    '$0.insert($1,new Vector($T).assignCopies($2,$3,$line).toArray(),$line)',
+    '$0.insert($1,createVector($T).assignCopies($2,$3,$line).toArray(),$line)',
   'iterator erase(iterator, iterator?)': '$0.erase($1,$2,$line)',
 };
 
@@ -99,7 +99,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     header: 'vector',
     parameters: ['T'],
     size: 24,
-    create: 'new Vector($T)',
+    create: 'createVector($T)',
     unsupportedMembers: 'flip',
     members: {
       ...VECTOR_ACCESS,
@@ -114,7 +114,7 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     header: 'array',
     parameters: ['T', 'N'],
     size: (count, elementSize) => count * elementSize,
-    create: 'new Vector($T).assignCopies($N,undefined,$line)',
+    create: 'createVector($T).assignCopies($N,undefined,$line)',
     members: {
       ...VECTOR_ACCESS,
       'void fill(const T&)':
@@ -126,14 +126,14 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
     displayName: '{ }',
     parameters: ['T'],
     size: 16,
-    create: 'new Vector($T)',
+    create: 'createVector($T)',
     members: VECTOR_ACCESS,
   },
   stack: {
     header: 'stack',
     parameters: ['T', 'Container?'],
     size: 80,
-    create: 'new Vector($T)',
+    create: 'createVector($T)',
     members: {
       ...COUNTED,
       ...COMPARABLE,

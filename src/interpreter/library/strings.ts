@@ -69,9 +69,10 @@ const STRING_MEMBERS: OperationTable = {
   ),
   'const char* c_str() const': C_STRING_CODE,
   'const char* data() const': C_STRING_CODE,
-  'text substr(index?, index?) const': '$0.substring($1,$2,$line)',
+  'text substr(index, index) const': '$0.substring($1,$2,$line)',
+  'text substr(index?) const': '$0.substring($1??0,-1,$line)',
   'size_t copy(char*, index, index?)':
-    '(cstrings.writeBytes($1,$t=$0.substring($3,$2,$line),$line),$t.length)',
+    '(cstrings.writeBytes($1,$t=$0.substring($3??0,$2,$line),$line),$t.length)',
   'int compare(text) const': 'strings.compare($0.getText(),$1)',
   'int compare(index, index, text, index?, index?) const':
     'strings.compare($0.substring($1,$2,$line),strings.slice($3,$4,$5,$line))',
@@ -135,7 +136,7 @@ export const STRING_CLASSES: LibraryClasses = {
   string: {
     header: 'string',
     size: 32,
-    create: 'new ByteString(memory,"")',
+    create: 'createString(memory,"")',
     unsupportedMembers: 'capacity starts_with ends_with',
     members: STRING_MEMBERS,
   },

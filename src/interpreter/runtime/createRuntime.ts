@@ -5,14 +5,14 @@ import { CallStack } from './callStack';
 import { CHARACTER_CLASS_TABLE } from './characterClasses';
 import { compare } from './comparisons';
 import { Bitset } from './containers/bitset';
-import { ByteString } from './containers/byteString';
+import { ByteString, createString } from './containers/byteString';
 import { Deque } from './containers/deque';
 import { LinkedList } from './containers/linkedList';
 import { nodes } from './containers/nodes';
 import { PriorityQueue } from './containers/priorityQueue';
 import { swapContents } from './containers/sequence';
 import { SortedContainer } from './containers/sortedContainer';
-import { Vector } from './containers/vector';
+import { createVector, Vector } from './containers/vector';
 import { CStrings } from './cstrings';
 import type { Deadline } from './deadline';
 import { destroyArray, Temporaries } from './destruction';
@@ -53,10 +53,6 @@ const STATELESS_RUNTIME = {
   destroyArray,
   characterClasses: CHARACTER_CLASS_TABLE,
   integers: { convertInteger, convertToDouble, convertToOffset },
-  int64: createWideArithmetic(64, true),
-  uint64: createWideArithmetic(64, false),
-  int128: createWideArithmetic(128, true),
-  uint128: createWideArithmetic(128, false),
   typedArrays: {
     Int8Array,
     Uint8Array,
@@ -67,7 +63,8 @@ const STATELESS_RUNTIME = {
     Float64Array,
   },
   Bitset,
-  ByteString,
+  createString,
+  createVector,
   Deque,
   LinkedList,
   PriorityQueue,
@@ -102,6 +99,10 @@ export function createRuntime(deadline: Deadline, standardStreams: StandardStrea
     cin,
     cout,
     cerr,
+    int64: createWideArithmetic(64, true, memory),
+    uint64: createWideArithmetic(64, false, memory),
+    int128: createWideArithmetic(128, true, memory),
+    uint128: createWideArithmetic(128, false, memory),
     algorithms: new Algorithms(deadline),
     callStack: new CallStack(memory),
     exceptions,

@@ -13,16 +13,17 @@ export class Heap {
   constructor(private readonly memory: Memory) {}
 
   adoptValue(value: Value, traits: Traits): Pointer {
+    const storage: Storage = [value];
     this.memory.reserve(traits.size, HOST_BLOCK_BYTES);
-    const pointer = this.adoptArray([value], traits);
-    if (traits.isObject) (value as Addressable).address = pointer;
-    return pointer;
+    this.addBlock(storage, traits.size, traits.ownsMemory);
+    if (!traits.isObject) return { storage, index: 0 };
+    return ((value as Addressable).address = { storage, index: 0, object: value });
   }
 
   adoptArray(storage: Storage, traits: Traits): Pointer {
-    storage.heapSize = storage.length * traits.size;
-    this.count(storage, 1);
-    if (traits.ownsMemory || storage.lazyTraits) this.memory.lastingRoots.add(storage);
+    if (traits.isObject && storage.length === 1)
+      return this.adoptValue(storage[0] ?? this.memory.materialize(storage, 0), traits);
+    this.addBlock(storage, storage.length * traits.size, !traits.TypedArray);
     return { storage, index: 0 };
   }
 
@@ -30,28 +31,34 @@ export class Heap {
   getBlock(pointer: Pointer, line: number): Storage {
     const { storage, index } = pointer;
     if (pointer === NULL) return storage;
-    if (storage.heapSize === -1) failAtRuntime(line, messages.doubleDelete());
-    if (storage.heapSize === undefined || index !== 0)
-      failAtRuntime(line, messages.invalidDelete());
+    const { heapSize } = storage;
+    if (heapSize === -1) failAtRuntime(line, messages.doubleDelete());
+    if (heapSize === undefined || index !== 0) failAtRuntime(line, messages.invalidDelete());
     return storage;
   }
 
   release(pointer: Pointer, line: number): void {
     if (pointer === NULL) return;
     const storage = this.getBlock(pointer, line);
-    this.count(storage, -1);
+    const address = (storage[0] as Addressable | undefined)?.address;
+    this.count(storage, storage.heapSize ?? 0, -1);
     this.memory.lastingRoots.delete(storage);
     storage.heapSize = -1;
     // Emptying the block sends every later access down the error path.
+    if (address) address.object = undefined;
     if (Array.isArray(storage)) storage.length = 0;
   }
 
-  private count(storage: Storage, sign: number): void {
-    const { heapSize = 0, length } = storage;
-    this.memory.countedBytes += sign * heapSize;
-    this.memory.countedHostBytes +=
-      sign *
-      (HOST_BLOCK_BYTES +
-        Math.max(heapSize, Array.isArray(storage) ? length * HOST_SLOT_BYTES : 0));
+  private addBlock(storage: Storage, size: number, isRoot: boolean): void {
+    storage.heapSize = size;
+    this.count(storage, size, 1);
+    if (isRoot) this.memory.lastingRoots.add(storage);
+  }
+
+  private count(storage: Storage, size: number, sign: number): void {
+    const { memory } = this;
+    const slotBytes = Array.isArray(storage) ? storage.length * HOST_SLOT_BYTES : 0;
+    memory.countedBytes += sign * size;
+    memory.countedHostBytes += sign * (HOST_BLOCK_BYTES + (size > slotBytes ? size : slotBytes));
   }
 }

@@ -1,10 +1,24 @@
 /** 64-bit and 128-bit integers: numbers while they are exact, BigInts beyond 2^53. */
 import { messages } from '../diagnostics/catalogue';
 import { failAtRuntime } from '../diagnostics/programError';
-import { normalizeInteger, type IntegerValue } from './io/integers';
+import { convertInteger, MAX_SAFE_BIGINT, MIN_SAFE_BIGINT, type IntegerValue } from './io/integers';
+import type { Memory } from './memory';
+import { createFilledArray } from './storage';
+
+export { convertInteger };
 
 const MAX_SAFE = Number.MAX_SAFE_INTEGER;
 const WORD = 0x100000000;
+
+/** The memory limit hears of new BigInts in batches of this many. */
+const BIGINT_BATCH_SIZE = 16384;
+
+/** Converting a number costs as much as two BigInt operations, so small ones are converted once. */
+const SMALL_BIGINTS = createFilledArray(4096, undefined) as (bigint | undefined)[];
+
+function convertToBigInt(value: number): bigint {
+  return value >= 0 && value < 4096 ? (SMALL_BIGINTS[value] ??= BigInt(value)) : BigInt(value);
+}
 
 type Operation = (left: IntegerValue, right: IntegerValue, line: number) => IntegerValue;
 
@@ -35,22 +49,6 @@ type WideOperations = Record<
   Operation
 >;
 
-/** Reduces `value` modulo 2^`bitCount` into the range of the integer type. */
-export function convertInteger(
-  value: IntegerValue,
-  bitCount: number,
-  isSigned: boolean
-): IntegerValue {
-  if (typeof value === 'number') {
-    const shift = 32 - bitCount;
-    if (shift >= 0) return isSigned ? (value << shift) >> shift : (value << shift) >>> shift;
-    if (isSigned || value >= 0) return value;
-  }
-  const modulus = 1n << BigInt(bitCount);
-  const residue = BigInt(value) & (modulus - 1n);
-  return normalizeInteger(isSigned && residue >= modulus >> 1n ? residue - modulus : residue);
-}
-
 /** Goes through decimal text, because Hermes 0.12 converts BigInts from 2^63 up wrongly. */
 export function convertToDouble(value: IntegerValue): number {
   return typeof value === 'number' ? value : Number(value.toString());
@@ -72,17 +70,23 @@ function combineWords(
   );
 }
 
-export function createWideArithmetic(bitCount: number, isSigned: boolean) {
+export function createWideArithmetic(bitCount: number, isSigned: boolean, memory?: Memory) {
   const modulus = 1n << BigInt(bitCount);
   const minimum = isSigned ? -(modulus >> 1n) : 0n;
   const maximum = minimum + modulus - 1n;
   const mask = modulus - 1n;
   const minNumber = isSigned ? -MAX_SAFE : 0;
+  const minSafe = isSigned ? MIN_SAFE_BIGINT : 0n;
+  let bigIntCount = 0;
 
+  /** Brings an exact result into the type's range, as a number if it can be one. */
   function wrap(value: bigint): IntegerValue {
-    return normalizeInteger(
-      value >= minimum && value <= maximum ? value : ((value - minimum) & mask) + minimum
-    );
+    const isLarge = value > MAX_SAFE_BIGINT;
+    if (!isLarge && value >= minSafe) return Number(value);
+    if (isLarge ? value > maximum : value < minimum)
+      return wrap(isSigned ? ((value - minimum) & mask) + minimum : value & mask);
+    if (++bigIntCount % BIGINT_BATCH_SIZE === 0) memory?.reserveBigInts(BIGINT_BATCH_SIZE);
+    return value;
   }
 
   /** `onNumbers` may be inexact or out of range; the BigInt form then gives the answer. */
@@ -97,8 +101,8 @@ export function createWideArithmetic(bitCount: number, isSigned: boolean) {
       }
       return wrap(
         onBigInts(
-          typeof left === 'bigint' ? left : BigInt(left),
-          typeof right === 'bigint' ? right : BigInt(right)
+          typeof left === 'bigint' ? left : convertToBigInt(left),
+          typeof right === 'bigint' ? right : convertToBigInt(right)
         )
       );
     };

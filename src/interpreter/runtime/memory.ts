@@ -1,7 +1,7 @@
 import { messages } from '../diagnostics/catalogue';
 import { failAtRuntime, ProgramError, UNKNOWN_LINE } from '../diagnostics/programError';
 import { HOST_MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES } from '../limits';
-import { Census, HOST_OBJECT_BYTES, HOST_SLOT_BYTES } from './census';
+import { Census, HOST_BIGINT_BYTES, HOST_SLOT_BYTES } from './census';
 import type { Deadline } from './deadline';
 import {
   createFilledArray,
@@ -17,8 +17,13 @@ const MIN_TYPED_LENGTH = 32;
 /** Keeps a program that hovers at the limit from spending all its time being measured. */
 const MIN_BYTES_BETWEEN_CENSUSES = 1024 * 1024;
 
+/** Allocating takes time too, so the deadline is polled after this much of it. */
+const BYTES_BETWEEN_POLLS = 256 * 1024;
+
 /** A marker needs a plain array, which is too large for the host beyond this length. */
 const MAX_MARKED_LENGTH = 2_000_000;
+
+const MAX_IGNORED_BIGINT_COUNT = 250_000;
 
 const HOST_BYTES_PER_BYTE = HOST_MEMORY_LIMIT_BYTES / MEMORY_LIMIT_BYTES;
 
@@ -37,13 +42,18 @@ export class Memory {
   private readonly roots: Value[] = [];
   private readonly rootSizes: number[] = [];
   private budget = MEMORY_LIMIT_BYTES;
+  /** The deadline is polled when `budget` falls below this, which is never negative. */
+  private pollThreshold = MEMORY_LIMIT_BYTES - BYTES_BETWEEN_POLLS;
+  /** No more BigInts can be alive than arithmetic has created. */
+  private createdBigIntCount = 0;
 
   constructor(readonly deadline: Deadline) {}
 
   /** Counts `value`, whose `sizeof` is `size`, until `rootCount` is restored. */
   hold<Held>(value: Held, size: number): Held {
-    this.roots[this.rootCount] = value;
-    this.rootSizes[this.rootCount++] = size;
+    const index = this.rootCount++;
+    this.roots[index] = value;
+    this.rootSizes[index] = size;
     return value;
   }
 
@@ -56,9 +66,15 @@ export class Memory {
   /** Call this before allocating `bytes` in C++ terms, which take `hostBytes` in JavaScript. */
   reserve(bytes: number, hostBytes: number): void {
     const hostShare = hostBytes / HOST_BYTES_PER_BYTE;
-    if ((this.budget -= bytes > hostShare ? bytes : hostShare) < 0)
-      this.takeCensus(bytes, hostBytes);
-    this.deadline.spend(hostBytes / 32, UNKNOWN_LINE);
+    if ((this.budget -= bytes > hostShare ? bytes : hostShare) >= this.pollThreshold) return;
+    if (this.budget < 0) this.takeCensus(bytes, hostBytes);
+    this.pollThreshold = Math.max(this.budget - BYTES_BETWEEN_POLLS, 0);
+    this.deadline.poll(UNKNOWN_LINE);
+  }
+
+  reserveBigInts(count: number): void {
+    this.createdBigIntCount += count;
+    this.reserve(0, count * HOST_BIGINT_BYTES);
   }
 
   /** Creates `length` zeroed or default-constructed elements. */
@@ -81,8 +97,9 @@ export class Memory {
 
   /** Creates the object at `index` of an array with `lazyTraits`. */
   materialize(storage: Storage, index: number): Value {
-    this.reserve(0, HOST_OBJECT_BYTES);
-    return (storage[index] = storage.lazyTraits?.create());
+    const { hostSize, create } = storage.lazyTraits as Traits;
+    this.reserve(0, hostSize);
+    return (storage[index] = create());
   }
 
   /** Stores `values` at `indices` of `storage`, and creates the other objects in order. */
@@ -123,7 +140,7 @@ export class Memory {
     storage.lazyTraits = source.lazyTraits;
     for (let index = 0; index < length; index++) {
       if (storage[index] === undefined) continue;
-      this.reserve(0, HOST_OBJECT_BYTES);
+      this.reserve(0, traits.hostSize);
       storage[index] = traits.copy(storage[index]);
     }
     return storage;
@@ -143,21 +160,26 @@ export class Memory {
   }
 
   private takeCensus(newBytes: number, newHostBytes: number): void {
-    const census = new Census(this.countedBytes + newBytes, this.countedHostBytes + newHostBytes);
+    const census = new Census(
+      this.countedBytes + newBytes,
+      this.countedHostBytes + newHostBytes,
+      this.createdBigIntCount > MAX_IGNORED_BIGINT_COUNT
+    );
     this.roots.length = this.rootCount;
     this.roots.forEach((root, index) => {
       census.bytes += this.rootSizes[index];
       census.visit(root);
     });
     this.lastingRoots.forEach(root => census.visit(root));
-    if (census.bytes > MEMORY_LIMIT_BYTES || census.hostBytes > HOST_MEMORY_LIMIT_BYTES) {
+    census.hostBytes += Math.min(census.bigIntCount, this.createdBigIntCount) * HOST_BIGINT_BYTES;
+    if (census.bytes > MEMORY_LIMIT_BYTES)
       throw new ProgramError('memoryLimit', UNKNOWN_LINE, messages.memoryLimit(MEMORY_LIMIT_BYTES));
-    }
+    if (census.hostBytes > HOST_MEMORY_LIMIT_BYTES)
+      throw new ProgramError('memoryLimit', UNKNOWN_LINE, messages.hostMemoryLimit());
     const hostHeadroom = (HOST_MEMORY_LIMIT_BYTES - census.hostBytes) / HOST_BYTES_PER_BYTE;
     this.budget = Math.max(
       Math.min(MEMORY_LIMIT_BYTES - census.bytes, hostHeadroom),
       MIN_BYTES_BETWEEN_CENSUSES
     );
-    this.deadline.poll(UNKNOWN_LINE);
   }
 }

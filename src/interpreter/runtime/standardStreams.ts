@@ -26,7 +26,7 @@ export class StandardStreams {
   readonly cerr = new Stream(new InputBuffer(''));
   readonly stdin: Stream;
   readonly stdout = new Stream(new InputBuffer(''), this.outputBuffer);
-  private isSynchronized = true;
+  isSynchronized = true;
   private inputReader?: InputStream;
   /** True for a program that also uses `<cstdio>`; otherwise synchronization makes no difference. */
   mixesStdio = false;
@@ -56,10 +56,6 @@ export class StandardStreams {
     Object.defineProperty(this.cin, 'input', { get: getInput });
   }
 
-  noteStdioRead(line: number): void {
-    if (!this.isSynchronized) this.claimInput(this.stdin.input, line);
-  }
-
   /** `fclose(stdout)` also loses whatever `cout` has not yet written. */
   closeOutput(): void {
     this.cout.close().flush = () => undefined;
@@ -71,7 +67,8 @@ export class StandardStreams {
     this.stdout.flush();
   }
 
-  private claimInput(input: InputStream, line: number): void {
+  /** Call this before `input` reads while the streams are not synchronized. */
+  claimInput(input: InputStream, line: number): void {
     this.inputReader ??= input;
     if (this.inputReader === input) return;
     // The first reader has buffered all of a short input, so this one finds nothing.

@@ -1,6 +1,7 @@
 import { rejectUnsupported } from '../diagnostics/programError';
 import type { CStrings } from './cstrings';
 import {
+  CHARACTERS,
   EOF,
   EOF_BIT,
   formatPrintf,
@@ -71,12 +72,18 @@ export class Stdio {
   }
 
   writeByte(code: number, file: Pointer, line: number): number {
-    this.write(String.fromCharCode(code & 0xff), file, line);
+    const stream = file === this.stdout ? this.standardStreams.stdout : getStream(file, line);
+    stream.output.sink.write(CHARACTERS[code & 0xff]);
     return code & 0xff;
   }
 
-  printf(format: string, values: PrintfArgument[], line: number): number {
-    return this.write(this.format(format, values), this.stdout, line);
+  print(text: string): number {
+    this.standardStreams.stdout.output.sink.write(text);
+    return text.length;
+  }
+
+  printf(format: string, values: PrintfArgument[]): number {
+    return this.print(this.format(format, values));
   }
 
   fprintf(file: Pointer, format: string, values: PrintfArgument[], line: number): number {
@@ -106,7 +113,7 @@ export class Stdio {
   fscanf(file: Pointer, format: string, line: number): ScanResult {
     const buffer = this.getBuffer(file, line);
     const result = scanFormatted(buffer, parseCached(this.scanfFormats, format, parseScanfFormat));
-    if (buffer.isAtEnd()) getStream(file, line).state.errorBits |= EOF_BIT;
+    if (buffer.position >= buffer.bytes.length) getStream(file, line).state.errorBits |= EOF_BIT;
     return result;
   }
 
@@ -183,7 +190,10 @@ export class Stdio {
   }
 
   private getBuffer(file: Pointer, line: number): InputBuffer {
-    if (file === this.stdin) this.standardStreams.noteStdioRead(line);
-    return getStream(file, line).input.buffer;
+    if (file !== this.stdin) return getStream(file, line).input.buffer;
+    const { standardStreams } = this;
+    if (!standardStreams.isSynchronized)
+      standardStreams.claimInput(standardStreams.stdin.input, line);
+    return standardStreams.stdin.input.buffer;
   }
 }

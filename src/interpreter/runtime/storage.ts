@@ -18,7 +18,12 @@ export type Storage = {
 };
 
 /** A pointer to a struct's field has the struct as `storage` and the property's name as `index`. */
-export type Pointer = { readonly storage: Storage; readonly index: number };
+export type Pointer = {
+  readonly storage: Storage;
+  readonly index: number;
+  /** Caches `storage[index]` in the pointer that `new` returns for one object, until `delete`. */
+  object?: Value;
+};
 
 export const NULL: Pointer = { storage: Object.freeze([]), index: 0 };
 
@@ -30,6 +35,8 @@ export type Traits = {
   memory: Memory;
   name: string;
   size: number;
+  /** The estimated JavaScript size of one value, apart from its slot and what it allocates later. */
+  hostSize: number;
   /** Identify the type and each of its base classes, for `catch`. */
   typeKeys: string[];
   /** The typed array that can hold the type, if any. */
@@ -52,6 +59,20 @@ export type Comparison = (left: Value, right: Value) => unknown;
 
 export function isTypedStorage(storage: object): storage is TypedStorage {
   return ArrayBuffer.isView(storage);
+}
+
+const MAX_CACHED_LENGTH = 64;
+
+/** `emptyArrays[length]` holds only `undefined`, and is never changed. */
+const emptyArrays: Value[][] = [];
+
+/** Returns a copy of `values` with `count` further slots that hold `undefined`. */
+export function extendArray(values: Value[], count: number): Value[] {
+  return values.concat(
+    count > MAX_CACHED_LENGTH
+      ? createFilledArray(count, undefined)
+      : (emptyArrays[count] ??= createFilledArray(count, undefined))
+  );
 }
 
 /** A long array is joined from chunks in one step, which leaves no large garbage behind. */

@@ -1,7 +1,7 @@
 /** Operations on byte strings. A negative count or position stands for `npos`. */
 import type { Vector } from './containers/vector';
 import { throwLibraryException } from './exceptions';
-import type { IntegerValue } from './io';
+import { CHARACTERS, type IntegerValue } from './io';
 import type { Memory } from './memory';
 import { isTypedStorage, type Storage } from './storage';
 
@@ -10,11 +10,20 @@ const NPOS = 0xffffffffffffffffn;
 /** `apply` puts its arguments on the stack, so long text is converted in pieces. */
 const CHUNK_LENGTH = 2048;
 
-const CHARACTERS = Array.from({ length: 256 }, (_, code) => String.fromCharCode(code));
+/** Up to this length, concatenating characters is quicker than the native conversion. */
+const MAX_SHORT_LENGTH = 12;
+
+/** `fromCharCode` turns a negative `char` into one of these. */
+const WIDE_CHARACTERS = /[\u0100-\uffff]/g;
 
 /** Returns the byte string for the signed `char` values from `start` to `end`. */
 export function convertToText(storage: Storage, start: number, end: number): string {
   let text = '';
+  if (end - start <= MAX_SHORT_LENGTH) {
+    for (let index = start; index < end; index++)
+      text += CHARACTERS[(storage[index] as number) & 0xff];
+    return text;
+  }
   for (let index = start; index < end; index += CHUNK_LENGTH) {
     const chunkEnd = Math.min(end, index + CHUNK_LENGTH);
     const codes = isTypedStorage(storage)
@@ -22,7 +31,7 @@ export function convertToText(storage: Storage, start: number, end: number): str
       : Array.prototype.slice.call(storage, index, chunkEnd);
     text += String.fromCharCode.apply(null, codes as number[]);
   }
-  return text.replace(/[^\0-\xff]/g, negative => CHARACTERS[negative.charCodeAt(0) & 0xff]);
+  return text.replace(WIDE_CHARACTERS, negative => CHARACTERS[negative.charCodeAt(0) & 0xff]);
 }
 
 export function checkPosition(

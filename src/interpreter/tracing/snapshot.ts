@@ -1,4 +1,5 @@
 /** Copies live values into plain data. */
+import { UNKNOWN_LINE } from '../diagnostics/programError';
 import { Bitset } from '../runtime/containers/bitset';
 import { ByteString } from '../runtime/containers/byteString';
 import type { ListNode } from '../runtime/containers/nodes';
@@ -277,7 +278,7 @@ function captureText(text: string, previous: TraceValue | undefined): TraceValue
 }
 
 function captureString(string: ByteString, previous: TraceValue | undefined): TraceValue {
-  const bytes = string.substring(0, MAX_STRING_LENGTH);
+  const bytes = string.substring(0, MAX_STRING_LENGTH, UNKNOWN_LINE);
   const text = decodeUtf8(bytes);
   if (previous?.kind === 'string' && previous.text === text && previous.length === string.size)
     return previous;

@@ -12,7 +12,7 @@ import type { Checker } from '../checker';
 import { Rank, type Conversion } from '../conversions/ranks';
 import { getDecayedType, toValue } from '../values';
 
-const CREATE_STRING = 'new ByteString(memory,$0)';
+const CREATE_STRING = 'createString(memory,$0)';
 
 export function isLibrarySubclass(type: Type, base: Type): boolean {
   if (type.kind !== 'library' || base.kind !== 'library') return false;

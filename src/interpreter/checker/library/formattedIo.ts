@@ -36,6 +36,8 @@ import { convertArithmetic, promoteType } from '../conversions/arithmetic';
 import { convertTo } from '../conversions/implicit';
 import { bindOnce, createConditional, createDereference, reinterpret, toValue } from '../values';
 import { isCString } from './conversions';
+import { findPlainPrint } from './outputFusion';
+import { bindScanTargets } from './scanTargets';
 import type { SpecialForm } from './specialForms';
 import { resolveTypeWord } from './typeWords';
 
@@ -142,6 +144,9 @@ export const lowerPrintf: SpecialForm = (checker, values, line, name) => {
   const converted = printed.map((value, index) =>
     toPrintfArgument(checker, value, parsed?.arguments[index]?.type)
   );
+  const plainPrint =
+    name.identifier === 'printf' && parsed && findPlainPrint(parsed, converted, line);
+  if (plainPrint) return plainPrint;
   const fixedOperands = listOperands(0, leading.length + 1).slice(1, -1);
   const code = `stdio.${name.identifier}(${fixedOperands},${listOperands(leading.length + 1, rest.length)},$line)`;
   return createIntrinsic(code, INT, line, [...leading, format, ...converted]);
@@ -215,10 +220,11 @@ export const lowerScanf: SpecialForm = (checker, values, line, name) => {
     checker.warn(line, messages.scanfWithoutAddress());
   warnAboutFormat(checker, parsed, rest, line, matchesScanfDirective);
   const effects: Expression[] = [];
+  const pointers = bindScanTargets(checker, rest, effects);
   const operands = [...leading, format];
   const code = `stdio.${name.identifier}(${listOperands(0, operands.length).slice(1, -1)},$line)`;
   const result = bindOnce(checker, createIntrinsic(code, OPAQUE, line, operands), effects);
-  rest.slice(0, parsed.arguments.length).forEach((pointer, index) => {
+  pointers.slice(0, parsed.arguments.length).forEach((pointer, index) => {
     const isRead = createPureIntrinsic(`($0.values.length>${index})`, BOOL, line, [result]);
     const store = storeScannedValue(checker, pointer, result, index, parsed.arguments[index].type);
     effects.push(

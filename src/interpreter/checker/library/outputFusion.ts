@@ -1,9 +1,7 @@
-/**
- * `cout << number << " "` is the commonest output there is, and each library call costs more than
- * the formatting. So the literal becomes a further argument of the call that writes the number.
- */
-import { createSequence, type Expression } from '../../typedTree/expressions';
-import { CHAR } from '../../typedTree/types';
+/** Plain output in fewer library calls, each of which costs more than the formatting. */
+import type { PrintfFormat } from '../../runtime/io';
+import { createIntrinsic, createSequence, type Expression } from '../../typedTree/expressions';
+import { CHAR, INT, TEXT } from '../../typedTree/types';
 import { createText } from './conversions';
 
 const INTEGER_WRITE = /^(\$0\.output\.writeInteger\(.*)\)$/;
@@ -14,6 +12,7 @@ function getLiteralBytes(value: Expression): string | undefined {
   return isCharacter ? String.fromCharCode(Number(value.value) & 0xff) : undefined;
 }
 
+/** In `cout << number << " "`, the literal becomes an argument of the call that writes the number. */
 export function findFusedOutput(stream: Expression, value: Expression): Expression | undefined {
   const bytes = getLiteralBytes(value);
   if (stream.kind !== 'sequence' || bytes === undefined) return undefined;
@@ -25,4 +24,33 @@ export function findFusedOutput(stream: Expression, value: Expression): Expressi
   const operands = [...write.operands, createText(bytes, value.line)];
   const fused = { ...write, template: { code: `${call},$2)` }, operands };
   return createSequence([...stream.operands.slice(0, -2), fused], receiver);
+}
+
+/** The code for the text that `directiveText` makes of `value`, if it needs no formatting. */
+function findPlainCode(directiveText: string, { type }: Expression, code: string) {
+  if (directiveText === '%s') return type === TEXT ? code : undefined;
+  if (type.kind !== 'integer') return undefined;
+  if (directiveText === '%c') return type.size <= 4 ? `strings.fromChar(${code})` : undefined;
+  const size = directiveText === '%d' ? 4 : /^%ll?d$/.test(directiveText) ? 8 : 0;
+  return type.size < size || (type.size === size && type.isSigned) ? code : undefined;
+}
+
+/** Lowers a `printf` whose directives are all `%d`, `%lld`, `%c` or `%s` to one concatenation. */
+export function findPlainPrint(
+  format: PrintfFormat,
+  values: Expression[],
+  line: number
+): Expression | undefined {
+  if (format.arguments.length !== values.length) return undefined;
+  const operands = [...values];
+  let valueIndex = 0;
+  const pieces = format.parts.map(part =>
+    typeof part === 'string'
+      ? `$${operands.push(createText(part, line)) - 1}`
+      : findPlainCode(part.text, values[valueIndex], `$${valueIndex++}`)
+  );
+  if (pieces.includes(undefined)) return undefined;
+  const isText = (index: number) => typeof format.parts[index] === 'string';
+  const terms = isText(0) || isText(1) ? pieces : ['""', ...pieces];
+  return createIntrinsic(`stdio.print(${terms.join('+')})`, INT, line, operands);
 }

@@ -17,6 +17,11 @@ export const RUNTIME_MESSAGES = {
       `Memory limit exceeded: the program needs more than ${limitBytes / 2 ** 20} MB.`,
       'Use smaller arrays, and check for a loop that keeps adding things.'
     ),
+  hostMemoryLimit: () =>
+    say(
+      'Memory limit exceeded: the program keeps more separate values than the practice runner can hold.',
+      'Try a smaller input, and check for a loop that keeps adding things.'
+    ),
   inputTooLong: (limit: number) =>
     say('The input is too long to run here.', `Keep it under ${limit} characters.`),
   cancelled: () => say('The program was stopped.', 'Run it again when you are ready.'),

@@ -13,11 +13,13 @@ import { getIntegerType } from '../../typedTree/typeQueries';
 import { getRange, type Emitter } from '../emitter';
 import { emitFuelCheck, emitLoopBody, estimateCost } from '../loopBodies';
 import { getVariableName } from '../variables';
+import { listRangeTests } from '../wideArithmetic';
 import type { CountedLoop } from './countedLoops';
+import { multiplyCode } from './linearIndices';
 import { LoopGuard } from './loopGuards';
 import { LoopInvariants } from './loopInvariants';
 import { canUnroll, emitUnrolledLoop } from './unrolling';
-import { isSafe, type Range } from './valueRanges';
+import { SAFE_RANGE, type Range } from './intervals';
 
 const CHUNK_LENGTH = 4096;
 
@@ -40,22 +42,11 @@ export function isInnermost(body: Statement): boolean {
   return isSimple;
 }
 
-/** Tests that `code` is a number within `allowed`, as far as `known` does not already show it. */
-function listRangeTests(code: string, known: Range, [min, max]: Range): string[] {
-  return [
-    ...(isSafe(known) ? [] : [`typeof ${code}==="number"`]),
-    ...(known[0] < min ? [`${code}>=${min}`] : []),
-    ...(known[1] > max ? [`${code}<=${max}`] : []),
-  ];
-}
-
 function emitGuardedBody(emitter: Emitter, guard: LoopGuard, emit: () => string): string {
   const { frame } = emitter;
   frame.hoisted = guard.hoisted;
   frame.hoistedRows = guard.hoistedRows;
-  emitter.ranges.provenNumbers = guard.provenNumbers;
-  const code = emit();
-  emitter.ranges.provenNumbers = new Set();
+  const code = emitter.ranges.runInContext({ provenSmall: guard.provenSmall }, emit);
   frame.hoisted = new Map();
   frame.hoistedRows = new Map();
   return code;
@@ -67,7 +58,7 @@ export function emitChunkedLoop(
   { body, line }: StatementOf<'loop'>,
   loop: CountedLoop
 ): string {
-  const { direction, isInclusive, bound, stride, comparedCounter, update } = loop;
+  const { direction, isInclusive, bound, stride, comparedCounter } = loop;
   if (!isInnermost(body) || estimateCost(body) > MAX_BODY_COST || loop.counter.isCaptured)
     return '';
   const invariants = new LoopInvariants(loop, body);
@@ -79,11 +70,11 @@ export function emitChunkedLoop(
   const step = emitter.emitValue(stride);
   const [last, chunkLast] = [emitter.createLocal(), emitter.createLocal()];
   const [forward, backward, notPast] = direction > 0 ? ['+', '-', '<='] : ['-', '+', '>='];
-  const counterRange = getRange(emitter, update.operands[0]);
+  const counterRange = emitter.ranges.getVariableRange(loop.counter);
   const isNonNegative = counterRange[0] >= 0 || !getIntegerType(comparedCounter.type).isSigned;
   const allowed: Range = [isNonNegative ? 0 : -MAX_COUNTER_MAGNITUDE, MAX_COUNTER_MAGNITUDE];
   const getSide = (sign: number): Range =>
-    sign > 0 ? [-Infinity, allowed[1]] : [allowed[0], Infinity];
+    sign > 0 ? [SAFE_RANGE[0], allowed[1]] : [allowed[0], SAFE_RANGE[1]];
   const getDistance = (end: string) => (direction > 0 ? `${end}-${counter}` : `${counter}-${end}`);
   const guard = new LoopGuard(emitter, loop, invariants, last);
   const tests = [
@@ -93,15 +84,16 @@ export function emitChunkedLoop(
     `${getDistance(isInclusive ? last : `(${last}${backward}=1)`)}>=${MIN_ITERATION_COUNT}`,
     ...listRangeTests(step, getRange(emitter, stride), [1, MAX_COUNTER_MAGNITUDE]),
   ];
-  guard.visitStatement(body);
+  emitter.ranges.runInContext({ usesFacts: false }, () => guard.visitStatement(body));
 
   const [breakLabel, continueLabel] = [emitter.createName('l'), emitter.createName('l')];
   const bodyCode = emitGuardedBody(emitter, guard, () =>
     emitLoopBody(emitter, body, { breakLabel, continueLabel }, loop, allowed)
   );
   const cost = estimateCost(body);
-  const chunk = `${chunkLast}=${counter}${forward}${CHUNK_LENGTH}*${step};if(${last}${notPast}${chunkLast})${chunkLast}=${last};`;
-  const fuelCheck = emitFuelCheck(`(${getDistance(chunkLast)})*(${cost}/${step})+1`, line);
+  const chunk = `${chunkLast}=${counter}${forward}${multiplyCode(String(CHUNK_LENGTH), step)};if(${last}${notPast}${chunkLast})${chunkLast}=${last};`;
+  const scale = `${cost === 1 ? '' : `*${cost}`}${step === '1' ? '' : `/${step}`}`;
+  const fuelCheck = emitFuelCheck(emitter, `(${getDistance(chunkLast)})${scale}+1`, line);
   const unrolled = canUnroll(body)
     ? emitUnrolledLoop(emitter, loop, bodyCode, step, chunkLast)
     : '';

@@ -11,16 +11,19 @@ import { visitOperands, type StatementOf } from '../../typedTree/statements';
 import type { Variable } from '../../typedTree/symbols';
 import { isBoxed, isPrivateVariable } from '../variables';
 
-export type CountedLoop = {
+export type CounterStep = {
   counter: Variable;
-  /** The counter as the condition reads it, possibly converted to a wider type. */
-  comparedCounter: Expression;
   direction: 1 | -1;
-  isInclusive: boolean;
-  bound: Expression;
   /** What each iteration adds to the counter, or subtracts from it. */
   stride: Expression;
   update: Expression;
+};
+
+export type CountedLoop = CounterStep & {
+  /** The counter as the condition reads it, possibly converted to a wider type. */
+  comparedCounter: Expression;
+  isInclusive: boolean;
+  bound: Expression;
   /** The effects of the body and the condition. */
   effects: Effects;
 };
@@ -38,34 +41,45 @@ export function isUnchangedBy(variable: Variable, effects: Effects): boolean {
   return isPrivateVariable(variable) || makesOnlyHarmlessCalls(effects);
 }
 
-function analyzeLoop({ condition, step, body }: StatementOf<'loop'>): CountedLoop | undefined {
-  if (condition?.kind !== 'comparison' || step?.kind !== 'update') return undefined;
-  const [comparedCounter, bound] = condition.operands;
-  const read = comparedCounter.kind === 'convert' ? comparedCounter.operands[0] : comparedCounter;
+/** Matches a `for` loop's `i += stride` or `i -= stride`, on an integer of at least 32 bits. */
+function matchStep({ step }: StatementOf<'loop'>): CounterStep | undefined {
+  if (step?.kind !== 'update') return undefined;
   const [target, sum] = step.operands;
-  if (read.kind !== 'variable' || target.kind !== 'variable' || read.variable !== target.variable)
-    return undefined;
-  if (read.type.kind !== 'integer' || bound.type.kind !== 'integer' || read.type.size < 4)
+  if (target.kind !== 'variable' || target.type.kind !== 'integer' || target.type.size < 4)
     return undefined;
   if (sum.kind !== 'arithmetic' || sum.operands[0].kind !== 'current') return undefined;
-  const direction = condition.operator[0] === '<' ? 1 : -1;
-  if (!/^[<>]/.test(condition.operator) || sum.operator !== (direction > 0 ? '+' : '-'))
+  if (sum.operator !== '+' && sum.operator !== '-') return undefined;
+  const direction = sum.operator === '+' ? 1 : -1;
+  // An unsigned counter really does wrap.
+  if (!target.type.isSigned && (target.type.size < 8 || direction < 0)) return undefined;
+  return { counter: target.variable, direction, stride: sum.operands[1], update: step };
+}
+
+/** The step of a counted loop, or else a step of one, as in `for (i = 2; i * i <= n; i++)`. */
+export function findCounterStep(loop: StatementOf<'loop'>): CounterStep | undefined {
+  const step = findCountedLoop(loop) ?? matchStep(loop);
+  const isUnit = step?.stride.kind === 'constant' && step.stride.value === 1;
+  return step && (isUnit || 'bound' in step) ? step : undefined;
+}
+
+function analyzeLoop(loop: StatementOf<'loop'>): CountedLoop | undefined {
+  const { condition, body } = loop;
+  const step = matchStep(loop);
+  if (!step || condition?.kind !== 'comparison') return undefined;
+  const [comparedCounter, bound] = condition.operands;
+  const read = comparedCounter.kind === 'convert' ? comparedCounter.operands[0] : comparedCounter;
+  if (read.kind !== 'variable' || read.variable !== step.counter) return undefined;
+  if (condition.operator[0] !== (step.direction > 0 ? '<' : '>')) return undefined;
+  if (bound.type.kind !== 'integer' || (step.direction < 0 && !bound.type.isSigned))
     return undefined;
-  // An unsigned counter really does wrap below zero.
-  if (direction < 0 && !bound.type.isSigned) return undefined;
-  if (!read.type.isSigned && read.type.size < 8) return undefined;
   const effects = collectEffects(body);
   visitOperands(condition, expression => noteEffects(effects, expression));
-  if (!isUnchangedBy(read.variable, effects)) return undefined;
-  const isInclusive = condition.operator.endsWith('=');
+  if (!isUnchangedBy(step.counter, effects)) return undefined;
   return {
-    counter: read.variable,
+    ...step,
     comparedCounter,
-    direction,
-    isInclusive,
+    isInclusive: condition.operator.endsWith('='),
     bound,
-    stride: sum.operands[1],
-    update: step,
     effects,
   };
 }

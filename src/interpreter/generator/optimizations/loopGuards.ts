@@ -9,10 +9,11 @@ import { getIntegerType, isObjectType } from '../../typedTree/typeQueries';
 import { emitLeafCount, emitLength, type ArrayPosition } from '../arrays';
 import { getRange, isAtomic, type Emitter } from '../emitter';
 import { getVariableName } from '../variables';
+import { listRangeTests } from '../wideArithmetic';
 import type { CountedLoop } from './countedLoops';
 import { addCode, evaluateAt, multiplyCode, type LinearIndex } from './linearIndices';
 import { isStringSubscript, isVectorSubscript, type LoopInvariants } from './loopInvariants';
-import { isSafe } from './valueRanges';
+import { isSafe, SMALL_RANGE, UNBOUNDED } from './intervals';
 
 /**
  * The counter values with which some code runs lie between `low` and `high`. Unless `isCertain`, it
@@ -36,7 +37,7 @@ export class LoopGuard {
   readonly tests = new Set<string>();
   readonly hoisted = new Map<Expression, string>();
   readonly hoistedRows = new Map<Expression, ArrayPosition>();
-  readonly provenNumbers = new Set<Expression>();
+  readonly provenSmall = new Set<Expression>();
   private readonly namesByCode = new Map<string, string>();
   private readonly counter: string;
   private readonly fullSpan: Span;
@@ -140,12 +141,12 @@ export class LoopGuard {
       : code;
   }
 
-  /** The guard also shows that a 64-bit value is a number, which saves testing it in each iteration. */
+  /** The guard also shows that a 64-bit value is small, which saves testing it in each iteration. */
   private hoistValue(expression: Expression, code: string): string {
     const name = this.define(code);
     if (expression.type.kind === 'integer' && !isSafe(getRange(this.emitter, expression))) {
-      this.tests.add(`typeof ${name}==="number"`);
-      this.provenNumbers.add(expression);
+      for (const test of listRangeTests(name, UNBOUNDED, SMALL_RANGE)) this.tests.add(test);
+      this.provenSmall.add(expression);
     }
     return name;
   }

@@ -4,7 +4,7 @@
  */
 import type { Expression } from '../../typedTree/expressions';
 import { getRange, getWideArithmeticName, type Emitter } from '../emitter';
-import { computeExactRange, isSafe } from './valueRanges';
+import { computeExactRange, isSafe } from './intervals';
 
 function isOperation(expression: Expression, operator: string): boolean {
   return expression.kind === 'arithmetic' && expression.operator === operator;

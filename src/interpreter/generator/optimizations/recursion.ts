@@ -15,8 +15,11 @@ const NESTED_DEPTH_ALLOWANCE = 200;
 /** Hermes gives each distinct literal a register, so a frame grows with the function's size. */
 const NODES_PER_FRAME = 80;
 
+const MAX_LEAF_CALL_COUNT = 4;
+
 type CallSites = {
-  callees: Set<FunctionSymbol>;
+  /** One entry for each call site. */
+  callees: FunctionSymbol[];
   virtualSlots: Set<number | undefined>;
   hasValueCall: boolean;
   nodeCount: number;
@@ -54,8 +57,17 @@ export class Recursion {
     return this.recursive.has(symbol);
   }
 
-  makesCalls(symbol: FunctionSymbol): boolean {
-    return (this.callees.get(symbol)?.length ?? 0) > 0;
+  countCalls(callee: FunctionSymbol): number {
+    return [...this.callees.values()].flat().filter(symbol => symbol === callee).length;
+  }
+
+  /** False when the function's calls, if any, are few and to functions that make none. */
+  canFanOut(symbol: FunctionSymbol): boolean {
+    const callees = this.callees.get(symbol) ?? [];
+    return (
+      callees.length > MAX_LEAF_CALL_COUNT ||
+      callees.some(callee => this.callees.get(callee)?.length !== 0)
+    );
   }
 
   /** The depth that `caller` passes to a function that may be recursive. */
@@ -86,7 +98,7 @@ export class Recursion {
 /** Also adds the lambdas inside `symbol` to `functions`. */
 function findCallSites(symbol: FunctionSymbol, functions: Set<FunctionSymbol>): CallSites {
   const sites: CallSites = {
-    callees: new Set(),
+    callees: [],
     virtualSlots: new Set(),
     hasValueCall: false,
     nodeCount: 0,
@@ -97,7 +109,7 @@ function findCallSites(symbol: FunctionSymbol, functions: Set<FunctionSymbol>): 
       expression.closure.instances.forEach(instance => functions.add(instance));
     if (expression.kind === 'call' && expression.isVirtual)
       sites.virtualSlots.add(expression.callee.virtualSlot);
-    else if ('callee' in expression && expression.callee) sites.callees.add(expression.callee);
+    else if ('callee' in expression && expression.callee) sites.callees.push(expression.callee);
     else if (expression.kind === 'callValue') sites.hasValueCall = true;
   });
   return sites;

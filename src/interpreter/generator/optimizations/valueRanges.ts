@@ -1,220 +1,228 @@
 /**
  * Bounds on integer values. Where they show that a result cannot overflow, that a `long long`
- * cannot be a BigInt or that an index cannot be negative, the generator leaves the check out.
+ * cannot be a BigInt or that an index is in range, the generator leaves the check out.
  */
-import type { Expression } from '../../typedTree/expressions';
-import { getBody, visitExpressions, visitStatements } from '../../typedTree/statements';
+import type { Expression, ExpressionOf } from '../../typedTree/expressions';
 import type { FunctionSymbol, Variable } from '../../typedTree/symbols';
-import { getIntegerType } from '../../typedTree/typeQueries';
-import { BOOL, OFFSET, type Type } from '../../typedTree/types';
-import { findCountedLoop, type CountedLoop } from './countedLoops';
+import { getLeafType } from '../../typedTree/typeQueries';
+import { FlowFacts, type Fact } from './flowFacts';
+import {
+  computeExactRange,
+  getTypeRange,
+  intersect,
+  isSafe,
+  isWithin,
+  SMALL_RANGE,
+  UNBOUNDED,
+  unite,
+  type Range,
+} from './intervals';
+import { findCellVariable, Writes, type Cell, type Write } from './writes';
 
-export type Range = readonly [min: number, max: number];
+/** No run executes this many statements within any time limit. */
+const MAX_EXECUTION_COUNT = 2 ** 40;
 
-export const SAFE_RANGE: Range = [-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER];
+/** These keep the analysis linear in the size of the program, and within a phone's stack. */
+const MAX_FACT_COUNT = 40;
+const MAX_INFERENCE_DEPTH = 24;
 
-const UNBOUNDED: Range = [-Infinity, Infinity];
+/** What holds only in the code that is being emitted. */
+export type RangeContext = {
+  /** Narrower ranges of loop counters. */
+  assumptions: ReadonlyMap<Variable, Range>;
+  /** The 64-bit values that a loop's guard has tested to be within SMALL_RANGE. */
+  provenSmall: ReadonlySet<Expression>;
+  /** False for code that is moved in front of the branches that its facts come from. */
+  usesFacts: boolean;
+};
 
-/** No loop gets through this many iterations within any time limit. */
-const MAX_ITERATION_COUNT = 2 ** 40;
-
-export function getTypeRange(type: Type): Range {
-  if (type === BOOL) return [0, 1];
-  if (type === OFFSET) return SAFE_RANGE;
-  if (type.kind !== 'integer' && type.kind !== 'enum') return UNBOUNDED;
-  const { size, isSigned } = getIntegerType(type);
-  const count = 2 ** (size * 8);
-  return isSigned ? [-count / 2, count / 2 - 1] : [0, count - 1];
-}
-
-export function isWithin(inner: Range, outer: Range): boolean {
-  return inner[0] >= outer[0] && inner[1] <= outer[1];
-}
-
-/** True when the value is certainly an exact JavaScript number. */
-export function isSafe(range: Range): boolean {
-  return isWithin(range, SAFE_RANGE);
-}
-
-function getMagnitude([min, max]: Range): number {
-  return Math.max(-min, max);
-}
-
-export function intersect(left: Range, right: Range): Range {
-  return [Math.max(left[0], right[0]), Math.min(left[1], right[1])];
-}
-
-function unite(ranges: Range[]): Range {
-  return ranges.reduce(
-    (union, [min, max]) => [Math.min(union[0], min), Math.max(union[1], max)],
-    [Infinity, -Infinity]
-  );
-}
-
-/** The range of the mathematical result, before any wrapping. */
-export function computeExactRange(operator: string, left: Range, right: Range): Range {
-  const isNonNegative = left[0] >= 0;
-  switch (operator) {
-    case '+':
-      return [left[0] + right[0], left[1] + right[1]];
-    case '-':
-      return [left[0] - right[1], left[1] - right[0]];
-    case '*': {
-      const products = [
-        left[0] * right[0],
-        left[0] * right[1],
-        left[1] * right[0],
-        left[1] * right[1],
-      ];
-      return [Math.min(...products), Math.max(...products)];
-    }
-    case '/': {
-      const limit = Math.ceil(getMagnitude(left) / Math.max(right[0], 1));
-      return [isNonNegative && right[0] >= 0 ? 0 : -limit, limit];
-    }
-    case '%': {
-      const limit = Math.min(getMagnitude(left), getMagnitude(right) - 1);
-      return [isNonNegative ? 0 : -limit, limit];
-    }
-    case '&':
-      return isNonNegative || right[0] >= 0
-        ? [0, Math.min(isNonNegative ? left[1] : Infinity, right[0] >= 0 ? right[1] : Infinity)]
-        : UNBOUNDED;
-    case '>>':
-      return [Math.min(left[0], 0), Math.max(left[1], 0)];
-    default:
-      return UNBOUNDED;
-  }
-}
+type Step = Write & { kind: 'step' };
 
 export class ValueRanges {
-  /** What each variable is ever given. Undefined stands for a value that cannot be seen. */
-  private readonly writes = new Map<Variable, (Expression | CountedLoop | undefined)[]>();
-  private readonly variableRanges = new Map<Variable, Range>();
-  /** Narrower ranges that hold in the code being emitted, because a guard has just tested them. */
-  assumptions = new Map<Variable, Range>();
-  provenNumbers = new Set<Expression>();
-  private isInferring = false;
+  context: RangeContext;
+  private cache = new Map<Expression, Range>();
+  private readonly base: { context: RangeContext; cache: Map<Expression, Range> };
+  private readonly writes: Writes;
+  private readonly inferred = new Map<Cell | Fact, Range>();
+  private readonly flowFacts = new Map<FunctionSymbol, FlowFacts>();
+  private inferenceDepth = 0;
 
-  constructor(functions: FunctionSymbol[]) {
-    for (const symbol of functions) this.collectWrites(symbol);
+  constructor(functions: FunctionSymbol[], usesFacts: boolean) {
+    this.writes = new Writes(functions);
+    this.context = { assumptions: new Map(), provenSmall: new Set(), usesFacts };
+    this.base = { context: this.context, cache: this.cache };
   }
 
-  /** `current` is the target that a `current` node reads. */
-  getRange(expression: Expression, current?: Expression): Range {
+  runInContext<Result>(changes: Partial<RangeContext>, run: () => Result): Result {
+    return this.runWith({ context: { ...this.context, ...changes }, cache: new Map() }, run);
+  }
+
+  getRange(expression: Expression): Range {
     const typeRange = getTypeRange(expression.type);
     if (typeRange === UNBOUNDED) return typeRange;
-    if (!this.isInferring && this.provenNumbers.has(expression))
-      return intersect(typeRange, SAFE_RANGE);
-    const range = this.computeRange(expression, current);
-    return isWithin(range, typeRange) && (isSafe(range) || expression.kind === 'constant')
-      ? range
-      : typeRange;
+    const cached = this.cache.get(expression);
+    if (cached) return cached;
+    const exact = this.computeRange(expression);
+    // A bound past 2^53 is too coarse to show that a result did not wrap.
+    const mayWrap =
+      expression.kind === 'convert' ||
+      (expression.kind === 'arithmetic' && !'/%>>'.includes(expression.operator));
+    const isKept = isWithin(exact, typeRange) && (isSafe(exact) || !mayWrap);
+    const known = isKept ? exact : typeRange;
+    const range = this.context.provenSmall.has(expression) ? intersect(known, SMALL_RANGE) : known;
+    this.cache.set(expression, range);
+    return range;
   }
 
-  /** True when the step moves the counter towards the bound, so that it is taken not to overflow. */
-  isMonotonic({ stride }: CountedLoop): boolean {
+  /** The range of every value that the variable ever has. */
+  getVariableRange(variable: Variable): Range {
+    return intersect(this.getCellRange(variable), getTypeRange(variable.type));
+  }
+
+  /** True when the step moves the counter one way, so that it is taken not to overflow. */
+  isMonotonic({ stride }: { stride: Expression }): boolean {
     const range = this.getRange(stride);
     return range[0] >= 1 && isSafe(range);
   }
 
-  private computeRange(expression: Expression, current: Expression | undefined): Range {
+  private runWith<Result>(state: ValueRanges['base'], run: () => Result): Result {
+    const { context, cache } = this;
+    this.context = state.context;
+    this.cache = state.cache;
+    const result = run();
+    this.context = context;
+    this.cache = cache;
+    return result;
+  }
+
+  /** Computes the range for `key` once. A value that depends on itself sees itself as unbounded. */
+  private infer(key: Cell | Fact, compute: () => Range): Range {
+    const known = this.inferred.get(key);
+    if (known || this.inferenceDepth >= MAX_INFERENCE_DEPTH) return known ?? UNBOUNDED;
+    this.inferred.set(key, UNBOUNDED);
+    this.inferenceDepth++;
+    const range = this.runWith(this.base, compute);
+    this.inferenceDepth--;
+    this.inferred.set(key, range);
+    return range;
+  }
+
+  private computeRange(expression: Expression): Range {
     const { operands } = expression;
-    const getOperandRange = (operand: Expression) => this.getRange(operand, current);
     switch (expression.kind) {
       case 'constant': {
-        const value = Number(String(expression.value));
-        return [value, value];
+        const { value } = expression;
+        const number = typeof value === 'number' ? value : Number(String(value));
+        return [number, number];
       }
       case 'default':
         return [0, 0];
       case 'variable':
-        return (
-          (!this.isInferring && this.assumptions.get(expression.variable)) ||
-          this.getVariableRange(expression.variable)
-        );
-      case 'current':
-        return current ? this.getRange(current) : UNBOUNDED;
+        return this.getReadRange(expression);
+      case 'element':
+        return this.getCellRange(findCellVariable(expression));
+      case 'call':
+        return expression.isVirtual ? UNBOUNDED : this.getCellRange(expression.callee);
+      case 'current': {
+        const target = this.writes.currentTargets.get(expression);
+        return target ? this.getRange(target) : UNBOUNDED;
+      }
       case 'convert':
-        return getOperandRange(operands[0]);
+        return this.getRange(operands[0]);
+      case 'update':
+        return this.getRange(operands[expression.isPostfix ? 0 : 1]);
+      case 'assign':
       case 'sequence':
-        return getOperandRange(operands[operands.length - 1]);
+        return this.getRange(operands[operands.length - 1]);
       case 'conditional':
-        return unite(operands.slice(1).map(getOperandRange));
+        return unite([this.getRange(operands[1]), this.getRange(operands[2])]);
       case 'arithmetic':
         return computeExactRange(
           expression.operator,
-          getOperandRange(operands[0]),
-          getOperandRange(operands[1])
+          this.getRange(operands[0]),
+          this.getRange(operands[1])
         );
       case 'intrinsic':
-        return expression.template.range ?? UNBOUNDED;
+        if (!expression.template.selectsSecondIf) return expression.template.range ?? UNBOUNDED;
+        return unite([this.getRange(operands[0]), this.getRange(operands[1])]);
       default:
         return UNBOUNDED;
     }
   }
 
-  /** The union of everything assigned to the variable, wherever that happens. */
-  private getVariableRange(variable: Variable): Range {
-    const known = this.variableRanges.get(variable);
-    if (known) return known;
-    // A value that depends on the variable itself sees it as unbounded.
-    this.variableRanges.set(variable, UNBOUNDED);
-    const writes = this.writes.get(variable);
-    if (!writes || variable.isAddressTaken || writes.includes(undefined)) return UNBOUNDED;
-    const { isInferring } = this;
-    this.isInferring = true;
-    const values = writes.flatMap(write =>
-      write && 'kind' in write ? [this.getRange(write)] : []
-    );
-    const loops = writes.flatMap(write => (write && 'counter' in write ? write : []));
-    // A static variable is zero until its initializer runs.
-    const assigned = unite(variable.owner ? values : [...values, [0, 0]]);
-    const range = unite([assigned, ...loops.map(loop => this.getCounterRange(loop, assigned))]);
-    this.isInferring = isInferring;
-    this.variableRanges.set(variable, range);
-    return range;
+  private getReadRange(read: ExpressionOf<'variable'>): Range {
+    const { variable } = read;
+    const assigned = this.getVariableRange(variable);
+    let range = intersect(assigned, this.context.assumptions.get(variable) ?? UNBOUNDED);
+    let list = this.context.usesFacts ? this.getFlowFacts(variable)?.byRead.get(read) : undefined;
+    for (let count = 0; list && count < MAX_FACT_COUNT; count++, list = list.previous) {
+      const { fact } = list;
+      if (fact.kind === 'reset') {
+        if (fact.variables.has(variable)) break;
+      } else if (fact.variable === variable) {
+        range = intersect(range, this.getFactRange(fact));
+      }
+    }
+    // Facts contradict each other only in code that never runs.
+    return range[0] <= range[1] ? range : assigned;
   }
 
-  private getCounterRange(loop: CountedLoop, assigned: Range): Range {
-    if (!this.isMonotonic(loop)) return UNBOUNDED;
-    const [min, max] = getTypeRange(loop.counter.type);
-    const bound = this.getRange(loop.bound);
-    const stride = this.getRange(loop.stride)[1];
-    const overshoot = stride - (loop.isInclusive ? 0 : 1);
-    const reach = stride * MAX_ITERATION_COUNT;
-    return loop.direction > 0
-      ? [assigned[0], Math.min(max, bound[1] + overshoot, assigned[1] + reach)]
-      : [Math.max(min, bound[0] - overshoot, assigned[0] - reach), assigned[1]];
+  private getFlowFacts({ owner }: Variable): FlowFacts | undefined {
+    if (owner && !this.flowFacts.has(owner)) this.flowFacts.set(owner, new FlowFacts(owner));
+    return owner && this.flowFacts.get(owner);
   }
 
-  private collectWrites(symbol: FunctionSymbol): void {
-    const note = (variable: Variable, write: Expression | CountedLoop | undefined) => {
-      const writes = this.writes.get(variable) ?? [];
-      this.writes.set(variable, writes);
-      writes.push(write);
-    };
-    const noteTarget = (target: Expression, write: Expression | CountedLoop | undefined) => {
-      if (target.kind === 'variable') note(target.variable, write);
-      else if (target.kind === 'sequence')
-        noteTarget(target.operands[target.operands.length - 1], undefined);
-    };
-    const steps = new Map<Expression, CountedLoop>();
-    for (const parameter of symbol.parameters) note(parameter, undefined);
-    visitStatements(getBody(symbol), statement => {
-      if (statement.kind === 'declaration') note(statement.variable, statement.value);
-      const loop = statement.kind === 'loop' ? findCountedLoop(statement) : undefined;
-      if (loop) steps.set(loop.update, loop);
+  private getFactRange(fact: Exclude<Fact, { kind: 'reset' }>): Range {
+    if (fact.kind === 'index') return [0, fact.length - 1];
+    const { operator, bound } = fact;
+    const [min, max] = this.infer(fact, () => this.getRange(bound));
+    const gap = operator.endsWith('=') ? 0 : 1;
+    return [
+      operator[0] === '<' ? -Infinity : min + gap,
+      operator[0] === '>' ? Infinity : max - gap,
+    ];
+  }
+
+  /** The union of everything stored in the cell, wherever that happens. */
+  private getCellRange(cell: Cell | undefined): Range {
+    const writes = cell && this.writes.byCell.get(cell);
+    if (!cell || !writes) return UNBOUNDED;
+    return this.infer(cell, () => {
+      if (writes.some(({ kind }) => kind === 'unknown')) return UNBOUNDED;
+      const values = writes.flatMap(write => (write.kind === 'value' ? write.value : []));
+      const ranges = values.map(value => this.getStoredRange(value));
+      if (!('type' in cell)) return unite(ranges);
+      // A static variable is zero until its initializer runs.
+      const isZeroFirst = !cell.owner || cell.type.kind === 'array' || values.length === 0;
+      const steps = writes.filter(write => write.kind === 'step');
+      const typeRange = getTypeRange(getLeafType(cell.type));
+      return this.applySteps(unite(isZeroFirst ? [...ranges, [0, 0]] : ranges), steps, typeRange);
     });
-    visitExpressions(getBody(symbol), expression => {
-      const { operands } = expression;
-      if (expression.kind === 'initialize') note(expression.variable, operands[0]);
-      else if (expression.kind === 'assign' || expression.kind === 'update')
-        noteTarget(operands[0], steps.get(expression) ?? operands[1]);
-      else if (expression.kind === 'intrinsic')
-        expression.locationIndices?.forEach(index => noteTarget(operands[index], undefined));
-      else if (expression.kind === 'lambda')
-        expression.closure.captures.forEach(({ variable }) => note(variable, undefined));
+  }
+
+  private getStoredRange(value: Expression): Range {
+    if (value.kind === 'default') return [0, 0];
+    if (value.kind !== 'arrayValue') return this.getRange(value);
+    return unite(value.operands.map(operand => this.getRange(operand)));
+  }
+
+  /** Widens the range of the `assigned` values by how far `steps` can take them. */
+  private applySteps(assigned: Range, steps: Step[], typeRange: Range): Range {
+    const isBounded = steps.every(step => step.loop && this.isMonotonic(step));
+    const reached = steps.map(({ direction, stride, loop }): Range => {
+      const change = computeExactRange('*', this.getRange(stride), [direction, direction]);
+      const reach = computeExactRange('*', change, [0, MAX_EXECUTION_COUNT]);
+      const range = computeExactRange('+', assigned, reach);
+      if (!loop || !isBounded) return range;
+      const [min, max] = this.getRange(loop.bound);
+      const gap = loop.isInclusive ? 0 : 1;
+      const limit: Range =
+        direction > 0 ? [-Infinity, max + change[1] - gap] : [min + change[0] + gap, Infinity];
+      return intersect(range, limit);
     });
+    const range = unite([assigned, ...reached]);
+    const mayWrap = steps.some(step => !step.isLoopStep || !this.isMonotonic(step));
+    const isExact = isSafe(range) && isWithin(range, typeRange);
+    return isExact || !mayWrap ? intersect(range, typeRange) : typeRange;
   }
 }

@@ -1,8 +1,10 @@
 import { type Container, HOST_SLOT_BYTES, type Census } from '../census';
 import { throwLibraryException } from '../exceptions';
 import { fail } from '../failures';
+import { createInstance } from '../instances';
+import { CHARACTERS } from '../io';
 import type { Memory } from '../memory';
-import { createFilledArray, type Pointer, type Value } from '../storage';
+import { extendArray, type Pointer, type Value } from '../storage';
 import { checkPosition, convertToText } from '../strings';
 import { swapContents } from './sequence';
 
@@ -18,26 +20,23 @@ const INLINE_CAPACITY = 15;
  * from the other on demand; a change to `data` sets `text` to null.
  */
 export class ByteString implements Container {
-  data = NO_DATA;
-  size: number;
+  text!: string | null;
+  data!: Value[];
+  size!: number;
   /** The length of `data`. Its slots past `size` hold `undefined`. */
-  capacity = 0;
+  capacity!: number;
+  readonly memory!: Memory;
   /** True once a pointer into `data` exists, which can change it at any time. */
-  private isPinned = false;
-  private slowReadCount = 0;
-
-  constructor(
-    private readonly memory: Memory,
-    public text: string | null
-  ) {
-    this.size = text?.length ?? 0;
-  }
+  isPinned!: boolean;
+  /** The work done for want of the other form. Past the cost of building that, it is built. */
+  detourCost!: number;
 
   getText(): string {
     if (this.text !== null) return this.text;
     this.memory.reserve(0, this.size * HOST_SLOT_BYTES);
     const text = convertToText(this.data, 0, this.size);
     if (!this.isPinned) this.text = text;
+    this.detourCost = 0;
     return text;
   }
 
@@ -46,7 +45,7 @@ export class ByteString implements Container {
     this.text = text;
     this.size = text.length;
     this.data = NO_DATA;
-    this.capacity = this.slowReadCount = 0;
+    this.capacity = this.detourCost = 0;
     this.isPinned = false;
   }
 
@@ -55,7 +54,7 @@ export class ByteString implements Container {
     if (!(index >= 0 && index < this.size))
       return index === this.size ? 0 : fail.index(index, this.size, line);
     if (this.text === null) return this.data[index];
-    if (++this.slowReadCount > this.size / 2 + 16) this.buildData();
+    if (++this.detourCost > this.size / 2 + 16) this.buildData();
     return (this.text.charCodeAt(index) << 24) >> 24;
   }
 
@@ -81,8 +80,11 @@ export class ByteString implements Container {
 
   pushBack(code: number): void {
     // A short string that is built and then used whole, such as a word, is quicker as text.
-    if (this.data === NO_DATA && this.size < 2 * INLINE_CAPACITY)
-      return this.setText(this.text + String.fromCharCode(code & 0xff));
+    if (this.data === NO_DATA && this.size < 2 * INLINE_CAPACITY) {
+      if (this.size++ === INLINE_CAPACITY) this.memory.reserve(this.size * 2, this.size * 2);
+      this.text += CHARACTERS[code & 0xff];
+      return;
+    }
     this.getWritableData();
     this.ensureCapacity(this.size + 1);
     this.data[this.size++] = code;
@@ -95,16 +97,22 @@ export class ByteString implements Container {
   }
 
   append(text: string): void {
-    this.splice(this.size, 0, text);
+    if (this.data !== NO_DATA) return this.splice(this.size, 0, text);
+    const size = this.size + text.length;
+    if (size > INLINE_CAPACITY) this.memory.reserve(text.length, text.length);
+    this.text += text;
+    this.size = size;
   }
 
-  substring(position = 0, count = -1, line = 0): string {
-    checkPosition(position, this.size, 'substr', line);
-    const end = count < 0 ? this.size : Math.min(this.size, position + count);
-    this.memory.reserve(end - position, end - position);
-    return this.text === null
-      ? convertToText(this.data, position, end)
-      : this.text.slice(position, end);
+  substring(position: number, count: number, line: number): string {
+    const { size, text } = this;
+    if (position < 0 || position > size) checkPosition(position, size, 'substr', line);
+    const length = count < 0 || position + count > size ? size - position : count;
+    if (length > INLINE_CAPACITY) this.memory.reserve(length, length);
+    if (text !== null) return text.slice(position, position + length);
+    return this.isPinned || (this.detourCost += length + 4) < size
+      ? convertToText(this.data, position, position + length)
+      : this.getText().slice(position, position + length);
   }
 
   replace(position: number, count: number, text: string, line: number): void {
@@ -133,7 +141,7 @@ export class ByteString implements Container {
 
   clone(): ByteString {
     if (this.size > INLINE_CAPACITY) this.memory.reserve(this.size, 0);
-    return new ByteString(this.memory, this.getText());
+    return createString(this.memory, this.text ?? this.getText());
   }
 
   assign(source: ByteString): this {
@@ -162,7 +170,7 @@ export class ByteString implements Container {
     if (length <= this.capacity) return;
     const capacity = Math.max(length, this.capacity * 2, INLINE_CAPACITY);
     this.memory.reserve(capacity - this.capacity, capacity * HOST_SLOT_BYTES);
-    this.data = this.data.concat(createFilledArray(capacity - this.data.length, undefined));
+    this.data = extendArray(this.data, capacity - this.data.length);
     this.capacity = capacity;
   }
 
@@ -171,11 +179,8 @@ export class ByteString implements Container {
     const { size, text: oldText } = this;
     const newSize = size - count + text.length;
     if (oldText !== null && (this.data === NO_DATA || position + count < size)) {
-      const isAppend = position === size;
-      this.memory.reserve(text.length, isAppend ? text.length : size / 4);
-      this.text = isAppend
-        ? oldText + text
-        : oldText.slice(0, position) + text + oldText.slice(position + count);
+      this.memory.reserve(text.length, text.length + size / 4);
+      this.text = oldText.slice(0, position) + text + oldText.slice(position + count);
       this.data = NO_DATA;
       this.capacity = 0;
       this.size = newSize;
@@ -192,4 +197,16 @@ export class ByteString implements Container {
       data[index] = undefined;
     this.size = newSize;
   }
+}
+
+export function createString(memory: Memory, text: string): ByteString {
+  return createInstance(ByteString.prototype, {
+    text,
+    data: NO_DATA,
+    size: text.length,
+    capacity: 0,
+    memory,
+    isPinned: false,
+    detourCost: 0,
+  });
 }

@@ -1,4 +1,4 @@
-import { HOST_OBJECT_BYTES, HOST_SLOT_BYTES } from '../census';
+import { HOST_SLOT_BYTES } from '../census';
 import { throwLibraryException } from '../exceptions';
 import type { Traits, Value } from '../storage';
 import type { Vector } from './vector';
@@ -79,16 +79,13 @@ export abstract class Sequence {
 
   /** Accounts for new storage of `slotCount` slots, with room for `elementCount` more elements. */
   protected reserveSlots(elementCount: number, slotCount: number): void {
-    const { memory, size, isObject } = this.traits;
-    memory.reserve(
-      elementCount * size,
-      slotCount * HOST_SLOT_BYTES + (isObject ? elementCount * HOST_OBJECT_BYTES : 0)
-    );
+    const { memory, size, hostSize } = this.traits;
+    memory.reserve(elementCount * size, slotCount * HOST_SLOT_BYTES + elementCount * hostSize);
   }
 
   protected copyElement(value: Value): Value {
     const { traits } = this;
-    traits.memory.reserve(0, traits.isObject ? HOST_OBJECT_BYTES : 32);
+    traits.memory.reserve(0, traits.hostSize + HOST_SLOT_BYTES);
     return value === undefined ? traits.create() : traits.copy(value);
   }
 }

@@ -77,11 +77,11 @@ export class SortedContainer implements Container {
   }
 
   find(key: Value): ListNode {
-    return this.findNode(this.toKey(key)) ?? this.end;
+    return this.findNode(key) ?? this.end;
   }
 
   count(key: Value): number {
-    if (!this.isMulti) return this.findNode(this.toKey(key)) ? 1 : 0;
+    if (!this.isMulti) return this.findNode(key) ? 1 : 0;
     const count = listRange(this, this.lowerBound(key), this.upperBound(key), 0).length;
     this.keyTraits.memory.deadline.spend(count, 0);
     return count;
@@ -89,19 +89,16 @@ export class SortedContainer implements Container {
 
   /** `map[key]`: returns the entry, adding it if it is missing. */
   access(key: Value): Value {
-    const nodeKey = this.hasTextKeys ? this.toKey(key) : key;
-    const node = this.hashIndex ? this.hashIndex.get(nodeKey) : this.findNode(nodeKey);
+    const { hashIndex } = this;
+    const node = hashIndex && !this.hasTextKeys ? hashIndex.get(key) : this.findNode(key);
     if (node) return node.value;
-    const first = this.keyTraits.copy(key);
-    return this.addNode(
-      { first, second: this.valueTraits?.create() },
-      this.hasTextKeys ? nodeKey : first
-    ).value;
+    const first = this.keyTraits.isObject ? this.keyTraits.copy(key) : key;
+    return this.addNode({ first, second: this.valueTraits?.create() }, first).value;
   }
 
   /** Returns a C++ pair: the element's node, and whether it is new. */
   insert(element: Value): Entry {
-    const key = this.toKey(this.valueTraits ? (element as Entry).first : element);
+    const key = this.valueTraits ? (element as Entry).first : element;
     const existing = this.isMulti ? undefined : this.findNode(key);
     return { first: existing ?? this.addNode(element, key), second: existing ? 0 : 1 };
   }
@@ -121,7 +118,7 @@ export class SortedContainer implements Container {
 
   eraseKey(key: Value): number {
     const { size } = this;
-    const node = this.findNode(this.toKey(key));
+    const node = this.findNode(key);
     if (node && this.isMulti) this.erase(node, this.upperBound(key), 0);
     else if (node) this.removeNode(node);
     return size - this.size;
@@ -194,23 +191,25 @@ export class SortedContainer implements Container {
   }
 
   private findNode(key: Value): TreeNode | undefined {
-    if (this.isHashable) return this.hashIndex?.get(key);
-    const node = this.tree.findLowerBound(key);
-    return node && !this.tree.isLess(key, node.key) ? node : undefined;
+    const nodeKey = this.hasTextKeys ? (key as ByteString).getText() : key;
+    if (this.isHashable) return this.hashIndex?.get(nodeKey);
+    const node = this.tree.findLowerBound(nodeKey);
+    return node && !this.tree.isLess(nodeKey, node.key) ? node : undefined;
   }
 
   private addNode(element: Value, key: Value): TreeNode {
     this.keyTraits.memory.reserve(this.getNodeBytes(), HOST_NODE_BYTES);
-    const node = createTreeNode(this, element, key);
+    const node = createTreeNode(this, element, this.toKey(key));
     this.size++;
     if (!this.isHashable) {
-      this.tree.insertBefore(node, this.tree.findUpperBound(key));
+      this.tree.insertBefore(node, this.tree.findUpperBound(node.key));
       return node;
     }
-    (this.hashIndex ??= new Map()).set(key, node);
-    if (this.unlinkedNodes.push(node) > 2 * this.size + 16) {
-      this.unlinkedNodes = this.unlinkedNodes.filter(({ value }) => value !== undefined);
-    }
+    (this.hashIndex ??= new Map()).set(node.key, node);
+    const { unlinkedNodes } = this;
+    unlinkedNodes[unlinkedNodes.length] = node;
+    if (unlinkedNodes.length > 4 * this.size + 1024)
+      this.unlinkedNodes = unlinkedNodes.filter(({ value }) => value !== undefined);
     return node;
   }
 

@@ -1,11 +1,14 @@
 import { HOST_OBJECT_BYTES, HOST_SLOT_BYTES, type Census } from '../census';
 import { fail } from '../failures';
+import { createInstance } from '../instances';
 import { checkSpan, subtract } from '../pointers';
 import {
   createFilledArray,
+  extendArray,
   isTypedStorage,
   type Pointer,
   type Storage,
+  type Traits,
   type Value,
 } from '../storage';
 import { checkLength, Sequence } from './sequence';
@@ -14,7 +17,7 @@ import { checkLength, Sequence } from './sequence';
 const MIN_TYPED_LENGTH = 256;
 
 /** Shared by every vector without capacity, so nothing is ever stored in it. */
-const NO_STORAGE: Storage = [];
+const NO_STORAGE: Value[] = [];
 
 /** Moves the elements from `start` to `end` by `distance`, natively where the engine does that well. */
 function moveElements(data: Storage, start: number, end: number, distance: number): void {
@@ -38,7 +41,7 @@ function moveElements(data: Storage, start: number, end: number, distance: numbe
  * does, so iterators stay valid exactly as long. Slots past `size` hold `undefined`.
  */
 export class Vector extends Sequence {
-  data = NO_STORAGE;
+  data: Storage = NO_STORAGE;
   capacity = 0;
 
   pushBack(value: Value): void {
@@ -47,8 +50,19 @@ export class Vector extends Sequence {
   }
 
   growAndPush(value: Value): void {
-    this.reallocate(this.size * 2 || 1);
-    this.data[this.size++] = value;
+    const { data, size } = this;
+    if (size > 2) {
+      this.reallocate(size * 2);
+      this.data[this.size++] = value;
+      return;
+    }
+    // Most adjacency lists stay this short, and a literal is the quickest array to create.
+    const capacity = size * 2 || 1;
+    this.reserveSlots(capacity - size, capacity);
+    if (size === 2) this.data = [data[0], data[1], value, undefined];
+    else this.data = size === 1 ? [data[0], value] : [value];
+    this.capacity = capacity;
+    this.size = size + 1;
   }
 
   popBack(operation: string, line: number): void {
@@ -176,7 +190,7 @@ export class Vector extends Sequence {
   }
 
   protected createEmpty(): this {
-    return new Vector(this.traits) as this;
+    return createVector(this.traits) as this;
   }
 
   private getIndex({ storage, index }: Pointer, line: number): number {
@@ -187,10 +201,11 @@ export class Vector extends Sequence {
     const { data, size } = this;
     this.reserveSlots(capacity - this.capacity, capacity);
     const values = Array.isArray(data) && size === this.capacity ? data : this.toArray();
-    this.data =
-      size === 0
-        ? createFilledArray(capacity, undefined)
-        : values.concat(createFilledArray(capacity - size, undefined));
+    this.data = extendArray(values, capacity - size);
     this.capacity = capacity;
   }
+}
+
+export function createVector(traits: Traits): Vector {
+  return createInstance(Vector.prototype, { traits, size: 0, data: NO_STORAGE, capacity: 0 });
 }

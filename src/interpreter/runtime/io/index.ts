@@ -23,4 +23,4 @@ export { scanFormatted, type ScannedValue, type ScanResult } from './scanf';
 export { parseScanfFormat, type ScanfFormat } from './scanfFormat';
 export { EOF_BIT, FAIL_BIT, FLAG_MANIPULATORS, FORMAT_FLAGS, StreamState } from './streamState';
 export { StringBuffer } from './stringBuffer';
-export { decodeUtf8, encodeUtf8 } from './utf8';
+export { CHARACTERS, decodeUtf8, encodeUtf8 } from './utf8';

@@ -1,7 +1,7 @@
 import { EOF, type InputBuffer } from './inputBuffer';
 import {
+  convertInteger,
   findExceededLimit,
-  wrapInteger,
   type IntegerBitCount,
   type IntegerValue,
 } from './integers';
@@ -36,7 +36,7 @@ export class InputStream {
     const { buffer, state } = this;
     const isPlain =
       isSigned && bitCount >= 32 && state.errorBits === 0 && state.flags === DEFAULT_FLAGS;
-    const plainValue = isPlain ? buffer.integerBatch.read(buffer) : undefined;
+    const plainValue = isPlain ? buffer.integerBatch.read(buffer, bitCount) : undefined;
     if (plainValue !== undefined) return plainValue;
 
     if (!this.beginFormattedRead()) return currentValue;
@@ -51,7 +51,7 @@ export class InputStream {
     if (value === undefined) return this.failWith(0);
     const exceededLimit = findExceededLimit(value, bitCount, isSigned);
     if (exceededLimit !== undefined) return this.failWith(exceededLimit);
-    return wrapInteger(value, bitCount, isSigned);
+    return convertInteger(value, bitCount, isSigned);
   }
 
   /** Returns 0 or 1. */

@@ -3,20 +3,21 @@ export type IntegerValue = number | bigint;
 
 export type IntegerBitCount = 8 | 16 | 32 | 64;
 
-const MAX_SAFE_BIGINT = 9007199254740991n;
+export const MAX_SAFE_BIGINT = 9007199254740991n;
+export const MIN_SAFE_BIGINT = -MAX_SAFE_BIGINT;
 
 /**
  * Returns `value` as a number if that is exact. The range is tested on the BigInt, because Hermes
  * 0.12 converts a BigInt from 2^63 to 2^64 to a negative number.
  */
 export function normalizeInteger(value: bigint): IntegerValue {
-  return value <= MAX_SAFE_BIGINT && value >= -MAX_SAFE_BIGINT ? Number(value) : value;
+  return value <= MAX_SAFE_BIGINT && value >= MIN_SAFE_BIGINT ? Number(value) : value;
 }
 
 /** Reduces `value` modulo 2^`bitCount` into the range of the integer type. */
-export function wrapInteger(
+export function convertInteger(
   value: IntegerValue,
-  bitCount: IntegerBitCount,
+  bitCount: number,
   isSigned: boolean
 ): IntegerValue {
   if (typeof value === 'number') {
@@ -37,7 +38,7 @@ export function findExceededLimit(
   bitCount: IntegerBitCount,
   isSigned: boolean
 ): IntegerValue | undefined {
-  if (typeof value === 'number' && wrapInteger(value, bitCount, isSigned) === value) {
+  if (typeof value === 'number' && convertInteger(value, bitCount, isSigned) === value) {
     return undefined;
   }
   const maximum = (1n << BigInt(isSigned ? bitCount - 1 : bitCount)) - 1n;

@@ -1,11 +1,12 @@
 import { formatMagnitude, hasMinusSign, type FloatNotation } from './floatFormat';
-import { wrapInteger, type IntegerBitCount, type IntegerValue } from './integers';
+import { convertInteger, type IntegerBitCount, type IntegerValue } from './integers';
 import type { ByteSink } from './outputBuffer';
 import { padField, type Alignment } from './padding';
 import { DEFAULT_FLAGS, FORMAT_FLAGS, StreamState } from './streamState';
+import { CHARACTERS } from './utf8';
 
-/** Flags that leave an unpadded integer as its plain decimal digits. */
-const INTEGER_NEUTRAL_FLAGS = FORMAT_FLAGS.floatfield | FORMAT_FLAGS.adjustfield;
+/** The flags that can change how an unpadded integer is written. */
+const INTEGER_FLAGS = ~(FORMAT_FLAGS.floatfield | FORMAT_FLAGS.adjustfield);
 const DEFAULT_PRECISION = 6;
 
 /** `std::ostream`: formats values as libstdc++ does. A stream in an error state writes nothing. */
@@ -32,7 +33,9 @@ export class OutputStream {
 
   /** `code` may be signed or unsigned. */
   writeChar(code: number): void {
-    this.writeString(String.fromCharCode(code & 0xff));
+    const state = this.state;
+    if ((state.width | state.errorBits) === 0) this.sink.write(CHARACTERS[code & 0xff]);
+    else this.writeField('', CHARACTERS[code & 0xff]);
   }
 
   writeBool(value: boolean | number): void {
@@ -45,18 +48,15 @@ export class OutputStream {
     value: IntegerValue,
     bitCount: IntegerBitCount,
     isSigned: boolean,
-    suffix = ''
+    suffix?: string
   ): void {
     const state = this.state;
-    if (
-      (state.width | state.errorBits) === 0 &&
-      (state.flags & ~INTEGER_NEUTRAL_FLAGS) === DEFAULT_FLAGS
-    ) {
-      this.sink.write(value + suffix);
+    if ((state.width | state.errorBits) === 0 && (state.flags & INTEGER_FLAGS) === DEFAULT_FLAGS) {
+      this.sink.write(value + (suffix || ''));
       return;
     }
     this.writeFormattedInteger(value, bitCount, isSigned);
-    this.writeUnformatted(suffix);
+    if (suffix) this.writeUnformatted(suffix);
   }
 
   private writeFormattedInteger(
@@ -72,7 +72,7 @@ export class OutputStream {
       else this.writeField(isSigned && flags & FORMAT_FLAGS.showpos ? '+' : '', '' + value);
       return;
     }
-    const digits = this.applyCase(wrapInteger(value, bitCount, false).toString(radix));
+    const digits = this.applyCase(convertInteger(value, bitCount, false).toString(radix));
     if (!(flags & FORMAT_FLAGS.showbase) || digits === '0') this.writeField('', digits);
     else if (radix === 8) this.writeField('', '0' + digits);
     else this.writeField(this.applyCase('0x'), digits);

@@ -1,5 +1,5 @@
 import { formatMagnitude, hasMinusSign, type FloatNotation } from './floatFormat';
-import { wrapInteger, type IntegerValue } from './integers';
+import { convertInteger, type IntegerValue } from './integers';
 import { createPadding, padField } from './padding';
 import type { PrintfDirective, PrintfFormat } from './printfFormat';
 
@@ -36,7 +36,7 @@ function formatDirective(
   const type = directive.argumentType;
   switch (type.kind) {
     case 'integer': {
-      const integer = wrapInteger(convertToInteger(value), type.bitCount, type.isSigned);
+      const integer = convertInteger(convertToInteger(value), type.bitCount, type.isSigned);
       // Fast path: `%d` and `%lld` need no padding, sign or prefix.
       const isPlain = directive.radix === 10 && width === 0 && precision < 0;
       if (isPlain && directive.positiveSign === '') return '' + integer;
@@ -45,7 +45,7 @@ function formatDirective(
     case 'float':
       return formatFloat(directive, Number(value), width, precision);
     case 'char': {
-      const code = Number(wrapInteger(convertToInteger(value), 8, false));
+      const code = Number(convertInteger(convertToInteger(value), 8, false));
       return padDirective(directive, '', String.fromCharCode(code), width, false);
     }
     case 'string': {

@@ -1,5 +1,5 @@
 import { EOF, type InputBuffer } from './inputBuffer';
-import { findExceededLimit, wrapInteger } from './integers';
+import { convertInteger, findExceededLimit } from './integers';
 import { scanFloatText, scanInteger } from './numberScanner';
 import type { ScanfConversion, ScanfFormat } from './scanfFormat';
 
@@ -24,6 +24,15 @@ export function scanFormatted(buffer: InputBuffer, format: ScanfFormat): ScanRes
   let storedCount = 0;
   for (let index = 0; index < directives.length; index++) {
     const directive = directives[index];
+    const plainValue =
+      directive.kind === 'conversion' && directive.plainBitCount > 0
+        ? buffer.integerBatch.read(buffer, directive.plainBitCount)
+        : undefined;
+    if (plainValue !== undefined) {
+      values[values.length] = plainValue;
+      storedCount++;
+      continue;
+    }
     if (directive.kind === 'invalid') break;
     if (directive.kind === 'whitespace') {
       buffer.skipWhitespace();
@@ -63,7 +72,7 @@ function scanConversion(buffer: InputBuffer, directive: ScanfConversion): Scanne
       if (value === undefined) return undefined;
       // glibc clamps to 64 bits, then truncates to the target's width.
       const limit = typeof value === 'bigint' ? findExceededLimit(value, 64, type.isSigned) : value;
-      return wrapInteger(limit ?? value, type.bitCount, type.isSigned);
+      return convertInteger(limit ?? value, type.bitCount, type.isSigned);
     }
     case 'float': {
       const value = parseFloat(scanFloatText(buffer, maxLength));

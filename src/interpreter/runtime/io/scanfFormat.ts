@@ -17,6 +17,8 @@ export type ScanfConversion = {
   isSuppressed: boolean;
   skipsWhitespace: boolean;
   maxLength: number;
+  /** 32 for `%d` and 64 for `%lld`, which have a fast path, and otherwise 0. */
+  plainBitCount: number;
   /** For `%[…]`: 1 at the index of each accepted byte. */
   scanset: Uint8Array | null;
 };
@@ -37,6 +39,12 @@ export type ScanfFormat = {
 
 // directive: '%' '*'? width? length-modifier? (scanset | conversion) | any other byte
 const DIRECTIVE_PATTERN = `%(\\*?)(\\d*)(${LENGTH_MODIFIER_PATTERN}|)(\\[\\^?\\]?[^\\]]*\\]|\\.\\d*[a-z]*|[^]?)|[^]`;
+
+const PLAIN_BIT_COUNTS = new Map([
+  ['%d', 32],
+  ['%ld', 64],
+  ['%lld', 64],
+]);
 
 export function parseScanfFormat(format: string): ScanfFormat {
   const parsed: ScanfFormat = { directives: [], arguments: [], invalidDirectives: [] };
@@ -62,14 +70,19 @@ function appendConversion(parsed: ScanfFormat, match: RegExpExecArray): void {
     return;
   }
   const conversion = specifier[0];
-  parsed.directives.push({
+  const skipsWhitespace = !'c[n'.includes(conversion);
+  const { directives } = parsed;
+  while (skipsWhitespace && directives[directives.length - 1]?.kind === 'whitespace')
+    directives.pop();
+  directives.push({
     kind: 'conversion',
     conversion,
     argumentType,
     radix: conversion === 'i' ? DETECT_RADIX : getConversionRadix(conversion),
     isSuppressed: suppression !== '',
-    skipsWhitespace: !'c[n'.includes(conversion),
+    skipsWhitespace,
     maxLength: Number(width) || (conversion === 'c' ? 1 : Infinity),
+    plainBitCount: PLAIN_BIT_COUNTS.get(text) ?? 0,
     scanset: conversion === '[' ? parseScanset(specifier.slice(1, -1)) : null,
   });
   if (suppression === '') parsed.arguments.push({ directiveText: text, type: argumentType });

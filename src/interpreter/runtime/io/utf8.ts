@@ -1,5 +1,8 @@
 /** Converts between text and byte strings: JavaScript strings with one UTF-8 byte per character. */
 
+/** The byte string for each byte. Hermes indexes an array faster than it calls `fromCharCode`. */
+export const CHARACTERS = Array.from({ length: 256 }, (_, code) => String.fromCharCode(code));
+
 const REPLACEMENT_CHARACTER = '\ufffd';
 const NON_ASCII = /[\x80-\uffff]/;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
