@@ -202,6 +202,15 @@ export function emitArrayValue(
   emitter: Emitter,
   { type, operands, leafIndices, line }: ExpressionOf<'arrayValue'>
 ): string {
+  const isZero = (value: Expression) => value.kind === 'constant' && Object.is(value.value, 0);
+  // `= {0}` only asks for zeros, if the array is known to have room for that one.
+  if (
+    type.kind === 'array' &&
+    operands.length < (getLeafCount(type) ?? 0) &&
+    operands.every(isZero) &&
+    !isObjectType(getLeafType(type))
+  )
+    return emitNewArray(emitter, type, line, true);
   const values = `[${operands.map(operand => emitter.emitOwned(operand)).join()}]`;
   if (leafIndices.length === getLeafCount(type)) return values;
   emitter.frame.callsRuntime = true;

@@ -74,6 +74,7 @@ const INPUT: OperationTable = {
   'Self& get(char*, index, char?)': 'cstrings.write($1,$0.input.readUntilDelimiter($2,$3),$line)',
   'Self& getline(char*, index, char?)':
     'cstrings.write($1,$0.input.readLineIntoArray($2,$3),$line)',
+  'Self& read(char*, index)': 'cstrings.writeBytes($1,$0.input.readBlock($2),$line)',
   'int peek()': '$0.input.peekByte()',
   'Self& ignore(long?, int?)': '$0.input.ignoreBytes($1,$2)',
   'Self& unget()': '$0.input.unreadByte()',
@@ -106,7 +107,7 @@ function describeStream(header: string, bases: string[], members: OperationTable
     create: header === 'fstream' ? 'streams.create().close()' : 'streams.create()',
     bases: [...bases, 'ios', 'ios_base'],
     unsupportedMembers:
-      'rdbuf rdstate setstate read readsome seekg seekp tellg tellp exceptions imbue copyfmt',
+      'rdbuf rdstate setstate readsome seekg seekp tellg tellp exceptions imbue copyfmt',
     members: { ...STATE, ...members },
   };
 }

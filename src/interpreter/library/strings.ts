@@ -111,6 +111,10 @@ const STRING_MEMBERS: OperationTable = {
   'Self& replace(index, index, text, index, index)':
     '$0.replace($1,$2,strings.slice($3,$4,$5,$line),$line)',
   'Self& replace(iterator, iterator, text)': '$0.replaceRange($1,$2,$3,$line)',
+  'Self& replace(iterator, iterator, index, char)':
+    '$0.replaceRange($1,$2,strings.repeat($3,$4,$line),$line)',
+  'Self& replace(iterator, iterator, Elements)':
+    '$0.replaceRange($1,$2,strings.fromElements($3),$line)',
   'void clear()': '$0.setText("")',
   'void resize(index, char?)': '$0.resize($1,$2,$line)',
   'void reserve(index)': '0',

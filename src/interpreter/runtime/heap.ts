@@ -3,10 +3,20 @@ import { failAtRuntime } from '../diagnostics/programError';
 import { HOST_OBJECT_BYTES, HOST_SLOT_BYTES } from './census';
 import type { Memory } from './memory';
 import type { Addressable } from './pointers';
-import { NULL, type Pointer, type Storage, type Traits, type Value } from './storage';
+import {
+  createFilledArray,
+  isTypedStorage,
+  NULL,
+  type Pointer,
+  type Storage,
+  type Traits,
+  type Value,
+} from './storage';
 
 /** A block is an array, a pointer and often an object. Its slots are estimated from its C++ size. */
 const HOST_BLOCK_BYTES = 3 * HOST_OBJECT_BYTES;
+
+const MAX_PLAIN_HOST_BYTES = 16 * 1024 * 1024;
 
 /** `new` and `delete`. A block counts until it is deleted, even if the program loses its pointer. */
 export class Heap {
@@ -20,7 +30,9 @@ export class Heap {
     return ((value as Addressable).address = { storage, index: 0, object: value });
   }
 
-  adoptArray(storage: Storage, traits: Traits): Pointer {
+  /** `isZeroed` is true when `elements` had no initializer. */
+  adoptArray(elements: Storage, traits: Traits, isZeroed?: boolean): Pointer {
+    const storage = this.makeReleasable(elements, isZeroed);
     if (traits.isObject && storage.length === 1)
       return this.adoptValue(storage[0] ?? this.memory.materialize(storage, 0), traits);
     this.addBlock(storage, storage.length * traits.size, !traits.TypedArray);
@@ -47,6 +59,15 @@ export class Heap {
     // Emptying the block sends every later access down the error path.
     if (address) address.object = undefined;
     if (Array.isArray(storage)) storage.length = 0;
+  }
+
+  /** Only a plain array can be emptied on `delete`, so one replaces a typed array while there is room. */
+  private makeReleasable(storage: Storage, isZeroed?: boolean): Storage {
+    const hostBytes = storage.length * HOST_SLOT_BYTES;
+    if (!isTypedStorage(storage) || this.memory.countedHostBytes + hostBytes > MAX_PLAIN_HOST_BYTES)
+      return storage;
+    this.memory.reserve(0, hostBytes);
+    return isZeroed ? createFilledArray(storage.length, 0) : Array.prototype.slice.call(storage);
   }
 
   private addBlock(storage: Storage, size: number, isRoot: boolean): void {

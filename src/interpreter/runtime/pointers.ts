@@ -12,8 +12,11 @@ const ADDRESS_SPACING = 0x10000000;
 export function locate(pointer: Pointer, offset: number, line: number): number {
   const { storage } = pointer;
   const index = offset === 0 ? pointer.index : pointer.index + offset;
+  // Deleting a block empties it, unless it is a typed array, which cannot shrink.
+  const isFound = storage[index] !== undefined;
+  if (isFound && Array.isArray(storage)) return index;
   if (storage.heapSize === -1) failAtRuntime(line, messages.deletedPointer());
-  if (storage[index] !== undefined) return index;
+  if (isFound) return index;
   if (storage === NULL.storage) failAtRuntime(line, messages.nullPointer());
   const { lazyTraits } = storage;
   if (!lazyTraits || !(index >= 0 && index < storage.length)) {
@@ -41,8 +44,8 @@ export function checkSpan(first: Pointer, count: number, line: number): void {
   if (count < 0) failAtRuntime(line, messages.invalidRange());
   locate(first, 0, line);
   locate(first, count - 1, line);
-  for (let offset = 1; first.storage.lazyTraits && offset < count; offset++)
-    locate(first, offset, line);
+  if (typeof first.storage[first.index] !== 'object' || !first.storage.lazyTraits) return;
+  for (let offset = 1; offset < count; offset++) locate(first, offset, line);
 }
 
 export function subtract(left: Pointer, right: Pointer, line: number): number {

@@ -9,9 +9,11 @@ import {
   parsePrintfFormat,
   parseScanfFormat,
   scanFormatted,
+  type InputStream,
   type PrintfArgument,
   type PrintfFormat,
   type ScanfFormat,
+  type ScannedValue,
   type ScanResult,
 } from './io';
 import { read } from './pointers';
@@ -53,6 +55,9 @@ export class Stdio {
   readonly stdin: Pointer;
   readonly stdout: Pointer;
   readonly stderr: Pointer;
+  /** What the last call of `scanInteger` that missed the fast path gave. */
+  lastScan?: ScanResult;
+  private readonly stdinInput: InputStream;
   private readonly printfFormats = new Map<string, PrintfFormat>();
   private readonly scanfFormats = new Map<string, ScanfFormat>();
 
@@ -61,6 +66,7 @@ export class Stdio {
     private readonly streams: Streams,
     private readonly cstrings: CStrings
   ) {
+    this.stdinInput = standardStreams.stdin.input;
     this.stdin = pointTo(standardStreams.stdin);
     this.stdout = pointTo(standardStreams.stdout);
     this.stderr = pointTo(standardStreams.cerr);
@@ -110,6 +116,15 @@ export class Stdio {
     return this.fscanf(this.stdin, format, line);
   }
 
+  /** One `%d` or `%lld` of `scanf`. Returns undefined if the input holds no integer there. */
+  scanInteger(bitCount: number, line: number): ScannedValue | undefined {
+    const buffer = this.getBuffer(this.stdin, line);
+    return (
+      buffer.integerBatch.read(buffer, bitCount) ??
+      (this.lastScan = this.scanf(bitCount === 32 ? '%d' : '%lld', line)).values[0]
+    );
+  }
+
   fscanf(file: Pointer, format: string, line: number): ScanResult {
     const buffer = this.getBuffer(file, line);
     const result = scanFormatted(buffer, parseCached(this.scanfFormats, format, parseScanfFormat));
@@ -125,7 +140,8 @@ export class Stdio {
   }
 
   readByte(file: Pointer, line: number): number {
-    return this.getBuffer(file, line).readByte();
+    const isPlain = file === this.stdin && this.standardStreams.isSynchronized;
+    return (isPlain ? this.stdinInput.buffer : this.getBuffer(file, line)).readByte();
   }
 
   unreadByte(code: number, file: Pointer, line: number): number {
@@ -191,9 +207,8 @@ export class Stdio {
 
   private getBuffer(file: Pointer, line: number): InputBuffer {
     if (file !== this.stdin) return getStream(file, line).input.buffer;
-    const { standardStreams } = this;
-    if (!standardStreams.isSynchronized)
-      standardStreams.claimInput(standardStreams.stdin.input, line);
-    return standardStreams.stdin.input.buffer;
+    const { standardStreams, stdinInput } = this;
+    if (!standardStreams.isSynchronized) standardStreams.claimInput(stdinInput, line);
+    return stdinInput.buffer;
   }
 }

@@ -61,25 +61,28 @@ export function isTypedStorage(storage: object): storage is TypedStorage {
   return ArrayBuffer.isView(storage);
 }
 
-const MAX_CACHED_LENGTH = 64;
-
-/** `emptyArrays[length]` holds only `undefined`, and is never changed. */
-const emptyArrays: Value[][] = [];
-
-/** Returns a copy of `values` with `count` further slots that hold `undefined`. */
-export function extendArray(values: Value[], count: number): Value[] {
-  return values.concat(
-    count > MAX_CACHED_LENGTH
-      ? createFilledArray(count, undefined)
-      : (emptyArrays[count] ??= createFilledArray(count, undefined))
-  );
-}
-
 /** A long array is joined from chunks in one step, which leaves no large garbage behind. */
 const CHUNK_LENGTH = 16384;
 
-/** Doubling with `concat` copies natively, several times faster on Hermes than `fill`. */
+const MAX_TEMPLATE_LENGTH = 64;
+
+/** Short arrays of `undefined` and of zero, by length. They are only ever copied. */
+const emptyTemplates: Value[][] = [];
+const zeroTemplates: Value[][] = [];
+
 export function createFilledArray(length: number, value: Value): Value[] {
+  const templates = value === undefined ? emptyTemplates : Object.is(value, 0) && zeroTemplates;
+  if (!templates || length > MAX_TEMPLATE_LENGTH) return repeatValue(length, value);
+  return (templates[length] ??= repeatValue(length, value)).concat();
+}
+
+/** Returns a copy of `values` with `count` further slots that hold `undefined`. */
+export function extendArray(values: Value[], count: number): Value[] {
+  return values.concat(emptyTemplates[count] ?? createFilledArray(count, undefined));
+}
+
+/** Doubling with `concat` copies natively, several times faster on Hermes than `fill`. */
+function repeatValue(length: number, value: Value): Value[] {
   if (length <= 2) return length === 0 ? [] : length === 1 ? [value] : [value, value];
   if (length > CHUNK_LENGTH * 2) {
     const chunks = createFilledArray(

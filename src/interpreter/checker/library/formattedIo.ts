@@ -2,7 +2,12 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { NameNode } from '../../parser/ast';
-import { parsePrintfFormat, parseScanfFormat, type FormatArgumentType } from '../../runtime/io';
+import {
+  parsePrintfFormat,
+  parseScanfFormat,
+  type FormatArgumentType,
+  type ScanfFormat,
+} from '../../runtime/io';
 import {
   createConstant,
   createIntrinsic,
@@ -139,6 +144,7 @@ function listOperands(first: number, count: number): string {
 export const lowerPrintf: SpecialForm = (checker, values, line, name) => {
   const { leading, format, rest } = splitArguments(checker, name, values);
   const parsed = format.kind === 'bytes' ? parsePrintfFormat(format.bytes) : undefined;
+  if (parsed?.invalidDirectives.includes('%n')) rejectUnsupported(line, '`%n` in `printf`');
   const printed = rest.map(value => toValue(checker, value));
   if (parsed) warnAboutFormat(checker, parsed, printed, line, matchesPrintfDirective);
   const converted = printed.map((value, index) =>
@@ -164,12 +170,10 @@ function findScanTarget(checker: Checker, pointer: Expression): Expression | und
 function storeScannedValue(
   checker: Checker,
   pointer: Expression,
-  result: Expression,
-  index: number,
+  read: (type: Type) => Expression,
   expected: FormatArgumentType
 ) {
   const { line } = pointer;
-  const read = (type: Type) => createPureIntrinsic(`$0.values[${index}]`, type, line, [result]);
   const target = findScanTarget(checker, pointer);
   if (!target || !isArithmetic(target.type))
     return createIntrinsic('fail.scanTarget($line)', VOID, line, []);
@@ -209,6 +213,34 @@ function matchesScanfDirective(pointer: Expression, expected: FormatArgumentType
   );
 }
 
+/** A format of only `%d` and `%lld`, the usual one for large input, reads without a list of results. */
+function lowerIntegerScan(
+  checker: Checker,
+  format: ScanfFormat,
+  pointers: Expression[],
+  line: number
+): Expression | undefined {
+  const bitCounts = format.directives.map(item =>
+    item.kind === 'conversion' ? item.plainBitCount : 0
+  );
+  if (bitCounts.includes(0)) return undefined;
+  const scanFrom = (index: number): Expression => {
+    const count = createConstant(index, INT, line);
+    if (index === pointers.length) return count;
+    const effects: Expression[] = [];
+    const scan = createIntrinsic(`stdio.scanInteger(${bitCounts[index]},$line)`, OPAQUE, line, []);
+    const value = bindOnce(checker, scan, effects);
+    const read = (type: Type) => createPureIntrinsic('$0', type, line, [value]);
+    const store = storeScannedValue(checker, pointers[index], read, format.arguments[index].type);
+    const isRead = createPureIntrinsic('($0!==undefined)', BOOL, line, [value]);
+    const failure =
+      index > 0 ? count : createPureIntrinsic('stdio.lastScan.returnValue', INT, line, []);
+    const rest = createSequence([store], scanFrom(index + 1));
+    return createSequence(effects, createConditional(isRead, rest, failure));
+  };
+  return scanFrom(0);
+}
+
 export const lowerScanf: SpecialForm = (checker, values, line, name) => {
   const { leading, format, rest } = splitArguments(checker, name, values);
   if (format.kind !== 'bytes')
@@ -221,12 +253,16 @@ export const lowerScanf: SpecialForm = (checker, values, line, name) => {
   warnAboutFormat(checker, parsed, rest, line, matchesScanfDirective);
   const effects: Expression[] = [];
   const pointers = bindScanTargets(checker, rest, effects);
+  const isPlain = name.identifier === 'scanf' && rest.length === parsed.directives.length;
+  const plainScan = isPlain && lowerIntegerScan(checker, parsed, pointers, line);
+  if (plainScan) return createSequence(effects, plainScan);
   const operands = [...leading, format];
   const code = `stdio.${name.identifier}(${listOperands(0, operands.length).slice(1, -1)},$line)`;
   const result = bindOnce(checker, createIntrinsic(code, OPAQUE, line, operands), effects);
   pointers.slice(0, parsed.arguments.length).forEach((pointer, index) => {
     const isRead = createPureIntrinsic(`($0.values.length>${index})`, BOOL, line, [result]);
-    const store = storeScannedValue(checker, pointer, result, index, parsed.arguments[index].type);
+    const read = (type: Type) => createPureIntrinsic(`$0.values[${index}]`, type, line, [result]);
+    const store = storeScannedValue(checker, pointer, read, parsed.arguments[index].type);
     effects.push(
       createConditional(
         isRead,

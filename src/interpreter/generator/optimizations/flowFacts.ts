@@ -138,8 +138,11 @@ export class FlowFacts {
       case 'expression':
       case 'return':
         return statement.value ? this.visitEffect(statement.value, facts) : facts;
-      case 'block':
-        return statement.body.reduce((known, child) => this.visitStatement(child, known), facts);
+      case 'block': {
+        let known = facts;
+        for (const child of statement.body) known = this.visitStatement(child, known);
+        return known;
+      }
       case 'if':
         return this.visitIf(statement, facts);
       case 'loop':
@@ -217,10 +220,10 @@ export class FlowFacts {
     const isBranching = node.kind === 'logical' || node.kind === 'conditional';
     const children =
       node.kind === 'lambda' ? node.closure.captures.map(item => item.value) : operands;
-    children.forEach((child, index) => {
+    for (let index = 0; index < children.length; index++) {
       const truth = index === 1 && !(node.kind === 'logical' && node.operator === '||');
       const known = isBranching && index > 0 ? assume(operands[0], truth, facts) : facts;
-      this.noteReads(child, known, writers, enclosing);
-    });
+      this.noteReads(children[index], known, writers, enclosing);
+    }
   }
 }

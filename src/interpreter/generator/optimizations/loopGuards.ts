@@ -32,6 +32,13 @@ function containsJump(statement: Statement): boolean {
   return hasJump;
 }
 
+/** True for a test of stored values only, as in `a[i] == b[j]`, which keeps no index in range. */
+function testsOnlyElements(condition: Expression): boolean {
+  if (condition.kind === 'element' || isVectorSubscript(condition) || isStringSubscript(condition))
+    return true;
+  return condition.kind !== 'variable' && condition.operands.every(testsOnlyElements);
+}
+
 export class LoopGuard {
   /** Evaluated in order. Each is a condition, and some also assign a hoisted value. */
   readonly tests = new Set<string>();
@@ -76,6 +83,7 @@ export class LoopGuard {
     if (condition.kind === 'logical' && condition.operator === '&&' && !isNegated) {
       return this.narrow(this.narrow(span, operands[0]), operands[1]);
     }
+    if (testsOnlyElements(condition)) return span;
     const uncertain = { ...span, isCertain: false };
     if (condition.kind !== 'comparison' || !(condition.operator in FLIPPED_COMPARISONS))
       return uncertain;

@@ -6,7 +6,8 @@ import { CHARACTERS } from '../io';
 import type { Memory } from '../memory';
 import { extendArray, type Pointer, type Value } from '../storage';
 import { checkPosition, convertToText } from '../strings';
-import { swapContents } from './sequence';
+
+type Contents = Pick<ByteString, 'text' | 'data' | 'size' | 'capacity' | 'isPinned'>;
 
 /** Shared by every string that has only its text, so nothing is ever stored in it. */
 const NO_DATA: Value[] = [];
@@ -70,10 +71,10 @@ export class ByteString implements Container {
   }
 
   pin(): Value[] {
+    if (!this.isPinned) this.getWritableData();
     this.isPinned = true;
-    this.getWritableData();
     // A pointer may be read as a C string.
-    this.ensureCapacity(this.size + 1);
+    if (this.size >= this.capacity) this.ensureCapacity(this.size + 1);
     this.data[this.size] = 0;
     return this.data;
   }
@@ -150,12 +151,22 @@ export class ByteString implements Container {
   }
 
   swap(other: this): void {
-    swapContents(this, other);
+    const { text, data, size, capacity, isPinned } = this;
+    this.takeContents(other);
+    other.takeContents({ text, data, size, capacity, isPinned });
   }
 
   measure(census: Census): void {
     if (this.size > INLINE_CAPACITY) census.bytes += this.size;
     census.hostBytes += 32 + (this.text?.length ?? 0) + this.capacity * HOST_SLOT_BYTES;
+  }
+
+  private takeContents(source: Contents): void {
+    this.text = source.text;
+    this.data = source.data;
+    this.size = source.size;
+    this.capacity = source.capacity;
+    this.isPinned = source.isPinned;
   }
 
   private buildData(): void {

@@ -54,11 +54,13 @@ export class SortedContainer implements Container {
   settle(): void {
     const { unlinkedNodes, tree } = this;
     if (unlinkedNodes.length === 0) return;
-    this.unlinkedNodes = [];
-    for (const node of unlinkedNodes) {
-      this.keyTraits.memory.deadline.spend(20, 0);
+    const { deadline } = this.keyTraits.memory;
+    for (let index = 0; index < unlinkedNodes.length; index++) {
+      const node = unlinkedNodes[index];
+      deadline.spend(20, 0);
       if (node.value !== undefined) tree.insertBefore(node, tree.findUpperBound(node.key));
     }
+    unlinkedNodes.length = 0;
   }
 
   getFirst(): ListNode {

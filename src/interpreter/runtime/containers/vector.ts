@@ -9,6 +9,7 @@ import {
   type Pointer,
   type Storage,
   type Traits,
+  type TypedStorage,
   type Value,
 } from '../storage';
 import { checkLength, Sequence } from './sequence';
@@ -101,14 +102,21 @@ export class Vector extends Sequence {
       isTyped && traits.TypedArray
         ? new traits.TypedArray(count)
         : createFilledArray(count, element);
-    if (isTypedStorage(storage) && !Object.is(element, 0)) storage.fill(Number(element));
-    this.adoptStorage(storage);
+    if (isTyped && !Object.is(element, 0)) (storage as TypedStorage).fill(Number(element));
+    this.data = storage;
+    this.size = this.capacity = count;
   }
 
   override assignCopies(count: number, value: Value, line: number): this {
     // Refilling in bulk is much quicker than element by element, and no iterator survives it.
-    if (!this.traits.isObject && count >= this.capacity) this.adoptStorage(NO_STORAGE);
-    return super.assignCopies(count, value, line);
+    if (this.traits.isObject || count < this.capacity) {
+      this.clear();
+    } else {
+      this.data = NO_STORAGE;
+      this.size = this.capacity = 0;
+    }
+    this.resize(count, value, line);
+    return this;
   }
 
   override assign(source: this): this {
@@ -143,7 +151,7 @@ export class Vector extends Sequence {
   }
 
   adoptStorage(storage: Storage): this {
-    if (storage.lazyTraits) {
+    if (this.traits.isObject && storage.lazyTraits) {
       checkSpan({ storage, index: 0 }, storage.length, 0);
       storage.lazyTraits = undefined;
     }

@@ -65,7 +65,7 @@ export class InputBuffer {
   /** Consumes and returns up to `maxLength` bytes, stopping before whitespace. */
   readWord(maxLength: number): string {
     const { bytes, position: start } = this;
-    const limit = Math.min(bytes.length, start + maxLength);
+    const limit = start + maxLength < bytes.length ? start + maxLength : bytes.length;
     let end = start;
     for (; end < limit; end++) {
       const code = bytes.charCodeAt(end);

@@ -127,6 +127,15 @@ export class InputStream {
     return this.buffer.readByte();
   }
 
+  /** `read(array, count)`: returns the bytes to store. */
+  readBlock(count: number): string {
+    if (!this.beginUnformattedRead()) return '';
+    const bytes = this.buffer.readBytes(count);
+    this.lastReadCount = bytes.length;
+    if (bytes.length < count) this.requireInput();
+    return bytes;
+  }
+
   /** `peek()`. */
   peekByte(): number {
     if (!this.beginUnformattedRead()) return EOF;
