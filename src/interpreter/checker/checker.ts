@@ -67,7 +67,7 @@ export class CheckerState {
   readonly staticMemberDeclarations: Statement[] = [];
   /** Checks that need the whole program, such as whether a called function has a body. */
   readonly finalChecks: (() => void)[] = [];
-  /** Checks the body of a class template's member function, which happens only if it is used. */
+  /** Checks a template's body that is needed only if it is used, or that comes later. */
   readonly lazyBodies = new Map<FunctionSymbol, () => void>();
   /** The functions that were used before they had a body. */
   readonly requestedBodies: FunctionSymbol[] = [];

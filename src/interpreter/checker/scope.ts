@@ -1,6 +1,7 @@
 import {
   type Access,
   type ClassTemplateNode,
+  type DeclarationNode,
   type ExpressionNode,
   type FunctionNode,
   type TemplateNode,
@@ -25,6 +26,8 @@ export type FunctionTemplate = {
   scope: Scope;
   /** True for the library's own templates, which are instantiated for each calling line. */
   isSynthetic: boolean;
+  /** Present when `node` has no body, and a later declaration does. */
+  definition?: FunctionNode;
   /** Present for a member template. */
   access?: Access;
   instances: Map<string, Overload>;
@@ -38,8 +41,8 @@ export type ClassTemplate = {
   node: ClassTemplateNode;
   scope: Scope;
   instances: Map<string, ClassInstance>;
-  /** The member functions that are defined outside the class. */
-  memberDefinitions: FunctionNode[];
+  /** The members that are defined outside the class. */
+  memberDefinitions: DeclarationNode[];
 };
 
 export type FunctionSet = {

@@ -78,7 +78,7 @@ export const HANDLE_CLASSES: LibraryClasses = {
   ostream_iterator: {
     size: 16,
     header: 'iterator',
-    parameters: ['T'],
+    parameters: ['T', 'Container?'],
     members: {
       ...STATIONARY,
       'Self create(ostream&, text?) const': '({stream:$1,delimiter:$2??""})',

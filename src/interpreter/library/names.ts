@@ -39,7 +39,9 @@ function indexLibraryNames(): Map<string, LibraryName> {
       header && add(name, parameters ? 'typeTemplate' : 'type', header)
   );
   TYPE_ALIASES.forEach(({ header }, name) => add(name, 'type', header));
-  PRELUDE_CLASSES.forEach(({ header }, name) => add(name, 'type', header));
+  PRELUDE_CLASSES.forEach(({ header, source }, name) =>
+    add(name, source.startsWith('template') ? 'typeTemplate' : 'type', header)
+  );
   const checkerTemplates = {
     pair: 'utility',
     tuple: 'tuple',

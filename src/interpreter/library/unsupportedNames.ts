@@ -3,13 +3,13 @@
 const TYPE_NAMES = new Set(
   `__gnu_cxx __gnu_pbds allocator any atomic auto_ptr back_insert_iterator bad_cast bad_exception
   basic_istream basic_ostream basic_string bernoulli_distribution binary_function char_traits
-  chrono complex condition_variable default_random_engine div_t enable_if filebuf forward_list
+  chrono complex condition_variable div_t enable_if filebuf forward_list
   future hash insert_iterator intptr_t ios_base_failure is_integral is_same istream_iterator
-  istreambuf_iterator iterator_traits locale lock_guard logical_and logical_or make_shared
-  make_unique minstd_rand mutex negate normal_distribution nullptr_t optional
+  istreambuf_iterator iterator_traits locale lock_guard make_shared
+  make_unique minstd_rand mutex normal_distribution nullptr_t optional
   ostreambuf_iterator ranges ratio regex remove_reference reverse_iterator shared_ptr smatch
   span streambuf string_view system_error this_thread thread tm tr1 type_info u16string
-  u32string uintptr_t unary_function uniform_int_distribution uniform_real_distribution
+  u32string uintptr_t unary_function uniform_real_distribution
   unique_lock unique_ptr va_list valarray variant views weak_ptr wstring`.split(/\s+/)
 );
 

@@ -198,6 +198,15 @@ export type ClassTemplateNode = {
   definition: ClassNode;
 };
 
+/** `template <class T> void Stack<T>::push(T value) { … }`, or a static variable likewise. */
+export type TemplateMemberNode = {
+  kind: 'templateMember';
+  line: number;
+  className: string;
+  parameters: TemplateParameterNode[];
+  member: DeclarationNode;
+};
+
 export type DeclarationNode =
   | VariablesNode
   | FunctionNode
@@ -205,6 +214,7 @@ export type DeclarationNode =
   | TemplateNode
   | AliasTemplateNode
   | ClassTemplateNode
+  | TemplateMemberNode
   | { kind: 'group'; line: number; declarations: DeclarationNode[] }
   | { kind: 'namespace'; line: number; name?: string; declarations: DeclarationNode[] }
   | { kind: 'using'; line: number; name: NameNode; isNamespace: boolean }

@@ -43,6 +43,13 @@ function declareClassTemplateName(parser: Parser): void {
   parser.declareName(text, 'typeTemplate');
 }
 
+/** Returns the `Stack` of a declaration of `Stack<T>::member`. */
+function findOwnerName(declaration: DeclarationNode): string | undefined {
+  if (declaration.kind === 'function') return declaration.name.qualifiers[0]?.identifier;
+  if (declaration.kind !== 'variables') return undefined;
+  return declaration.declarators[0]?.name.qualifiers[0]?.identifier;
+}
+
 /** template: 'template' '<' template-parameter,+ '>' (function | class | 'using' identifier '=' type-id ';') */
 export function parseTemplate(
   parser: Parser,
@@ -81,10 +88,16 @@ export function parseTemplate(
       return { kind: 'classTemplate', line, name: definition.name, parameters, definition };
     }
   }
-  if (declaration.kind !== 'function' || (isVariadic && declaration.type.parameters.length === 0)) {
+  const owner = findOwnerName(declaration);
+  if (owner && !isVariadic)
+    return { kind: 'templateMember', line, className: owner, parameters, member: declaration };
+  if (
+    declaration.kind !== 'function' ||
+    owner ||
+    (isVariadic && declaration.type.parameters.length === 0)
+  ) {
     return rejectUnsupported(line, 'this kind of template');
   }
-  if (declaration.name.qualifiers.length === 0)
-    parser.declareName(declaration.name.identifier, 'template');
+  parser.declareName(declaration.name.identifier, 'template');
   return { kind: 'template', line, parameters, isVariadic, function: declaration };
 }

@@ -36,3 +36,22 @@ export function computeLogarithm(value: number): number {
   const headError = scaledExponent - head + 2 * high;
   return head + (headError + exponent * LN2_LOW + 2 * low + 2 * ratio * series);
 }
+
+/** The largest whole `n` with 2^n <= `value`. */
+export function getBinaryExponent(value: number): number {
+  const nearest = Math.round(Math.log2(value));
+  return 2 ** nearest > value ? nearest - 1 : nearest;
+}
+
+/** log10(2), split like ln 2. */
+const LOG10_2_HIGH = 0.30102999566361177;
+const LOG10_2_LOW = 3.694239077158931e-13;
+
+/** Rounds at the same steps as glibc's, which decides `(int)log10(n)` just below a power of ten. */
+export function computeDecimalLogarithm(value: number): number {
+  if (!(value > 1e-300 && value < 1e300)) return Math.log10(value);
+  const floorExponent = getBinaryExponent(value);
+  const exponent = floorExponent < 0 ? floorExponent + 1 : floorExponent;
+  const tail = exponent * LOG10_2_LOW + Math.LOG10E * computeLogarithm(value / 2 ** exponent);
+  return tail + exponent * LOG10_2_HIGH;
+}

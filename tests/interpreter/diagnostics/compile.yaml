@@ -1628,3 +1628,15 @@
       Holder<int> number = {7};
       cout << number.getLength();
     }
+
+- name: misspelt keyword before a second syntax error
+  line: 2
+  mentions: ["`namespace`"]
+  source: |
+    #include <iostream>
+    using namspace std;
+    int main() {
+        int n = 1;
+        n++;
+        cout << (n;
+    }

@@ -2,6 +2,7 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import type { NameNode, TemplateArgumentNode, TemplateParameterNode } from '../../parser/ast';
+import { rewriteTree } from '../../parser/rewrite';
 import { createConstant } from '../../typedTree/expressions';
 import { byValue, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
@@ -80,4 +81,17 @@ export function getBindingKey({ node }: Template, bindings: Bindings): string {
     .map(({ name }) => bindings.get(name))
     .map(value => (typeof value === 'object' ? value.key : value))
     .join();
+}
+
+/** A later declaration may name the `parameters` of the first one differently. */
+export function renameParameters<Node extends Template['node']>(
+  node: Node,
+  parameters: TemplateParameterNode[]
+): Node {
+  if (node.parameters.length !== parameters.length)
+    reject(node.line, messages.redeclaration('template'));
+  const names = new Map<unknown, string>(
+    node.parameters.map(({ name }, index) => [name, parameters[index].name])
+  );
+  return rewriteTree(node, (key, child) => (key === 'identifier' && names.get(child)) || child);
 }

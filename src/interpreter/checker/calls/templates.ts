@@ -199,7 +199,10 @@ function instantiate(
   }
   overload.symbol.isSynthetic = template.isSynthetic;
   template.instances.set(instanceKey, overload);
-  if (node.body) checkFunctionBody(checker, overload.symbol, node, scope);
+  const checkBody = () =>
+    checkFunctionBody(checker, overload.symbol, template.definition ?? node, scope);
+  if (node.body) checkBody();
+  else checker.lazyBodies.set(overload.symbol, checkBody);
   checker.instantiationDepth--;
   return overload;
 }

@@ -2,15 +2,23 @@
 import { messages } from '../../diagnostics/catalogue';
 import { reject, rejectUnsupported } from '../../diagnostics/programError';
 import { MAX_INSTANTIATION_DEPTH } from '../../limits';
-import type { ClassTemplateNode, FunctionNode, NameNode, TemplateNode } from '../../parser/ast';
-import { rewriteTree } from '../../parser/rewrite';
+import type {
+  ClassTemplateNode,
+  DeclarationNode,
+  NameNode,
+  TemplateMemberNode,
+} from '../../parser/ast';
 import type { ClassType } from '../../typedTree/symbols';
-import { bindTypeArguments, createBindingScope, getBindingKey } from '../calls/templateBindings';
+import {
+  bindTypeArguments,
+  createBindingScope,
+  getBindingKey,
+  renameParameters,
+} from '../calls/templateBindings';
 import { createFunctionContext, type Checker } from '../checker';
 import { declareEntity, declareTag } from '../names';
 import type { ClassInstance, ClassTemplate, Scope } from '../scope';
 import { createClass } from './classTypes';
-import { declareFunction } from './functions';
 
 /** Member functions can request ever new instances without nesting them. */
 const MAX_INSTANCE_COUNT = 100;
@@ -29,9 +37,14 @@ function requestImplicitMembers(checker: Checker, type: ClassType): void {
     if (symbol) checker.requestedBodies.push(symbol);
 }
 
-function defineMembers(checker: Checker, instance: ClassInstance, members: FunctionNode[]): void {
+function defineMembers(
+  checker: Checker,
+  instance: ClassInstance,
+  members: DeclarationNode[]
+): void {
   checkAtTopLevel(checker, instance.scope, () => {
-    for (const member of members) declareFunction(checker, member);
+    const statements = checker.checkDeclarations(members);
+    checker.staticMemberDeclarations.push(...statements);
   });
   requestImplicitMembers(checker, instance.type);
 }
@@ -71,20 +84,6 @@ export function instantiateClassTemplate(
   return type;
 }
 
-/** A later declaration may name the parameters differently from the first. */
-function renameParameters<Node extends ClassTemplateNode | TemplateNode>(
-  node: Node,
-  template: ClassTemplate
-): Node {
-  const { parameters } = template.node;
-  if (node.parameters.length !== parameters.length)
-    reject(node.line, messages.redeclaration(template.node.name));
-  const names = new Map<unknown, string>(
-    node.parameters.map(({ name }, index) => [name, parameters[index].name])
-  );
-  return rewriteTree(node, (key, child) => (key === 'identifier' && names.get(child)) || child);
-}
-
 export function declareClassTemplate(checker: Checker, node: ClassTemplateNode): void {
   const { name, line } = node;
   const { scope } = checker;
@@ -100,19 +99,20 @@ export function declareClassTemplate(checker: Checker, node: ClassTemplateNode):
     declareEntity(checker, name, entity, line);
   } else if (node.definition.members) {
     if (existing.node.definition.members) reject(line, messages.redefinition(name));
-    existing.node = { ...existing.node, definition: renameParameters(node, existing).definition };
+    existing.node = {
+      ...existing.node,
+      definition: renameParameters(node, existing.node.parameters).definition,
+    };
     for (const instance of [...existing.instances.values()])
       defineInstance(checker, existing, instance);
   }
 }
 
-/** `template <class T> void Stack<T>::push(T value) { … }` */
-export function defineTemplateMember(checker: Checker, node: TemplateNode): void {
-  const [owner] = node.function.name.qualifiers;
-  const template = checker.scope.find(owner.identifier)?.entity;
+export function defineTemplateMember(checker: Checker, node: TemplateMemberNode): void {
+  const template = checker.scope.find(node.className)?.entity;
   if (template?.kind !== 'classTemplate')
     rejectUnsupported(node.line, 'a template declared apart from its body');
-  const member = renameParameters(node, template).function;
+  const { member } = renameParameters(node, template.node.parameters);
   template.memberDefinitions.push(member);
   for (const instance of [...template.instances.values()])
     defineMembers(checker, instance, [member]);

@@ -18,12 +18,12 @@ import { checkDeclaration } from './declarations';
 import {
   createOverload,
   declareFunction,
-  declareTemplate,
   defineFunction,
   hasSameSignature,
   listOverloads,
   resolveParameterTypes,
 } from './functions';
+import { declareTemplate } from './functionTemplates';
 import { declareSpecialMembers } from './specialMembers';
 import { declareVariables, listInitializerNodes } from './variables';
 

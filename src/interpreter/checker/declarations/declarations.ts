@@ -13,7 +13,8 @@ import {
 import { Scope } from '../scope';
 import { declareBinding } from './bindings';
 import { declareClassTemplate, defineTemplateMember } from './classTemplates';
-import { declareFunction, declareTemplate } from './functions';
+import { declareFunction } from './functions';
+import { declareTemplate } from './functionTemplates';
 import { declareVariables } from './variables';
 
 function checkUsing(
@@ -73,8 +74,10 @@ export function checkDeclaration(checker: Checker, node: DeclarationNode): State
       declareFunction(checker, node);
       return [];
     case 'template':
-      if (node.function.name.qualifiers.length > 0) defineTemplateMember(checker, node);
-      else declareTemplate(checker, node);
+      declareTemplate(checker, node);
+      return [];
+    case 'templateMember':
+      defineTemplateMember(checker, node);
       return [];
     case 'classTemplate':
       declareClassTemplate(checker, node);

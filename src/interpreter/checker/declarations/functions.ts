@@ -1,12 +1,6 @@
 import { messages } from '../../diagnostics/catalogue';
-import { reject, rejectUnsupported } from '../../diagnostics/programError';
-import type {
-  Access,
-  FunctionNode,
-  FunctionTypeNode,
-  TemplateNode,
-  TypeNode,
-} from '../../parser/ast';
+import { reject } from '../../diagnostics/programError';
+import type { Access, FunctionNode, FunctionTypeNode, TypeNode } from '../../parser/ast';
 import type { FunctionSymbol } from '../../typedTree/symbols';
 import {
   byValue,
@@ -129,7 +123,7 @@ export function listOverloads(
 }
 
 /** Operators are found by their operands' types, and prototypes in a block name global functions. */
-function getDeclaringScope(checker: Checker, node: FunctionNode): Scope {
+export function getDeclaringScope(checker: Checker, node: FunctionNode): Scope {
   const isGlobal =
     /^operator\W/.test(node.name.identifier) ||
     node.specifiers.includes('friend') ||
@@ -168,25 +162,4 @@ export function declareFunction(checker: Checker, node: FunctionNode): void {
   if (!existing) overloads.push(declared);
   else if (declared.defaultValues.some(Boolean)) existing.defaultValues = declared.defaultValues;
   defineFunction(checker, (existing ?? declared).symbol, node, scope);
-}
-
-/** `access` is given for a member template. */
-export function declareTemplate(checker: Checker, node: TemplateNode, access?: Access): void {
-  const { name, body, line } = node.function;
-  if (node.function.role !== 'ordinary')
-    rejectUnsupported(line, 'a constructor or conversion template');
-  if (!body) rejectUnsupported(line, 'a template declared apart from its body');
-  const functions = getFunctionSet(
-    checker,
-    access ? checker.scope : getDeclaringScope(checker, node.function),
-    name.identifier,
-    line
-  );
-  functions.templates.push({
-    node,
-    scope: checker.scope,
-    isSynthetic: false,
-    access,
-    instances: new Map(),
-  });
 }

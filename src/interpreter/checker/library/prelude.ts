@@ -5,12 +5,12 @@ import { parseProgram } from '../../parser/parseProgram';
 import { rewriteTree } from '../../parser/rewrite';
 import { createExpression, createIntrinsic, type Expression } from '../../typedTree/expressions';
 import { createEffect, type Statement } from '../../typedTree/statements';
-import { byValue, OPAQUE, TEXT, VOID, type Type } from '../../typedTree/types';
+import { byValue, OPAQUE, TEXT, VOID } from '../../typedTree/types';
 import { callFunction, listFunctionCandidates, matchFunction } from '../calls/functionCalls';
 import { rejectCall } from '../calls/overloads';
 import { synthesizeBody } from '../calls/synthesizedBodies';
 import { createFunctionContext, type Checker } from '../checker';
-import type { FunctionSet } from '../scope';
+import { type Entity, type FunctionSet } from '../scope';
 import { createTraits } from '../values';
 import { createString, createText } from './conversions';
 
@@ -57,10 +57,11 @@ export function callPreludeFunction(
   );
 }
 
-export function findPreludeClass(checker: Checker, name: string, line: number): Type | undefined {
+/** Declares the class or class template `name` in the library's scope, if the prelude has it. */
+export function loadPreludeClass(checker: Checker, name: string, line: number): Entity | undefined {
   const { libraryScope, entry, deferredBodies } = checker;
   const source = PRELUDE_CLASSES.get(name)?.source;
-  if (source && !libraryScope.tags.has(name)) {
+  if (source && !libraryScope.entities.has(name)) {
     checker.deferredBodies = undefined;
     checker.checkInContext(createFunctionContext(entry), () =>
       checker.checkInScope(libraryScope, () =>
@@ -69,14 +70,15 @@ export function findPreludeClass(checker: Checker, name: string, line: number): 
     );
     checker.deferredBodies = deferredBodies;
   }
-  return libraryScope.tags.get(name)?.type;
+  return libraryScope.entities.get(name);
 }
 
 /** Tells the runtime how to build the exceptions that `at` and `stoi` throw, for a handler to catch. */
 export function registerLibraryExceptions(checker: Checker, line: number): Statement[] {
   return RUNTIME_EXCEPTION_NAMES.flatMap(name => {
-    const type = findPreludeClass(checker, name, line);
-    if (!type) return [];
+    const entity = loadPreludeClass(checker, name, line);
+    if (entity?.kind !== 'type') return [];
+    const { type } = entity.type;
     const symbol = checker.createFunction('', line, byValue(type), [byValue(TEXT)]);
     checker.functions.push(symbol);
     synthesizeBody(checker, symbol, ([text]) =>

@@ -14,9 +14,10 @@ import {
   type Type,
 } from '../../typedTree/types';
 import type { Checker } from '../checker';
+import { instantiateClassTemplate } from '../declarations/classTemplates';
 import { requireLibraryName } from '../names';
 import { createContainerOrdering } from './orderings';
-import { findPreludeClass } from './prelude';
+import { loadPreludeClass } from './prelude';
 import { getTupleType } from './tuples';
 import { resolveTypeWord } from './typeWords';
 
@@ -175,5 +176,7 @@ export function resolveLibraryType(checker: Checker, name: NameNode): Type {
   }
   if (identifier === 'pair' || identifier === 'function')
     reject(line, messages.missingTemplateArguments(identifier));
-  return findPreludeClass(checker, identifier, line) ?? reject(line, messages.notType(identifier));
+  const entity = loadPreludeClass(checker, identifier, line);
+  if (entity?.kind === 'classTemplate') return instantiateClassTemplate(checker, entity, name);
+  return entity?.kind === 'type' ? entity.type.type : reject(line, messages.notType(identifier));
 }

@@ -64,12 +64,29 @@ const EXCEPTION_SOURCES = {
   underflow_error: deriveException('underflow_error', 'runtime_error'),
 };
 
+function defineFunctionObject(
+  name: string,
+  result: string,
+  parameters: string,
+  value: string
+): string {
+  return `template <class T> struct ${name} { ${result} operator()(${parameters}) const { return ${value}; } };`;
+}
+
+const FUNCTION_OBJECT_SOURCES = {
+  negate: defineFunctionObject('negate', 'T', 'const T& a', '-a'),
+  logical_not: defineFunctionObject('logical_not', 'bool', 'const T& a', '!a'),
+  logical_and: defineFunctionObject('logical_and', 'bool', 'const T& a, const T& b', 'a && b'),
+  logical_or: defineFunctionObject('logical_or', 'bool', 'const T& a, const T& b', 'a || b'),
+};
+
 function describeClasses(header: string, sources: Record<string, string>) {
   return Object.entries(sources).map(([name, source]) => [name, { header, source }] as const);
 }
 
 export const PRELUDE_CLASSES: ReadonlyMap<string, PreludeEntry> = new Map([
   ...describeClasses('stdexcept', EXCEPTION_SOURCES),
+  ...describeClasses('function objects', FUNCTION_OBJECT_SOURCES),
   ...describeClasses('random', RANDOM_SOURCES),
 ]);
 

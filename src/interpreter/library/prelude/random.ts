@@ -1,4 +1,4 @@
-/** The engines of `<random>`, which give libstdc++'s numbers for a seed. */
+/** The parts of `<random>` that programs use. They give libstdc++'s numbers for a seed. */
 
 type TwisterParameters = {
   word: string;
@@ -55,6 +55,21 @@ export const RANDOM_SOURCES = {
     tempering: `x ^= x >> 29 & 0x5555555555555555; x ^= x << 17 & 0x71d67fffeda60000;
       x ^= x << 37 & 0xfff7eee000000000; x ^= x >> 43;`,
   }),
+  default_random_engine: `class default_random_engine {
+    unsigned long state;
+  public:
+    explicit default_random_engine(unsigned long value = 1) { seed(value); }
+    void seed(unsigned long value) { state = value % 2147483647 ? value % 2147483647 : 1; }
+    static unsigned long min() { return 1; }
+    static unsigned long max() { return 2147483646; }
+    unsigned long operator()() { return state = state * 16807 % 2147483647; }
+  };`,
+  uniform_int_distribution: `template <class T = int> class uniform_int_distribution {
+    T low, high;
+  public:
+    explicit uniform_int_distribution(T low = 0, T high = numeric_limits<T>::max()) : low(low), high(high) {}
+    template <class G> T operator()(G& engine) { return low + __drawUpTo(engine, (unsigned long)high - low); }
+  };`,
   random_device: `struct random_device {
     static unsigned min() { return 0; }
     static unsigned max() { return -1; }
