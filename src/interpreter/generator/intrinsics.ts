@@ -5,15 +5,27 @@ import { isObjectType } from '../typedTree/typeQueries';
 import { orderArguments } from './calls';
 import { isRepeatable, joinCode, type Emitter } from './emitter';
 import { createLocation, emitLocation, type Location } from './locations';
+import { addStreamFastPath } from './optimizations/inlineStreams';
 
 export type Intrinsic = ExpressionOf<'intrinsic'>;
 
-const PLACEHOLDER = /\$(\d+|line|t)\b/g;
+const PLACEHOLDER = /\$(\d+|line|name|t)\b/g;
 
 function countUses(code: string, operandCount: number): number[] {
   const counts = new Array<number>(operandCount).fill(0);
   for (const placeholder of code.match(/\$\d+/g) ?? []) counts[Number(placeholder.slice(1))]++;
   return counts;
+}
+
+/** What an error message calls the container, such as `grid[…]`. Empty if it has no name. */
+function describeContainer(container: Expression): string {
+  if (container.kind === 'variable') return container.variable.name;
+  if (container.kind === 'field') return container.field.name;
+  const isElement =
+    container.kind === 'element' ||
+    (container.kind === 'intrinsic' && container.template.subscriptOf);
+  const outer = isElement ? describeContainer(container.operands[0]) : '';
+  return outer && `${outer}[…]`;
 }
 
 /** Fills in `templates`, having stored in `setup` each operand that they cannot simply repeat. */
@@ -53,15 +65,17 @@ function expandTemplates(
   );
   const temporary = text.includes('$t') ? emitter.createTemporary() : '';
   emitter.frame.callsRuntime ||= !intrinsic.isPure || isObjectType(intrinsic.type);
-  return templates.map(code =>
-    code.replace(PLACEHOLDER, (_, name: string) =>
-      name === 'line' ? String(line) : name === 't' ? temporary : codes[Number(name)]
-    )
-  );
+  const fill = (_: string, name: string) => {
+    if (name === 'name') return emitter.emitErrorArgument(describeContainer(operands[0]));
+    return name === 'line' ? String(line) : name === 't' ? temporary : codes[Number(name)];
+  };
+  return templates.map(code => code.replace(PLACEHOLDER, fill));
 }
 
 export function emitIntrinsic(emitter: Emitter, intrinsic: Intrinsic): string {
-  const { code: template, property } = intrinsic.template;
+  const { code: plainTemplate, property } = intrinsic.template;
+  const isInLoop = emitter.frame.jumpTargets.continueLabel !== undefined && !emitter.traceMap;
+  const template = isInLoop ? addStreamFastPath(plainTemplate) : plainTemplate;
   const setup: string[] = [];
   const [code] = expandTemplates(emitter, intrinsic, [template], setup);
   const result = joinCode(setup, template.startsWith('new ') ? `(${code})` : code);

@@ -44,8 +44,8 @@ const VECTOR_ACCESS: OperationTable = {
   ...describeEnd('back', '$0.size-1'),
   'T& operator[](index) const': {
     subscriptOf: 'vector',
-    code: '($0.data[$1]??fail.index($1,$0.size,$line))',
-    slot: ['$0.data', '($1>=0&&$1<$0.size?$1:fail.index($1,$0.size,$line))'],
+    code: '($0.data[$1]??fail.index($1,$0.size,$line,$name))',
+    slot: ['$0.data', '($1>=0&&$1<$0.size?$1:fail.index($1,$0.size,$line,$name))'],
   },
   'T& at(index) const': {
     code: '$0.data[exceptions.checkIndex($1,$0.size,$line)]',
@@ -193,8 +193,8 @@ export const SEQUENCE_CLASSES: LibraryClasses = {
       ),
       ...pinSlots({
         'T& operator[](index) const': {
-          code: '($0.data[$0.head+$1]??fail.index($1,$0.size,$line))',
-          slot: ['$0.data', '($1>=0&&$1<$0.size?$0.head+$1:fail.index($1,$0.size,$line))'],
+          code: '($0.data[$0.head+$1]??fail.index($1,$0.size,$line,$name))',
+          slot: ['$0.data', '($1>=0&&$1<$0.size?$0.head+$1:fail.index($1,$0.size,$line,$name))'],
         },
         'T& at(index) const': {
           code: '$0.data[$0.head+exceptions.checkIndex($1,$0.size,$line)]',

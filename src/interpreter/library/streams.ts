@@ -21,7 +21,7 @@ const STATE: OperationTable = {
   'long precision() const': '$0.state.precision',
   'long precision(int)': '($t=$0.state.precision,$0.state.precision=$1,$t)',
   'long width() const': '$0.state.width',
-  'long width(int)': '($t=$0.state.width,$0.state.width=$1,$t)',
+  'long width(int)': '$0.state.setWidth($1)',
   'void fill(char)': '($0.state.fill=strings.fromChar($1))',
   'ostream* tie(ostream*)': '$0.tie($1)',
   'bool sync_with_stdio(bool?)': 'streams.setSynchronized($1)',

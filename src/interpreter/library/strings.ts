@@ -55,8 +55,8 @@ const STRING_MEMBERS: OperationTable = {
   'size_t length() const': '$0.size',
   'char& operator[](index) const': {
     ...describeCharacter(
-      '($0.data[$1]??$0.read($1,$line))',
-      '($1>=0&&$1<=$0.size?$1:fail.index($1,$0.size,$line))'
+      '($0.data[$1]??$0.read($1,$line,$name))',
+      '($1>=0&&$1<=$0.size?$1:fail.index($1,$0.size,$line,$name))'
     ),
     subscriptOf: 'string',
   },

@@ -12,7 +12,7 @@ import { nodes } from './containers/nodes';
 import { PriorityQueue } from './containers/priorityQueue';
 import { swapContents } from './containers/sequence';
 import { SortedContainer } from './containers/sortedContainer';
-import { createVector, Vector } from './containers/vector';
+import { createVector } from './containers/vector';
 import { CStrings } from './cstrings';
 import type { Deadline } from './deadline';
 import { destroyArray, Temporaries } from './destruction';
@@ -25,7 +25,7 @@ import {
   convertToOffset,
   createWideArithmetic,
 } from './integerArithmetic';
-import { decodeUtf8 } from './io';
+import { CHARACTERS, decodeUtf8 } from './io';
 import { math } from './math';
 import { Memory } from './memory';
 import { createNumbers } from './numbers';
@@ -51,6 +51,7 @@ const STATELESS_RUNTIME = {
   manipulators,
   swapContents,
   destroyArray,
+  characters: CHARACTERS,
   characterClasses: CHARACTER_CLASS_TABLE,
   integers: { convertInteger, convertToDouble, convertToOffset },
   typedArrays: {
@@ -69,7 +70,6 @@ const STATELESS_RUNTIME = {
   LinkedList,
   PriorityQueue,
   SortedContainer,
-  Vector,
 };
 
 /** Finds the number or text in a thrown value, for the message when nothing catches it. */
@@ -89,7 +89,7 @@ export function createRuntime(deadline: Deadline, standardStreams: StandardStrea
   const cstrings = new CStrings(memory);
   const streams = new Streams(memory, standardStreams);
   const exceptions = new Exceptions(value => describeThrownValue(value, cstrings));
-  const { cin, cout, cerr } = standardStreams;
+  const { cin, cout, cerr, outputBuffer } = standardStreams;
   return {
     ...STATELESS_RUNTIME,
     deadline,
@@ -99,6 +99,8 @@ export function createRuntime(deadline: Deadline, standardStreams: StandardStrea
     cin,
     cout,
     cerr,
+    outputBuffer,
+    stdinBatch: standardStreams.inputBuffer.integerBatch,
     int64: createWideArithmetic(64, true, memory),
     uint64: createWideArithmetic(64, false, memory),
     int128: createWideArithmetic(128, true, memory),

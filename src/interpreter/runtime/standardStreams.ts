@@ -35,6 +35,7 @@ export class StandardStreams {
     this.inputBuffer = createStdinBuffer(input);
     this.cin = new Stream(this.inputBuffer);
     this.stdin = new Stream(this.inputBuffer);
+    this.cin.state.isPlain = this.cout.state.isPlain = true;
   }
 
   /**
@@ -44,7 +45,7 @@ export class StandardStreams {
    */
   unsynchronize(): void {
     if (!this.isSynchronized || !this.mixesStdio) return;
-    this.isSynchronized = false;
+    this.isSynchronized = this.cin.state.isPlain = this.cout.state.isPlain = false;
     bufferOutput(this.cout, IOSTREAM_BUFFER_LENGTH);
     bufferOutput(this.stdout, STDIO_BUFFER_LENGTH);
     const { input } = this.cin;

@@ -118,9 +118,10 @@ export class Stdio {
 
   /** One `%d` or `%lld` of `scanf`. Returns undefined if the input holds no integer there. */
   scanInteger(bitCount: number, line: number): ScannedValue | undefined {
-    const buffer = this.getBuffer(this.stdin, line);
+    const { standardStreams, stdinInput } = this;
+    if (!standardStreams.isSynchronized) standardStreams.claimInput(stdinInput, line);
     return (
-      buffer.integerBatch.read(buffer, bitCount) ??
+      stdinInput.buffer.integerBatch.read(bitCount) ??
       (this.lastScan = this.scanf(bitCount === 32 ? '%d' : '%lld', line)).values[0]
     );
   }
@@ -140,8 +141,10 @@ export class Stdio {
   }
 
   readByte(file: Pointer, line: number): number {
-    const isPlain = file === this.stdin && this.standardStreams.isSynchronized;
-    return (isPlain ? this.stdinInput.buffer : this.getBuffer(file, line)).readByte();
+    const { buffer } = this.stdinInput;
+    const isReady =
+      file === this.stdin && this.standardStreams.isSynchronized && !buffer.integerBatch.isActive;
+    return (isReady ? buffer : this.getBuffer(file, line)).readByte();
   }
 
   unreadByte(code: number, file: Pointer, line: number): number {
@@ -206,9 +209,9 @@ export class Stdio {
   }
 
   private getBuffer(file: Pointer, line: number): InputBuffer {
-    if (file !== this.stdin) return getStream(file, line).input.buffer;
+    if (file !== this.stdin) return getStream(file, line).input.buffer.settle();
     const { standardStreams, stdinInput } = this;
     if (!standardStreams.isSynchronized) standardStreams.claimInput(stdinInput, line);
-    return stdinInput.buffer;
+    return stdinInput.buffer.settle();
   }
 }

@@ -43,7 +43,7 @@ export class Stream implements Container {
   }
 
   close(): this {
-    this.isOpen = false;
+    this.isOpen = this.state.isPlain = false;
     this.input.buffer = new InputBuffer('');
     this.output.sink = DISCARD;
     return this;
@@ -74,7 +74,7 @@ export const manipulators = {
   setWidth:
     (width: number): Manipulator =>
     ({ state }) =>
-      (state.width = width),
+      state.setWidth(width),
   setPrecision:
     (precision: number): Manipulator =>
     ({ state }) =>

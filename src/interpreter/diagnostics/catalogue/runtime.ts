@@ -33,7 +33,7 @@ export const RUNTIME_MESSAGES = {
 
   indexOutOfRange: (name: string, index: string, length: number) =>
     say(
-      `Index ${index} is out of range for ${name ? code(name) : 'this'}, which has ${count(length, 'element')}.`,
+      `Index ${index} is out of range for ${name ? code(name) : 'this container'}, which has ${count(length, 'element')}.`,
       describeIndices(length)
     ),
   pointerOutOfRange: (index: string, length: number) =>

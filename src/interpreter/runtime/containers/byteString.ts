@@ -51,9 +51,9 @@ export class ByteString implements Container {
   }
 
   /** Reads a character that is not in `data`. Building `data` pays off only after several reads. */
-  read(index: number, line: number): Value {
+  read(index: number, line: number, name?: string): Value {
     if (!(index >= 0 && index < this.size))
-      return index === this.size ? 0 : fail.index(index, this.size, line);
+      return index === this.size ? 0 : fail.index(index, this.size, line, name);
     if (this.text === null) return this.data[index];
     if (++this.detourCost > this.size / 2 + 16) this.buildData();
     return (this.text.charCodeAt(index) << 24) >> 24;

@@ -32,6 +32,7 @@ export class SortedContainer implements Container {
   private unlinkedNodes: TreeNode[] = [];
   private readonly hasTextKeys: boolean;
   private readonly isHashable: boolean;
+  private readonly nodeBytes: number;
 
   /** `valueTraits` is undefined for a set. */
   constructor(
@@ -44,6 +45,7 @@ export class SortedContainer implements Container {
     this.tree = new Treap(primitiveOrdering ?? ordering, this.end);
     this.hasTextKeys = primitiveOrdering !== undefined && primitiveOrdering !== ordering;
     this.isHashable = primitiveOrdering !== undefined && !isMulti;
+    this.nodeBytes = NODE_BYTES + keyTraits.size + (valueTraits?.size ?? 0);
   }
 
   setOrdering(ordering: Comparison): this {
@@ -175,17 +177,13 @@ export class SortedContainer implements Container {
   }
 
   measure(census: Census): void {
-    census.bytes += this.size * this.getNodeBytes();
+    census.bytes += this.size * this.nodeBytes;
     census.hostBytes += (this.size + 3) * HOST_NODE_BYTES;
     if (!this.keyTraits.isObject && !this.valueTraits?.isObject) return;
     const values = listNodes(this.end)
       .concat(this.unlinkedNodes)
       .map(node => node.value);
     census.visitStorage(values, values.length);
-  }
-
-  private getNodeBytes(): number {
-    return NODE_BYTES + this.keyTraits.size + (this.valueTraits?.size ?? 0);
   }
 
   private toKey(key: Value): Value {
@@ -200,7 +198,7 @@ export class SortedContainer implements Container {
   }
 
   private addNode(element: Value, key: Value): TreeNode {
-    this.keyTraits.memory.reserve(this.getNodeBytes(), HOST_NODE_BYTES);
+    this.keyTraits.memory.reserve(this.nodeBytes, HOST_NODE_BYTES);
     const node = createTreeNode(this, element, this.toKey(key));
     this.size++;
     if (!this.isHashable) {

@@ -15,7 +15,13 @@ export type { FormatArgumentType } from './formatArguments';
 export { createStdinBuffer, EOF, InputBuffer } from './inputBuffer';
 export { InputStream } from './inputStream';
 export type { IntegerBitCount, IntegerValue } from './integers';
-export { MAX_OUTPUT_BYTES, MAX_OUTPUT_LINES, OutputBuffer, type ByteSink } from './outputBuffer';
+export {
+  MAX_OUTPUT_BYTES,
+  MAX_OUTPUT_LINES,
+  OUTPUT_CHUNK_BYTES,
+  OutputBuffer,
+  type ByteSink,
+} from './outputBuffer';
 export { OutputStream } from './outputStream';
 export { formatPrintf, type PrintfArgument } from './printf';
 export { parsePrintfFormat, type PrintfFormat } from './printfFormat';

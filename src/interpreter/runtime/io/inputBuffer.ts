@@ -8,16 +8,24 @@ export function isWhitespace(code: number): boolean {
   return code === 32 || (code >= 9 && code <= 13);
 }
 
-/** A byte string and a read position. `cin`, `scanf` and `getchar` share the one for stdin. */
+/**
+ * A byte string and a read position. `cin`, `scanf` and `getchar` share the one for stdin. The
+ * position may be ahead by a batch of integers, so each other read begins with `settle`.
+ */
 export class InputBuffer {
   bytes: string;
   position = 0;
   /** True once a read has failed because no input was left. */
   hasRunOut = false;
-  readonly integerBatch = new IntegerBatch();
+  readonly integerBatch = new IntegerBatch(this);
 
   constructor(bytes: string) {
     this.bytes = bytes;
+  }
+
+  settle(): this {
+    if (this.integerBatch.isActive) this.integerBatch.release();
+    return this;
   }
 
   isAtEnd(): boolean {
@@ -45,7 +53,6 @@ export class InputBuffer {
     } else {
       this.bytes = byte + this.bytes.slice(this.position);
       this.position = 0;
-      this.integerBatch.reset();
     }
   }
 

@@ -36,7 +36,7 @@ export class InputStream {
     const { buffer, state } = this;
     const isPlain =
       isSigned && bitCount >= 32 && state.errorBits === 0 && state.flags === DEFAULT_FLAGS;
-    const plainValue = isPlain ? buffer.integerBatch.read(buffer, bitCount) : undefined;
+    const plainValue = isPlain ? buffer.integerBatch.read(bitCount) : undefined;
     if (plainValue !== undefined) return plainValue;
 
     if (!this.beginFormattedRead()) return currentValue;
@@ -163,24 +163,26 @@ export class InputStream {
     if (!this.beginUnformattedRead()) return;
     if (code !== undefined) this.buffer.unreadByte(code & 0xff);
     else if (this.buffer.position > 0) this.buffer.position--;
-    else this.state.errorBits |= FAIL_BIT;
+    else this.failWith(undefined);
   }
 
   /** `>> ws`. */
   skipWhitespace(): void {
     if (!this.state.isGood()) this.state.errorBits |= FAIL_BIT;
-    else if (!this.buffer.skipWhitespace()) this.state.errorBits |= EOF_BIT;
+    else if (!this.buffer.settle().skipWhitespace()) this.state.errorBits |= EOF_BIT;
   }
 
   /** The sentry of `>>`: skips whitespace, and returns whether a value can be read. */
   private beginFormattedRead(): boolean {
-    const state = this.state;
+    const { state } = this;
+    const buffer = this.buffer.settle();
     if (state.errorBits !== 0) return this.failWith(false);
-    if (state.flags & FORMAT_FLAGS.skipws && this.buffer.skipWhitespace()) return true;
+    if (state.flags & FORMAT_FLAGS.skipws && buffer.skipWhitespace()) return true;
     return this.requireInput();
   }
 
   private beginUnformattedRead(): boolean {
+    this.buffer.settle();
     this.lastReadCount = 0;
     return this.state.errorBits === 0 || this.failWith(false);
   }
@@ -200,6 +202,7 @@ export class InputStream {
   private failWith<Result>(result: Result): Result {
     if (this.state.errorBits === EOF_BIT && this.buffer.isAtEnd()) this.buffer.hasRunOut = true;
     this.state.errorBits |= FAIL_BIT;
+    this.state.isPlain = false;
     return result;
   }
 

@@ -1,69 +1,85 @@
-import type { InputBuffer } from './inputBuffer';
-
-const MIN_BATCH_LENGTH = 96;
-const MAX_BATCH_LENGTH = 8192;
+const MIN_BATCH_LENGTH = 128;
+const MAX_BATCH_LENGTH = 16384;
 const PLAIN_PREFIX = /^[\d \n-]*/;
 
-/** A batch that yields fewer words than this was not worth splitting. */
-const MIN_USEFUL_WORD_COUNT = 4;
-/** How many integers are left to the ordinary scanner at first, and after such a batch. */
+/** How many integers are left to the ordinary scanner at first, and after a batch is cut short. */
 const BACKOFF_READ_COUNT = 100;
+
+type Source = { bytes: string; position: number };
 
 /**
  * The fast path for reading many decimal integers. Hermes pays a native call for each
- * `charCodeAt`, so a stretch of input that holds only numbers is split into words at once.
+ * `charCodeAt`, so a stretch of input that holds only numbers is consumed and split at once.
  */
 export class IntegerBatch {
-  /** Where the buffer must be for `words` to apply. */
-  private position = -1;
-  /** Each follows one separator, so that a run of separators gives empty words. */
-  private words: string[] = [];
-  private wordIndex = 0;
+  /** While this is true, any other use of the source must call `release` first. */
+  isActive = false;
+  /** Generated code takes words as `read` does. */
+  words: string[] = [];
+  index = 0;
+  /** The source's position before the batch. */
+  private start = 0;
   /** Doubles while only integers are read, so that mixed input wastes little. */
   private length = MIN_BATCH_LENGTH;
-  private skippedReadCount = 0;
+  private remainingBackoffCount = BACKOFF_READ_COUNT;
 
-  /** Call this when the buffer's bytes change. */
-  reset(): void {
-    this.position = -1;
-  }
+  constructor(private readonly source: Source) {}
 
   /** Consumes whitespace and a signed `bitCount`-bit integer that whitespace follows, or nothing. */
-  read(buffer: InputBuffer, bitCount: number): number | undefined {
-    let { position, wordIndex } = this;
-    let word = this.words[wordIndex];
-    if (position !== buffer.position || word === undefined) {
-      if (!this.split(buffer)) return undefined;
-      position = buffer.position - 1;
-      word = this.words[(wordIndex = 0)];
-    }
-    for (; word === ''; word = this.words[++wordIndex]) position++;
+  read(bitCount: number): number | undefined {
+    const { index } = this;
+    const word = this.words[index];
+    if (word === undefined) return this.refill() ? this.read(bitCount) : undefined;
     const value = +word;
     const limit = bitCount === 32 ? 0x7fffffff : 0x1fffffffffffff;
     if (!(value <= limit && value >= -limit)) {
-      this.position = -1;
+      this.release();
       return undefined;
     }
-    this.wordIndex = wordIndex + 1;
-    buffer.position = this.position = position + word.length + 1;
+    this.index = index + 1;
     // Adding zero turns the -0 of "-0" into 0.
     return value + 0;
   }
 
-  /** Returns false while batches are suspended, because other reads keep interrupting them. */
-  private split({ bytes, position }: InputBuffer): boolean {
-    const wasUseful = this.wordIndex >= MIN_USEFUL_WORD_COUNT;
-    if (!wasUseful && this.skippedReadCount++ < BACKOFF_READ_COUNT) {
-      this.position = -1;
+  /** Gives the source back the integers that were not read. */
+  release(): void {
+    const { source, index } = this;
+    if (index < this.words.length) {
+      const word = /[-\d]+/g;
+      const batch = source.bytes.slice(this.start, source.position);
+      for (let count = 0; count < index; count++) word.test(batch);
+      source.position = this.start + word.lastIndex;
+    }
+    this.isActive = false;
+    this.words = [];
+    this.index = 0;
+    this.length = MIN_BATCH_LENGTH;
+    this.remainingBackoffCount = BACKOFF_READ_COUNT;
+  }
+
+  private refill(): boolean {
+    if (this.remainingBackoffCount > 0) {
+      this.remainingBackoffCount--;
       return false;
     }
-    const isGrowing = wasUseful && this.wordIndex > this.words.length / 2;
-    this.length = isGrowing ? Math.min(this.length * 2, MAX_BATCH_LENGTH) : MIN_BATCH_LENGTH;
-    const text = PLAIN_PREFIX.exec(bytes.slice(position, position + this.length))?.[0] ?? '';
-    this.words = text.replaceAll('\n', ' ').split(' ');
+    const { source } = this;
+    const { position } = source;
+    const prefix = PLAIN_PREFIX.exec(source.bytes.slice(position, position + this.length));
+    const text = prefix?.[0].replaceAll('\n', ' ') ?? '';
     // The last word may continue past the batch.
-    this.words.pop();
-    this.wordIndex = this.skippedReadCount = 0;
+    const batch = text.slice(0, text.lastIndexOf(' ') + 1).trimEnd();
+    if (batch === '') {
+      this.release();
+      return false;
+    }
+    let list = batch.trimStart();
+    while (list.includes('  ')) list = list.replaceAll('  ', ' ');
+    this.words = list.split(' ');
+    this.index = 0;
+    this.isActive = true;
+    this.start = position;
+    this.length = Math.min(this.length * 2, MAX_BATCH_LENGTH);
+    source.position = position + batch.length;
     return true;
   }
 }

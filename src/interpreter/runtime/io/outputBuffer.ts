@@ -5,7 +5,7 @@ export const MAX_OUTPUT_LINES = 10_000;
 /** Bounds output that has few or no newlines. */
 export const MAX_OUTPUT_BYTES = 1024 * 1024;
 /** Lines are counted once per chunk, so that `write` costs one concatenation. */
-const CHUNK_BYTES = 65536;
+export const OUTPUT_CHUNK_BYTES = 65536;
 
 /** A destination for byte strings. */
 export interface ByteSink {
@@ -14,13 +14,14 @@ export interface ByteSink {
 
 /** Collects stdout and discards whatever follows the line or byte limit. */
 export class OutputBuffer implements ByteSink {
+  /** Generated code appends to this as `write` does. */
+  pendingBytes = '';
   private keptBytes = '';
-  private pendingBytes = '';
   private lineCount = 0;
   private hasDiscardedBytes = false;
 
   write(bytes: string): void {
-    if ((this.pendingBytes += bytes).length > CHUNK_BYTES) this.flushPendingBytes();
+    if ((this.pendingBytes += bytes).length > OUTPUT_CHUNK_BYTES) this.flushPendingBytes();
   }
 
   get isTruncated(): boolean {
@@ -41,7 +42,7 @@ export class OutputBuffer implements ByteSink {
     return this.hasDiscardedBytes && text.endsWith('\ufffd') ? text.slice(0, -1) : text;
   }
 
-  private flushPendingBytes(): void {
+  flushPendingBytes(): void {
     const chunk = this.pendingBytes;
     this.pendingBytes = '';
     if (this.hasDiscardedBytes) return;

@@ -2,11 +2,9 @@ import { formatMagnitude, hasMinusSign, type FloatNotation } from './floatFormat
 import { convertInteger, type IntegerBitCount, type IntegerValue } from './integers';
 import type { ByteSink } from './outputBuffer';
 import { padField, type Alignment } from './padding';
-import { DEFAULT_FLAGS, FORMAT_FLAGS, StreamState } from './streamState';
+import { DEFAULT_FLAGS, FORMAT_FLAGS, INTEGER_FLAGS, StreamState } from './streamState';
 import { CHARACTERS } from './utf8';
 
-/** The flags that can change how an unpadded integer is written. */
-const INTEGER_FLAGS = ~(FORMAT_FLAGS.floatfield | FORMAT_FLAGS.adjustfield);
 const DEFAULT_PRECISION = 6;
 
 /** `std::ostream`: formats values as libstdc++ does. A stream in an error state writes nothing. */

@@ -19,20 +19,11 @@ export type ScanResult = {
 /** scanf on stdin's buffer, or sscanf on a buffer of its own. */
 export function scanFormatted(buffer: InputBuffer, format: ScanfFormat): ScanResult {
   const directives = format.directives;
-  const startPosition = buffer.position;
+  const startPosition = buffer.settle().position;
   const values: ScannedValue[] = [];
   let storedCount = 0;
   for (let index = 0; index < directives.length; index++) {
     const directive = directives[index];
-    const plainValue =
-      directive.kind === 'conversion' && directive.plainBitCount > 0
-        ? buffer.integerBatch.read(buffer, directive.plainBitCount)
-        : undefined;
-    if (plainValue !== undefined) {
-      values[values.length] = plainValue;
-      storedCount++;
-      continue;
-    }
     if (directive.kind === 'invalid') break;
     if (directive.kind === 'whitespace') {
       buffer.skipWhitespace();

@@ -21,6 +21,8 @@ export const FORMAT_FLAGS = {
 } as const;
 
 export const DEFAULT_FLAGS = FORMAT_FLAGS.dec | FORMAT_FLAGS.skipws;
+/** The flags that can change how an unpadded integer is written. */
+export const INTEGER_FLAGS = ~(FORMAT_FLAGS.floatfield | FORMAT_FLAGS.adjustfield);
 export const EOF_BIT = 0x2;
 export const FAIL_BIT = 0x4;
 
@@ -58,6 +60,11 @@ for (const name of [
 
 /** `std::ios`: a stream's format and error state. Both directions of a stringstream share one. */
 export class StreamState {
+  /**
+   * True only for `cin` and `cout`, until a read fails or anything changes how an integer or a
+   * string is read or written. Until then, generated code may use their buffers directly.
+   */
+  isPlain = false;
   flags = DEFAULT_FLAGS;
   /** Set by `setw`; the next formatted operation resets it. */
   width = 0;
@@ -71,7 +78,16 @@ export class StreamState {
   setFlags(flags: number, mask = flags): number {
     const previousFlags = this.flags;
     this.flags = (previousFlags & ~mask) | (flags & mask);
+    if ((this.flags & INTEGER_FLAGS) !== DEFAULT_FLAGS) this.isPlain = false;
     return previousFlags;
+  }
+
+  /** Returns the previous width. */
+  setWidth(width: number): number {
+    const previousWidth = this.width;
+    this.width = width;
+    this.isPlain = false;
+    return previousWidth;
   }
 
   /** `setbase`. */

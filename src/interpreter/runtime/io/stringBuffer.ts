@@ -12,16 +12,16 @@ export class StringBuffer extends InputBuffer implements ByteSink {
   write(bytes: string): void {
     const start = this.writePosition;
     this.writePosition += bytes.length;
-    this.integerBatch.reset();
+    this.settle();
     if (start === this.bytes.length) this.bytes += bytes;
     else this.bytes = this.bytes.slice(0, start) + bytes + this.bytes.slice(this.writePosition);
   }
 
   /** `str(bytes)`. */
   replaceContents(bytes: string): void {
+    this.settle();
     this.bytes = bytes;
     this.position = 0;
-    this.integerBatch.reset();
     this.writePosition = 0;
   }
 }
