@@ -40,3 +40,20 @@ test.each(loadPrograms())('mutants of $name cause no internal error', ({ name, s
     .filter(({ error }) => error?.kind === 'internal');
   expect(internalErrors).toEqual([]);
 });
+
+test('a deleted line-end semicolon is reported on its own line', () => {
+  const misreported = loadPrograms('algorithms/').flatMap(({ name, source }) => {
+    const lines = source.split('\n');
+    const lineIndices = [...lines.keys()].filter(index => /^[^#]*[^;\s].*;$/.test(lines[index]));
+    const index = new SeededRandom(computeSeed(name)).pickElement(lineIndices);
+    const { error } = runProgram(lines.with(index, lines[index].slice(0, -1)).join('\n'), '');
+    const isCorrect = error?.line === index + 1 && error.message.includes('`;`');
+    return isCorrect ? [] : [{ name, line: index + 1, error }];
+  });
+  expect(misreported).toEqual([]);
+});
+
+test('a compile error is still reported when the deadline ends the search for a repair', () => {
+  const { error } = runProgram('int main() { return 0 }', '', { timeoutMs: -1 });
+  expect(error).toMatchObject({ kind: 'compile', line: 1 });
+});

@@ -8,9 +8,14 @@ import {
   parseInitializerValue,
 } from './expressions';
 import type { Parser } from './parser';
-import { isAtSpecifier, isAtTypeId, parseTypeId, parseTypeSpecifier } from './typeSpecifiers';
+import {
+  isAtSpecifier,
+  isAtTypeId,
+  parseTypeId,
+  parseTypeSpecifier,
+  type NameMode,
+} from './typeSpecifiers';
 
-export type NameMode = 'named' | 'optional' | 'abstract';
 type TypeWrapper = (type: TypeNode) => TypeNode;
 
 /** pointer-operators: ('*' ('const' | 'volatile')* | '&' | '&&')* */

@@ -1,6 +1,6 @@
 import type { DeclarationNode, ExpressionNode, NameNode, TypeNode } from './ast';
 import type { DeclarationContext } from './declarations';
-import type { NameMode } from './declarators';
+import type { NameMode } from './typeSpecifiers';
 
 /**
  * The functions through which the parser's modules recurse into each other. Importing them would

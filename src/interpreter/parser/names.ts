@@ -52,7 +52,10 @@ function isAtTemplateArguments(parser: Parser, identifier: string, isStandard: b
   }
   if (!parser.isAt('<')) return false;
   const kind = getLibraryNameKind(identifier);
-  if (kind === 'typeTemplate' || identifier === 'get') return true;
+  if (identifier === 'get' || identifier === 'bitset') return true;
+  // In a method defined outside its class, `list < 3` may compare a member called `list`.
+  if (kind === 'typeTemplate')
+    return parser.peek(1).kind !== 'number' || parser.peek(2).text === '>';
   // A data member named `max` may be compared before it is declared, so require a type here.
   return kind === 'function' && parser.lookAhead(() => parser.advance() && isAtTypeId(parser));
 }

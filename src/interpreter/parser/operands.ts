@@ -12,7 +12,9 @@ import { isAtTypeId, isBuiltinWord, parseTypeId, parseTypeSpecifier } from './ty
 const PREFIX_OPERATORS = new Set('+ - ! ~ * & ++ --'.split(' '));
 
 function isAtParenthesizedType(parser: Parser): boolean {
-  return parser.isAt('(') && parser.lookAhead(() => parser.advance() && isAtTypeId(parser));
+  return (
+    parser.isAt('(') && parser.lookAhead(() => parser.advance() && isAtTypeId(parser, 'abstract'))
+  );
 }
 
 function parseParenthesized<Result>(parser: Parser, parse: (parser: Parser) => Result): Result {

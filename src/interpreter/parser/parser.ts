@@ -98,7 +98,8 @@ export class ParserState {
     if (this.isAtKind('identifier')) return this.advance().text;
     this.rejectIfUnsupported();
     const { kind, text, line } = this.token;
-    if (kind === 'keyword') reject(line, messages.keywordAsName(text));
+    if (kind === 'keyword' && line === this.peek(-1).line)
+      reject(line, messages.keywordAsName(text));
     if (text === '[' && this.peek(1).text === ']') reject(line, messages.bracketsBeforeName());
     if (kind === 'number' && /[a-z_]/i.test(text)) reject(line, messages.nameStartsWithDigit(text));
     return reject(this.peek(-1).line, messages.expectedName(this.peek(-1).text));

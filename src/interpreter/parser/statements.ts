@@ -15,7 +15,7 @@ function isAtDeclaration(parser: Parser, isStatementStart = false): boolean {
   const { kind, text, line } = parser.token;
   if (isAtSpecifier(parser) || text === 'using' || text === 'static_assert') return true;
   if (text === 'namespace' && parser.peek(2).text === '=') return true;
-  if (isAtTypeId(parser, isStatementStart)) return true;
+  if (isAtTypeId(parser, isStatementStart ? 'named' : 'optional')) return true;
   // Two names in a row can only be a declaration, whose unknown type the checker reports.
   const next = parser.peek(1);
   if (kind !== 'identifier' || next.kind !== 'identifier' || next.line !== line) return false;

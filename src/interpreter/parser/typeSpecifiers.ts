@@ -24,6 +24,9 @@ const SPECIFIERS: readonly Specifier[] = [
 const IGNORED_WORDS = new Set(['register', 'volatile', 'typename']);
 const SPECIFIER_WORDS = new Set<string>([...SPECIFIERS, 'register']);
 
+/** Whether a declarator must, may or must not have a name. */
+export type NameMode = 'named' | 'optional' | 'abstract';
+
 export function isBuiltinWord(text: string): boolean {
   return BUILTIN_WORDS.has(text);
 }
@@ -59,9 +62,9 @@ function matchNestedDeclarator(parser: Parser) {
 
 /**
  * True at a type that does not begin a value such as `int(x)` or `Point{1, 2}`. At the start of a
- * statement, `int(x);` declares `x`.
+ * statement, where `mode` is `named`, `int(x);` declares `x`.
  */
-export function isAtTypeId(parser: Parser, isStatementStart = false): boolean {
+export function isAtTypeId(parser: Parser, mode: NameMode = 'optional'): boolean {
   const isKeyword = isAtTypeKeyword(parser);
   if (isKeyword && !BUILTIN_WORDS.has(parser.token.text)) return true;
   if (!isKeyword && !parser.isAtTypeName()) return false;
@@ -70,9 +73,9 @@ export function isAtTypeId(parser: Parser, isStatementStart = false): boolean {
     else parser.parseName();
     if (!parser.isAt('(')) return !parser.isAt('{');
     const declarator = matchNestedDeclarator(parser);
-    if (!declarator) return false;
+    if (!declarator || (mode === 'abstract' && declarator.hasName)) return false;
     if (declarator.isIndirect && /^[([]$/.test(declarator.next)) return true;
-    return isStatementStart && declarator.hasName && /^[=;,[]$/.test(declarator.next);
+    return mode === 'named' && declarator.hasName && /^[=;,[]$/.test(declarator.next);
   });
 }
 

@@ -79,7 +79,13 @@ function findLibraryMacro(name: string, headers: Set<string>) {
 }
 
 export function isMacroDefined(name: string, { expander, headers }: MacroEnvironment): boolean {
-  return name === '__LINE__' || expander.macros.has(name) || !!findLibraryMacro(name, headers);
+  const isAssert = name === 'assert' && headers.has('cassert');
+  return (
+    name === '__LINE__' ||
+    isAssert ||
+    expander.macros.has(name) ||
+    !!findLibraryMacro(name, headers)
+  );
 }
 
 /** Replaces `defined NAME` and `defined(NAME)` with 1 or 0. */
@@ -93,6 +99,8 @@ function resolveDefinedOperators(tokens: Token[], environment: MacroEnvironment)
     }
     const hasParentheses = tokens[index + 1]?.text === '(';
     const name = tokens[index + (hasParentheses ? 2 : 1)]?.text ?? '';
+    if (hasParentheses && tokens[index + 3]?.text !== ')')
+      reject(token.line, messages.unclosedBracket('(', ')'));
     output.push({ ...token, kind: 'number', text: isMacroDefined(name, environment) ? '1' : '0' });
     index += hasParentheses ? 3 : 1;
   }

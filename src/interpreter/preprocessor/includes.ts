@@ -8,13 +8,17 @@ import { isUnsupportedHeader, listProvidedHeaders, SUPPORTED_HEADERS } from '../
 import { findLibraryName } from '../library/names';
 import { joinTokens } from './macros';
 
-/** With the library's own lists, these are all the standard headers that have no extension. */
-const OTHER_STANDARD_HEADERS = new Set(
+/**
+ * Real headers that the library does not list: the remaining standard ones without an extension,
+ * and the system ones that resemble a supported header.
+ */
+const OTHER_HEADERS = new Set(
   `atomic barrier ccomplex charconv codecvt compare concepts condition_variable coroutine cstdalign
   cuchar execution expected filesystem format forward_list future hash_map hash_set latch
   memory_resource mutex numbers optional print ranges scoped_allocator semaphore shared_mutex
   source_location spanstream stacktrace stop_token string_view syncstream system_error thread
-  typeindex variant version`.split(/\s+/)
+  typeindex variant version
+  alloca.h complex.h crypt.h error.h paths.h stdfix.h ulimit.h utime.h`.split(/\s+/)
 );
 
 function suggestHeader(header: string): string | undefined {
@@ -25,7 +29,7 @@ function suggestHeader(header: string): string | undefined {
 }
 
 function rejectHeader(header: string, line: number): never {
-  if (!isUnsupportedHeader(header) && !OTHER_STANDARD_HEADERS.has(header)) {
+  if (!isUnsupportedHeader(header) && !OTHER_HEADERS.has(header)) {
     const suggestion = suggestHeader(header);
     const mayBeSystemHeader = /^[\w+-]+[./][\w+./-]+$/.test(header);
     if (suggestion || !mayBeSystemHeader) reject(line, messages.misspeltHeader(header, suggestion));

@@ -23,6 +23,16 @@ const CONDITIONAL_DIRECTIVE = /^(if|ifdef|ifndef|elif|else|endif)$/;
 const IGNORED_DIRECTIVE = /^(pragma|warning|ident)$/;
 const UNSUPPORTED_DIRECTIVE = /^(line|\d+|assert|pragma (pack|push_macro|pop_macro))$/;
 
+/** True when `tokens` end inside a `{` that follows a parameter list. */
+function isInsideFunction(tokens: Token[]): boolean {
+  const openBlocks: boolean[] = [];
+  tokens.forEach(({ text }, index) => {
+    if (text === '{') openBlocks.push(tokens[index - 1]?.text === ')');
+    if (text === '}') openBlocks.pop();
+  });
+  return openBlocks.includes(true);
+}
+
 class Preprocessor {
   readonly tokens: Token[] = [];
   readonly headers = new Set<string>();
@@ -97,13 +107,21 @@ class Preprocessor {
     return isMacroDefined(expectMacroName(directive, operands[0]), this) === (name === 'ifdef');
   }
 
+  private includeHeader(operands: Token[], line: number): void {
+    const name = operands[0]?.kind === 'identifier' ? this.expander.expand(operands) : operands;
+    const providedHeaders = resolveInclude(name, line);
+    // g++ tolerates a header in a function if it has only macros, or another header has included it.
+    const declaresNames = this.headers.size === 0 && providedHeaders.has('cstddef');
+    if (declaresNames && isInsideFunction(this.tokens)) reject(line, messages.includeInFunction());
+    for (const header of providedHeaders) this.headers.add(header);
+  }
+
   private runActiveDirective(directive: Token, operands: Token[]): void {
     const { kind, text: name, line } = directive;
     const { macros } = this.expander;
     if (kind === 'invalid') rejectInvalidToken(directive);
     if (name === 'include' || name === 'include_next' || name === 'import') {
-      const header = operands[0]?.kind === 'identifier' ? this.expander.expand(operands) : operands;
-      for (const providedHeader of resolveInclude(header, line)) this.headers.add(providedHeader);
+      this.includeHeader(operands, line);
     } else if (name === 'define') {
       macros.set(expectMacroName(directive, operands[0]), parseMacro(operands.slice(1), line));
     } else if (name === 'undef') {

@@ -43,17 +43,13 @@ export function listClosingBraceRepairs(tokens: Token[], indentations: number[])
     const opening = tokens[block.index];
     const lastLine = tokens[index - 1].line;
     const isInline = lastLine === opening.line;
-    // A body that is not indented says nothing about where it ends.
-    if (
-      isInline
-        ? block.index === index - 1
-        : indentations[lastLine] <= block.indentation && tokens[index - 1].text !== '}'
-    )
-      return;
+    // A body that is empty or not indented says nothing about where it ends.
+    const hasBody = isInline ? block.index < index - 1 : indentations[lastLine] > block.indentation;
+    if (!hasBody) return;
     const details = isInline
       ? messages.unclosedBracket('{', '}')
       : messages.missingClosingBrace(lastLine);
-    for (const text of ['}', '};']) {
+    for (const text of tokens[index - 1].text === ',' ? ['},'] : ['}', '};']) {
       repairs.push({
         ...createRepair(tokens, { index, deleteCount: 0, text }, details),
         line: opening.line,

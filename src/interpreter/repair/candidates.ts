@@ -5,6 +5,7 @@ import {
   listOpeningBraceRepairs,
   measureIndentation,
 } from './braceRepairs';
+import * as bracketRules from './bracketRepairs';
 import { findUnclosedIndex, listMissingBrackets } from './brackets';
 import type { Repair } from './repair';
 import type { Site } from './site';
@@ -19,16 +20,16 @@ const HEADER_WINDOW_LENGTH = 600;
 const SYNTAX_RULES = [
   rules.removeMacroPunctuation,
   rules.respellOperator,
-  rules.removeRepetition,
+  bracketRules.removeRepetition,
   rules.insertIfAfterElse,
-  rules.replaceBracket,
-  rules.removeClosingBracket,
-  rules.insertBracket,
-  rules.removeOpeningBracket,
+  bracketRules.replaceBracket,
+  bracketRules.removeClosingBracket,
+  bracketRules.insertBracket,
+  bracketRules.removeOpeningBracket,
   rules.replaceDecimalPoint,
   rules.insertLineEndSemicolon,
-  rules.respellKeyword,
   rules.splitWord,
+  rules.respellKeyword,
   rules.insertEmptyParentheses,
   rules.insertArrows,
   rules.removeRemark,
@@ -93,9 +94,11 @@ function listLineSites(tokens: Token[], line: number, missingBrackets: string[])
 /** After `int main( {` the parser goes on for a while, so the line of the `(` is tried first. */
 function listUnclosedLineRepairs(tokens: Token[], missingBrackets: string[]): Repair[] {
   const sites = listLineSites(tokens, tokens[findUnclosedIndex(tokens)]?.line, missingBrackets);
-  return [rules.removeRepetition, rules.replaceBracket, rules.insertBracket].flatMap(rule =>
-    sites.flatMap(rule)
-  );
+  return [
+    bracketRules.removeRepetition,
+    bracketRules.replaceBracket,
+    bracketRules.insertBracket,
+  ].flatMap(rule => sites.flatMap(rule));
 }
 
 function listHeaderRepairs(tokens: Token[], lastIndex: number): Repair[] {

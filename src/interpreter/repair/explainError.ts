@@ -65,29 +65,31 @@ class RepairSearch {
     for (const repair of repairs) {
       if (this.remainingWork < 0) break;
       this.deadline.poll(repair.line);
-      const failure = this.findFailure(repair.apply());
+      const tokens = repair.apply();
+      const failure = this.findFailure(tokens);
       if (!failure) return repair;
-      const progress = this.measureProgress(failure, original, repair);
+      const progress = this.measureProgress(failure, original, repair, tokens.length);
       if (progress > (best?.progress ?? 0)) best = { repair, progress };
     }
     return best?.repair;
   }
 
-  /** Returns 0 unless `failure` is a separate mistake from `original`. */
+  /** Counts the original tokens before `failure`, or 0 unless it is a separate mistake. */
   private measureProgress(
     { error, tokenIndex }: Failure,
     original: Failure,
-    repair: Repair
+    repair: Repair,
+    repairedLength: number
   ): number {
     // An edit that only moves a type error elsewhere proves nothing.
     if (original.tokenIndex === undefined) return 0;
     const { tokens } = this.program;
     const stopLine = (tokens[original.tokenIndex] ?? tokens[tokens.length - 1]).line;
-    if (tokenIndex !== undefined) {
-      return error.line > Math.max(stopLine, repair.line) + MIN_LINE_GAP ? tokenIndex : 0;
+    if (tokenIndex === undefined) {
+      return error.line === repair.line || error.line === stopLine ? 0 : tokens.length + 1;
     }
-    const isNearRepair = error.line >= repair.line && error.line <= stopLine;
-    return isNearRepair ? 0 : tokens.length + 2;
+    const isSeparate = error.line > Math.max(stopLine, repair.line) + MIN_LINE_GAP;
+    return isSeparate ? tokenIndex - (repairedLength - tokens.length) : 0;
   }
 }
 
@@ -102,6 +104,12 @@ export function explainError(
     tokenIndex === undefined
       ? listTypeErrorRepairs(program.tokens, error.line)
       : listSyntaxRepairs(program.tokens, tokenIndex, program.source);
-  const repair = new RepairSearch(program, deadline).findBestRepair(repairs, failure);
-  return repair ? new ProgramError('compile', repair.line, repair.details) : error;
+  try {
+    const repair = new RepairSearch(program, deadline).findBestRepair(repairs, failure);
+    return repair ? new ProgramError('compile', repair.line, repair.details) : error;
+  } catch (thrown) {
+    // The original error is still true when the search runs out of time.
+    if (thrown instanceof ProgramError && thrown.kind === 'timeLimit') return error;
+    throw thrown;
+  }
 }

@@ -1,5 +1,7 @@
+import type { Message } from '../diagnostics/programError';
 import type { Token } from '../lexer/tokenize';
 import { findEnclosingIndex, findOpeningIndex, listStatementTexts } from './brackets';
+import { createRepair, type Repair } from './repair';
 
 /** One position in the program, between `previous` and `token`. */
 export type Site = {
@@ -10,7 +12,17 @@ export type Site = {
   missingBrackets: string[];
 };
 
+export type RepairRule = (site: Site) => Repair[];
+
 const DECLARATION_START = /^(int|long|short|unsigned|char|bool|double|float|const|vector)$/;
+
+export function insertText({ tokens, index }: Site, text: string, details: Message): Repair {
+  return createRepair(tokens, { index, deleteCount: 0, text }, details);
+}
+
+export function replaceToken({ tokens, index }: Site, text: string, details: Message): Repair {
+  return createRepair(tokens, { index, deleteCount: 1, text }, details);
+}
 
 export function endsOperand({ kind, text }: Token): boolean {
   return (

@@ -1,12 +1,11 @@
 /** The typing mistakes that beginners make, as edits of one or two tokens. */
 import { messages } from '../diagnostics/catalogue';
-import type { Message } from '../diagnostics/programError';
 import { findNearestName } from '../diagnostics/spelling';
 import { KEYWORDS } from '../lexer/keywords';
 import { getLibraryNameKind, listLibraryNames } from '../library/names';
 import type { Token } from '../lexer/tokenize';
-import { findOpeningIndex, isOpeningBracket, listStatementTexts, PARTNERS } from './brackets';
-import { createRepair, type Repair } from './repair';
+import { findOpeningIndex, listStatementTexts } from './brackets';
+import { createRepair } from './repair';
 import {
   endsLine,
   endsOperand,
@@ -17,10 +16,10 @@ import {
   isInList,
   mayEndStatement,
   startsOperand,
-  type Site,
+  insertText,
+  replaceToken,
+  type RepairRule,
 } from './site';
-
-export type RepairRule = (site: Site) => Repair[];
 
 const OPERATOR_SPELLINGS = new Map(
   Object.entries({
@@ -53,14 +52,6 @@ const JOINED_WORDS =
 const MISTAKEN_SEPARATORS = new Map(
   Object.entries({ ',': [';'], '.': [';', ','], ':': [';'], ';': [',', ':'] })
 );
-
-function insertText({ tokens, index }: Site, text: string, details: Message): Repair {
-  return createRepair(tokens, { index, deleteCount: 0, text }, details);
-}
-
-function replaceToken({ tokens, index }: Site, text: string, details: Message): Repair {
-  return createRepair(tokens, { index, deleteCount: 1, text }, details);
-}
 
 /** `#define N 10;` and `#define N = 10` */
 export const removeMacroPunctuation: RepairRule = ({ tokens, token: { text, definitionLine } }) => {
@@ -227,59 +218,6 @@ export const replaceDecimalPoint: RepairRule = site => {
   return separators.map(text =>
     replaceToken(site, digits + text, messages.wrongToken('.', text, digits))
   );
-};
-
-/** `a[i)` */
-export const replaceBracket: RepairRule = site => {
-  const { token, previous, missingBrackets } = site;
-  if (!missingBrackets.includes(PARTNERS.get(token.text) ?? '')) return [];
-  return missingBrackets
-    .filter(bracket => isOpeningBracket(bracket) === isOpeningBracket(token.text))
-    .map(bracket =>
-      replaceToken(site, bracket, messages.wrongToken(token.text, bracket, previous.text))
-    );
-};
-
-export const insertBracket: RepairRule = site => {
-  const { token, previous, missingBrackets } = site;
-  // The braces of a block that spans lines are placed by indentation instead.
-  const isPlausible = (bracket: string) => {
-    if (bracket === '}') return !/^[;{]$/.test(previous.text);
-    if (bracket !== '{') return !/^[;{}]$/.test(previous.text) || !endsLine(site);
-    return /^[=,(]$/.test(previous.text) || (!/^[;{}]$/.test(previous.text) && token.text !== '{');
-  };
-  return missingBrackets
-    .filter(isPlausible)
-    .map(bracket => insertText(site, bracket, messages.missingBracket(bracket, previous.text)));
-};
-
-const removeBracket: RepairRule = site => {
-  const { text } = site.token;
-  const partner = PARTNERS.get(text);
-  const isSurplus = partner && site.missingBrackets.includes(partner);
-  return isSurplus ? [replaceToken(site, '', messages.unmatchedBracket(text, partner))] : [];
-};
-
-/** Nothing shows where the partner of a surplus `)` belongs, so the message names the `)` itself. */
-export const removeClosingBracket: RepairRule = site =>
-  isOpeningBracket(site.token.text) ? [] : removeBracket(site);
-
-export const removeOpeningBracket: RepairRule = site =>
-  isOpeningBracket(site.token.text) ? removeBracket(site) : [];
-
-/** `int int a` */
-export const removeRepetition: RepairRule = site => {
-  const { kind, text } = site.token;
-  // `1 1` and `a << << b` more often lack something in between.
-  if (
-    text !== site.previous.text ||
-    endsLine(site) ||
-    kind === 'number' ||
-    /^(<<|>>|,)$/.test(text)
-  )
-    return [];
-  const partner = PARTNERS.get(text);
-  return partner ? removeBracket(site) : [replaceToken(site, '', messages.repeatedToken(text))];
 };
 
 /** `f(a, )` and `}; else` */

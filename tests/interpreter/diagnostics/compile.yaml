@@ -1640,3 +1640,209 @@
         n++;
         cout << (n;
     }
+
+- name: include inside main
+  line: 2
+  mentions: ["top of the program"]
+  source: |
+    int main() {
+    #include <cstdio>
+        printf("1");
+    }
+
+- name: strcmp on strings
+  line: 5
+  mentions: ['`strcmp`', '`string`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      string a = "x", b = "y";
+      cout << strcmp(a, b);
+    }
+
+- name: string passed to a C function
+  line: 5
+  mentions: ['`atoi`', 'c_str']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      string s = "12";
+      cout << atoi(s);
+    }
+
+- name: priority_queue with a non-const operator
+  line: 8
+  mentions: ['`const`', '`operator<`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct Job {
+      int cost;
+      bool operator<(const Job& other) { return cost < other.cost; }
+    };
+    int main() {
+      priority_queue<Job> jobs;
+      jobs.push({1});
+    }
+
+- name: member of a private base
+  line: 7
+  mentions: ['private', 'class Cat : public Animal']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct Animal { int age = 1; };
+    class Cat : Animal {};
+    int main() {
+      Cat cat;
+      cout << cat.age;
+    }
+
+- name: pointer to a protected base
+  line: 7
+  mentions: ['protected']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct Animal {};
+    class Cat : protected Animal {};
+    int main() {
+      Cat cat;
+      Animal* pet = &cat;
+    }
+
+- name: private default constructor
+  line: 7
+  mentions: ['private']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    class Cat {
+      Cat() {}
+    };
+    int main() {
+      Cat cat;
+    }
+
+- name: member of two bases
+  line: 8
+  mentions: ['`x`', 'base class']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct A { int x; };
+    struct B { int x; };
+    struct C : A, B {};
+    int main() {
+      C c;
+      c.x = 1;
+    }
+
+- name: member operator with two parameters
+  line: 5
+  mentions: ['`friend`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct P {
+      int x;
+      bool operator<(P a, P b) { return a.x < b.x; }
+    };
+    int main() {}
+
+- name: operator on built-in types
+  line: 3
+  mentions: ['built-in']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int operator+(int a, int b) { return 0; }
+    int main() {}
+
+- name: constructor with a return type
+  line: 4
+  mentions: ['return type']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct P {
+      void P() {}
+    };
+    int main() {}
+
+- name: destructor with a parameter
+  line: 4
+  mentions: ['destructor']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct P {
+      ~P(int x) {}
+    };
+    int main() {}
+
+- name: override with another result type
+  line: 4
+  mentions: ['`f`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct A { virtual int f() { return 1; } };
+    struct B : A { double f() { return 2; } };
+    int main() {}
+
+- name: default argument given twice
+  line: 4
+  mentions: ['twice']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    void f(int a = 1);
+    void f(int a = 1) {}
+    int main() {}
+
+- name: const member left without a value
+  line: 5
+  mentions: ['`id`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct P {
+      const int id;
+      P() {}
+    };
+    int main() {}
+
+- name: assignment of a struct with a const member
+  line: 6
+  mentions: ['`id`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct P { const int id; };
+    int main() {
+      P a = {1}, b = {2};
+      a = b;
+    }
+
+- name: global array called rank
+  line: 5
+  mentions: ['`rank`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int rank[5];
+    int main() {
+      cout << rank[0];
+    }
+
+- name: global variable called index
+  line: 3
+  mentions: ['`index`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int index;
+    int main() {}

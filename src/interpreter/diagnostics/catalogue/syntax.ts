@@ -118,6 +118,8 @@ export const SYNTAX_MESSAGES = {
       '`#include` needs a header name between `<` and `>`.',
       'Write it like `#include <iostream>`.'
     ),
+  includeInFunction: () =>
+    say('This `#include` is inside a function.', 'Move it to the top of the program.'),
   misspeltHeader: (header: string, suggestion?: string) =>
     say(
       `There is no header called ${code(header)}.`,
