@@ -4,6 +4,7 @@ import { reject, rejectUnsupported } from '../diagnostics/programError';
 import { findNearestName } from '../diagnostics/spelling';
 import { KEYWORDS } from '../lexer/keywords';
 import { findLibraryName, listLibraryNames } from '../library/names';
+import { isReservedCName, isReservedStdName } from '../library/reservedNames';
 import { isUnsupportedName, isWindowsName } from '../library/unsupportedNames';
 import type { NameNode, NameSegment } from '../parser/ast';
 import { byValue, type Type } from '../typedTree/types';
@@ -42,11 +43,24 @@ export function findQualifierScope(
   return scope;
 }
 
+/** `scope` is that of a class, which may inherit `name` from several bases. */
+export function rejectAmbiguousMember(scope: Scope, name: NameNode): void {
+  const { identifier, line } = name;
+  if (scope.entities.has(identifier)) return;
+  const owners = scope.importedScopes.filter(base => base.findMember(identifier));
+  if (owners.length > 1) reject(line, messages.ambiguousMember(identifier));
+  if (owners.length === 1) rejectAmbiguousMember(owners[0], name);
+}
+
 /** Finds a name that the learner declared. Returns undefined when only the library could have it. */
 export function lookUpName(checker: Checker, name: NameNode): Lookup | undefined {
   const { identifier, qualifiers, line } = name;
   if (qualifiers.length === 0) {
-    return (name.isGlobal ? checker.globalScope : checker.scope).find(identifier);
+    const lookup = (name.isGlobal ? checker.globalScope : checker.scope).find(identifier);
+    const { ownerClass } = checker.context.symbol;
+    if (lookup?.scope.ownerClass && ownerClass)
+      rejectAmbiguousMember(checker.getClassDetails(ownerClass).scope, name);
+    return lookup;
   }
   const scope = findQualifierScope(checker, qualifiers, line);
   if (!scope) return undefined;
@@ -113,8 +127,8 @@ export function rejectReservedName(checker: Checker, name: NameNode): void {
     entry.kind === 'function' &&
     entry.header !== 'cassert' &&
     checker.headers.has(entry.header);
-  const isBesselFunction = /^[jy][01n]$/.test(identifier) && checker.headers.has('cmath');
-  if (checker.scope === checker.globalScope && (isFunction || isBesselFunction))
+  if (checker.scope !== checker.globalScope) return;
+  if (isFunction || isReservedCName(identifier, checker.headers))
     reject(line, messages.libraryNameClash(identifier));
 }
 
@@ -122,7 +136,10 @@ export function rejectReservedName(checker: Checker, name: NameNode): void {
 export function rejectAmbiguousName(checker: Checker, name: NameNode, lookup: Lookup): void {
   if (lookup.scope !== checker.globalScope || name.isGlobal || name.qualifiers.length > 0) return;
   const canClash = findLibraryName(name.identifier)?.isInCpp11;
-  if (canClash && isLibraryNameVisible(checker, name))
+  const clashesWithUnsupportedName =
+    isReservedStdName(name.identifier, checker.headers) &&
+    checker.scope.isLibraryNameUsed(name.identifier);
+  if (clashesWithUnsupportedName || (canClash && isLibraryNameVisible(checker, name)))
     reject(name.line, messages.libraryNameClash(name.identifier));
 }
 

@@ -130,7 +130,7 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
   },
   cstring: {
     'size_t strlen(const char*) const': 'cstrings.measure($0,$line)',
-    'int strcmp(text, text) const': 'cstrings.compare($0,$1,-1)',
+    'int strcmp(const char*, const char*) const': 'cstrings.compareInPlace($0,$1,$line)',
     'int strncmp(text, text, index) const': 'cstrings.compare($0,$1,$2)',
     'int strcasecmp(text, text) const': 'cstrings.compareIgnoringCase($0,$1,-1)',
     'int strncasecmp(text, text, index) const': 'cstrings.compareIgnoringCase($0,$1,$2)',

@@ -73,5 +73,5 @@ export function listLibraryNames(): string[] {
 }
 
 export function isMemberTypeName(name: string): boolean {
-  return MEMBER_TYPE_WORDS.has(name);
+  return MEMBER_TYPE_WORDS.has(name) || name === 'reference' || name === 'const_reference';
 }

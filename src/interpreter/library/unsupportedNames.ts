@@ -14,12 +14,12 @@ const TYPE_NAMES = new Set(
 );
 
 const OTHER_NAMES = new Set(
-  `asctime atexit bind bind1st bind2nd bzero cref ctime DBL_DIG div drand48 erf erfc errno
-  exchange ferror find_end FLT_DIG fma forward frexp frexpl front_inserter fseek ftell getenv
-  gmtime ignore is_partitioned LDBL_MAX LDBL_MIN ldiv lgamma localtime logb
+  `asctime atexit bind bind1st bind2nd bzero cref ctime div drand48 erf erfc errno
+  exchange ferror find_end fma forward frexp frexpl front_inserter fseek ftell getenv
+  gmtime ignore is_partitioned ldiv lgamma localtime logb
   make_reverse_iterator memchr mktime move_backward NAN nan nextafter not1 nothrow
   partial_sort_copy perror ptr_fun quoted reduce ref remainder rename replace_copy
-  replace_copy_if rewind search_n SEEK_END SEEK_SET setlocale sleep strdup strerror strftime
+  replace_copy_if rewind search_n setlocale sleep strdup strerror strftime
   strnlen strpbrk swab terminate tgamma uninitialized_copy usleep vprintf wcin wcout`.split(/\s+/)
 );
 
@@ -35,6 +35,8 @@ export function isUnsupportedTypeName(name: string): boolean {
   return TYPE_NAMES.has(name);
 }
 
+const MACRO_NAME = /^(__|(FLT|L?DBL|SEEK|U?INT(\d+|MAX|PTR)|TMP|FILENAME)_[A-Z\d_]+$)/;
+
 export function isUnsupportedName(name: string): boolean {
-  return TYPE_NAMES.has(name) || OTHER_NAMES.has(name) || name.startsWith('__');
+  return TYPE_NAMES.has(name) || OTHER_NAMES.has(name) || MACRO_NAME.test(name);
 }

@@ -64,7 +64,7 @@ function isAtTemplateArguments(parser: Parser, identifier: string, isStandard: b
 function isAtMemberTemplateArguments(parser: Parser, identifier: string): boolean {
   const kind = parser.isAt('<') && parser.templateKinds.get(identifier);
   if (kind !== 'template') return kind === 'typeTemplate';
-  return parser.lookAhead(() => parser.advance() && isAtTypeId(parser));
+  return parser.lookAhead(() => parser.advance() && (parser.isAt('>') || isAtTypeId(parser)));
 }
 
 function parseNameSegment(parser: Parser, isStandard: boolean, isMember: boolean): NameSegment {

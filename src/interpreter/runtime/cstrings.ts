@@ -93,6 +93,25 @@ export class CStrings {
     return (left.charCodeAt(index) || 0) - (right.charCodeAt(index) || 0);
   }
 
+  /** `strcmp`, which reads no further than the first difference. */
+  compareInPlace(left: Pointer, right: Pointer, line: number): number {
+    const { storage: leftStorage } = left;
+    const { storage: rightStorage } = right;
+    const start = locate(left, 0, line);
+    let leftIndex = start;
+    let rightIndex = locate(right, 0, line);
+    let byte = leftStorage[leftIndex];
+    while (byte && byte === rightStorage[rightIndex]) {
+      byte = leftStorage[++leftIndex];
+      rightIndex++;
+    }
+    const rightByte = rightStorage[rightIndex];
+    if (byte === undefined || rightByte === undefined)
+      failAtRuntime(line, messages.unterminatedString());
+    this.memory.deadline.spend((leftIndex - start) / 4 || 0, line);
+    return (Number(byte) & 0xff) - (Number(rightByte) & 0xff);
+  }
+
   compareIgnoringCase(left: string, right: string, maxLength: number): number {
     const toLower = (text: string) => text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
     return this.compare(toLower(left), toLower(right), maxLength);

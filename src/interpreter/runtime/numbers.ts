@@ -11,12 +11,15 @@ type Scanned = { value: IntegerValue; length: number };
 
 const FIXED_FORMAT = parsePrintfFormat('%f');
 const FLOAT_PREFIX = /^[ \t-\r]*([+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?)/i;
+const SMALL_DECIMAL = /^-?\d{1,9}$/;
 const INTEGER_PREFIX = /^[ \t-\r]*([+-]?)(0x(?=[\da-f]))?/i;
 
 /** Larger than any 64-bit value, so that further digits cannot matter. */
 const SATURATION = 1n << 65n;
 
 function scanInteger(text: string, requestedRadix: number): Scanned {
+  if (requestedRadix === 10 && SMALL_DECIMAL.test(text))
+    return { value: +text | 0, length: text.length };
   const [prefix = '', sign, hexPrefix] = INTEGER_PREFIX.exec(text) ?? [];
   const detectedRadix = hexPrefix ? 16 : text[prefix.length] === '0' ? 8 : 10;
   const radix = requestedRadix || detectedRadix;

@@ -60,8 +60,10 @@ function fillStorage(
 }
 
 export const bytes = {
-  toInteger: (byte: number, size: number, isSigned: boolean) =>
-    byte === 0 ? 0 : convertInteger(repeatByte(byte, size), size * 8, isSigned),
+  toInteger(byte: number, size: number, isSigned: boolean): IntegerValue {
+    const bits = byte === 0 || size <= 4 ? byte * 0x01010101 : repeatByte(byte, size);
+    return convertInteger(bits, size * 8, isSigned);
+  },
 
   toFloat(byte: number, size: number): number {
     view.setUint32(0, byte * 0x01010101);

@@ -139,3 +139,12 @@
     int main() {
         cout << sizeof(LR"(a)");
     }
+
+- name: manipulator called as a function
+  line: 4
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main() {
+      hex(cout);
+    }

@@ -1,46 +1,18 @@
 /** Calls to functions that the learner declared. */
 import { messages } from '../../diagnostics/catalogue';
 import { reject } from '../../diagnostics/programError';
-import type { Access, TemplateArgumentNode } from '../../parser/ast';
+import type { TemplateArgumentNode } from '../../parser/ast';
 import { createExpression, type Expression } from '../../typedTree/expressions';
 import type { FunctionSymbol } from '../../typedTree/symbols';
-import { isDerivedFrom } from '../../typedTree/typeQueries';
-import { UNDEDUCED, type Checker, type FunctionContext } from '../checker';
+import { UNDEDUCED, type Checker } from '../checker';
 import { convertForStorage, toArgument } from '../conversions/implicit';
 import type { Conversion } from '../conversions/ranks';
-import type { FunctionSet, Overload, Scope } from '../scope';
+import type { FunctionSet, Overload } from '../scope';
 import { followReference, getStoredType } from '../values';
 import { findBestMatch, listCandidates, type Match, type UserCandidate } from './overloads';
 import type { InstantiableCandidate } from './templates';
 
 export type FunctionMatch = Match<UserCandidate | InstantiableCandidate>;
-
-/** Returns the context of the named function that contains the current lambda, if any. */
-export function getOutermostContext(context: FunctionContext): FunctionContext {
-  return context.lambda ? getOutermostContext(context.lambda.enclosing) : context;
-}
-
-/** `scope` is that of the class which declares the member `name`. */
-export function checkAccess(
-  checker: Checker,
-  scope: Scope,
-  access: Access,
-  name: string,
-  line: number
-) {
-  const owner = scope.ownerClass;
-  if (access === 'public' || !owner) return;
-  const { friendNames } = checker.getClassDetails(owner);
-  const { symbol } = getOutermostContext(checker.context);
-  if (friendNames.has(symbol.name)) return;
-  for (let current: Scope | undefined = checker.scope; current; current = current.parent) {
-    const accessor = current.ownerClass;
-    if (!accessor) continue;
-    if (accessor === owner || friendNames.has(accessor.name)) return;
-    if (access === 'protected' && isDerivedFrom(accessor, owner)) return;
-  }
-  reject(line, messages.inaccessibleMember(name, owner.name, access));
-}
 
 export function checkLazyBody(checker: Checker, symbol: FunctionSymbol): void {
   const checkBody = checker.lazyBodies.get(symbol);

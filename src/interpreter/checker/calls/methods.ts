@@ -4,6 +4,7 @@ import { reject } from '../../diagnostics/programError';
 import type { NameNode, TemplateArgumentNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
 import { BOOL, type Type } from '../../typedTree/types';
+import { checkAccess, checkBaseAccess } from '../access';
 import type { Checker } from '../checker';
 import { findConversion } from '../conversions/implicit';
 import { Rank, type Conversion } from '../conversions/ranks';
@@ -11,7 +12,6 @@ import { callLibraryMember, hasLibraryMember } from '../library/members';
 import type { FunctionSet, Overload, Scope } from '../scope';
 import { createDefault } from '../values';
 import {
-  checkAccess,
   createArguments,
   createCall,
   getMatchedOverload,
@@ -75,6 +75,7 @@ export function applyMethod(
   const operands = createArguments(checker, overload, match.conversions);
   if (symbol.isStatic) return createCall(symbol, operands, line);
   if (!object) reject(line, messages.memberWithoutObject(symbol.name));
+  checkBaseAccess(checker, object.type, symbol.ownerClass, line);
   if (object.isConst && !symbol.isConst) reject(line, messages.nonConstMethod(symbol.name));
   return createCall(symbol, [object, ...operands], line, isVirtual);
 }

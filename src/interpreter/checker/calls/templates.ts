@@ -85,6 +85,8 @@ function matchPattern(pattern: TypeNode, type: Type, bindings: Bindings): boolea
 
 function matchArgument(pattern: TypeNode, value: Expression, bindings: Bindings): boolean {
   if (value.kind === 'list') {
+    if (pattern.kind === 'const' || pattern.kind === 'reference')
+      return matchArgument(pattern.target, value, bindings);
     const isListPattern =
       pattern.kind === 'named' && pattern.name.identifier === 'initializer_list';
     const [element] = (isListPattern && pattern.name.templateArguments) || [];

@@ -11,7 +11,8 @@ import {
   isLibraryClass,
 } from '../../typedTree/typeQueries';
 import { BOOL, type Type } from '../../typedTree/types';
-import { checkAccess, createArguments, noteCall } from '../calls/functionCalls';
+import { checkAccess } from '../access';
+import { createArguments, noteCall } from '../calls/functionCalls';
 import { findBestMatch, listCandidates } from '../calls/overloads';
 import type { Checker } from '../checker';
 import { foldConversion } from '../constantFolding';
@@ -50,6 +51,9 @@ export function constructDefault(checker: Checker, type: Type, line: number, isZ
   rejectIncompleteType(checker, type, line);
   if (leafType.kind !== 'class') return createDefault(type, line, isZeroed);
   if (!isDefaultConstructible(leafType)) reject(line, messages.noDefaultConstructor(leafType.name));
+  const { constructors, scope } = checker.getClassDetails(leafType);
+  const overload = constructors.find(({ symbol }) => symbol === leafType.defaultConstructor);
+  if (overload) checkAccess(checker, scope, overload.access, `${leafType.name}()`, line);
   if (leafType.defaultConstructor) noteCall(checker, leafType.defaultConstructor, line);
   if (type.kind !== 'class' || !type.defaultConstructor) return createDefault(type, line, isZeroed);
   return createExpression({ kind: 'construct', callee: type.defaultConstructor }, type, line);

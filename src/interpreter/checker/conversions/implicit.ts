@@ -29,6 +29,7 @@ import {
   type QualifiedType,
   type Type,
 } from '../../typedTree/types';
+import { checkBaseAccess } from '../access';
 import type { Checker } from '../checker';
 import { findLibraryConversion, isLibrarySubclass } from '../library/conversions';
 import { mayHoldState, reinterpret, toOwned, toReference, toValue } from '../values';
@@ -44,6 +45,11 @@ export function isNullConstant(value: Expression): boolean {
 
 function isBaseOf(base: Type, type: Type): boolean {
   return isDerivedFrom(type, base) || isLibrarySubclass(type, base);
+}
+
+function bindAsBase(checker: Checker, object: Expression, base: Type): Expression {
+  checkBaseAccess(checker, object.type, base, object.line);
+  return object;
 }
 
 function rankArithmeticConversion(from: Type, to: Type): number | undefined {
@@ -77,6 +83,8 @@ function convertPointer(checker: Checker, pointer: Expression, to: Type): Expres
   ) {
     checker.erasedTypes.add(getLeafType(from.target));
   }
+  if (from.kind === 'pointer' && to.kind === 'pointer')
+    checkBaseAccess(checker, from.target, to.target, pointer.line);
   return reinterpret(pointer, to);
 }
 
@@ -119,7 +127,7 @@ function findStandardConversion(
   }
   if (isObjectType(to) && isBaseOf(to, from)) {
     // As an lvalue, the object is copied by a receiver that keeps it, which slices it.
-    const view = () => createPureIntrinsic('$0', to, value.line, [value]);
+    const view = () => createPureIntrinsic('$0', to, value.line, [bindAsBase(checker, value, to)]);
     return { rank: Rank.standard, apply: () => markLvalue(view(), value.isConst) };
   }
   return undefined;
@@ -159,7 +167,7 @@ export function findBinding(
     if (isRvalueReference || (value.isConst && !isConst)) return undefined;
     const rank = isSameType(type, value.type) ? Rank.exact : Rank.standard;
     const tieBreak = isConst && !value.isConst ? TIE_BREAK / 100 : 0;
-    return { rank: rank + tieBreak, apply: () => value };
+    return { rank: rank + tieBreak, apply: () => bindAsBase(checker, value, type) };
   }
   if (!isConst && !isRvalueReference) return undefined;
   const conversion = findConversion(checker, value, type, allowsUserDefined);

@@ -27,6 +27,7 @@ export function createClass(checker: Checker, name: string, enclosingScope: Scop
     scope,
     constructors: [],
     friendNames: new Set(),
+    baseAccesses: [],
     isAggregate: false,
     isAbstract: false,
   });

@@ -24,6 +24,7 @@ import {
   resolveParameterTypes,
 } from './functions';
 import { declareTemplate } from './functionTemplates';
+import { checkMethodSignature } from './signatureRules';
 import { declareSpecialMembers } from './specialMembers';
 import { declareVariables, listInitializerNodes } from './variables';
 
@@ -67,6 +68,11 @@ function assignVirtualSlot(
   );
   if (overridden.length === 0 && node.isOverride)
     reject(node.line, messages.nothingToOverride(symbol.name));
+  const changesResult = ([, inherited]: [number, FunctionSymbol]) =>
+    inherited.result.type.kind !== 'pointer' &&
+    !inherited.result.isReference &&
+    inherited.result.type.key !== symbol.result.type.key;
+  if (overridden.some(changesResult)) reject(node.line, messages.conflictingResult(symbol.name));
   const isNewSlot = overridden.length === 0 && node.specifiers.includes('virtual');
   for (const slot of isNewSlot
     ? [checker.createId()]
@@ -85,13 +91,7 @@ function declareMethod(
   const { role, line, specifiers } = node;
   const overload = createOverload(checker, node, resolveParameterTypes(checker, node.type), access);
   const { symbol } = overload;
-  if (role === 'destructor' && symbol.name !== `~${type.name}`)
-    reject(line, messages.missingReturnType(symbol.name));
-  if (
-    symbol.parameterTypes.some(parameter => parameter.isRvalueReference && parameter.type === type)
-  ) {
-    rejectUnsupported(line, 'move constructors and move assignment');
-  }
+  checkMethodSignature(type, node, symbol);
   symbol.ownerClass = type;
   symbol.isStatic = specifiers.includes('static');
   if (role !== 'destructor') assignVirtualSlot(checker, type, symbol, node);
@@ -111,7 +111,8 @@ function declareFriend(
   const { friendNames } = checker.getClassDetails(type);
   if (node.kind === 'function') {
     friendNames.add(node.name.identifier);
-    if (node.name.qualifiers.length === 0) declareFunction(checker, node);
+    const isNewFunction = node.name.qualifiers.length === 0 && !node.name.templateArguments;
+    if (isNewFunction) declareFunction(checker, node);
   } else if (node.baseType.kind === 'class' || node.baseType.kind === 'named') {
     const { name } = node.baseType;
     friendNames.add(typeof name === 'object' ? name.identifier : (name ?? ''));
@@ -156,7 +157,7 @@ function declareMember(
 function inheritFrom(
   checker: Checker,
   type: ClassType,
-  { name }: ClassNode['bases'][number]
+  { name, access }: ClassNode['bases'][number]
 ): void {
   const base = checker.resolveTypeName(name).type;
   if (base.kind !== 'class' || base.tupleKind)
@@ -166,6 +167,7 @@ function inheritFrom(
     isDerivedFrom(type, ancestor) || ancestor.bases.some(sharesAncestor);
   if (sharesAncestor(base)) rejectUnsupported(name.line, 'inheriting from one class twice');
   type.bases.push(base);
+  checker.getClassDetails(type).baseAccesses.push(access);
   base.virtualFunctions.forEach((symbol, slot) => type.virtualFunctions.set(slot, symbol));
   checker.getClassDetails(type).scope.importedScopes.push(checker.getClassDetails(base).scope);
 }

@@ -13,6 +13,7 @@ import { UNDEDUCED, type Checker } from '../checker';
 import { declareEntity, findQualifierScope } from '../names';
 import type { FunctionSet, Overload, Scope } from '../scope';
 import { checkFunctionBody } from './functionBodies';
+import { checkFreeOperator, isOperatorName } from './signatureRules';
 
 /** An array parameter is a pointer, and its first dimension means nothing. */
 export function resolveParameterType(checker: Checker, node: TypeNode): QualifiedType {
@@ -125,7 +126,7 @@ export function listOverloads(
 /** Operators are found by their operands' types, and prototypes in a block name global functions. */
 export function getDeclaringScope(checker: Checker, node: FunctionNode): Scope {
   const isGlobal =
-    /^operator\W/.test(node.name.identifier) ||
+    isOperatorName(node.name.identifier) ||
     node.specifiers.includes('friend') ||
     checker.context.symbol !== checker.entry;
   return isGlobal ? checker.globalScope : checker.scope;
@@ -159,6 +160,12 @@ export function declareFunction(checker: Checker, node: FunctionNode): void {
   if (existing && existing.symbol.result.type.key !== declared.symbol.result.type.key) {
     reject(line, messages.conflictingResult(name.identifier));
   }
+  if (!qualifiedScope) checkFreeOperator(declared.symbol);
+  const repeatsDefault = existing?.defaultValues.some(
+    (value, index) => value && declared.defaultValues[index]
+  );
+  if (repeatsDefault && checker.context.symbol === checker.entry)
+    reject(line, messages.repeatedDefaultArgument(name.identifier));
   if (!existing) overloads.push(declared);
   else if (declared.defaultValues.some(Boolean)) existing.defaultValues = declared.defaultValues;
   defineFunction(checker, (existing ?? declared).symbol, node, scope);

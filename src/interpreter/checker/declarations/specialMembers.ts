@@ -10,7 +10,12 @@ import {
   type Statement,
 } from '../../typedTree/statements';
 import type { ClassType, Field, FunctionSymbol } from '../../typedTree/symbols';
-import { isObjectType, listAllFields, needsDestructor } from '../../typedTree/typeQueries';
+import {
+  isArithmetic,
+  isObjectType,
+  listAllFields,
+  needsDestructor,
+} from '../../typedTree/typeQueries';
 import { byValue, VOID } from '../../typedTree/types';
 import { createCall, noteCall } from '../calls/functionCalls';
 import { findMethods } from '../calls/methods';
@@ -102,6 +107,8 @@ export function initializeMembers(
   for (const { name } of initializers) {
     if (!parts.some(part => part.name === name.identifier))
       reject(name.line, messages.unknownMember(type.name, name.identifier));
+    if (initializers.filter(other => other.name.identifier === name.identifier).length > 1)
+      reject(name.line, messages.redefinition(name.identifier));
   }
   const findValues = (name: string) => {
     const initializer = initializers.find(candidate => candidate.name.identifier === name);
@@ -120,6 +127,14 @@ export function initializeMembers(
   const baseEffects = type.bases.flatMap(base => buildBase(base, findValues(base.name) ?? []));
   const fieldEffects = type.fields.map(field => {
     const values = findValues(field.name);
+    if (
+      !values &&
+      !field.defaultValues &&
+      field.isConst &&
+      isArithmetic(field.type) &&
+      !symbol.isSynthetic
+    )
+      reject(line, messages.constWithoutValue(field.name));
     const value = values
       ? convertInitializer(checker, field, values, true, line)
       : checkFieldDefault(checker, type, field, line, false);

@@ -98,6 +98,19 @@ function resolveDefinedType(checker: Checker, node: TypeNode): Type {
   return resolveDefinedType(checker, node);
 }
 
+function resolveDecltype(checker: Checker, node: TypeNode & { kind: 'decltype' }): QualifiedType {
+  const { operand, dropsReference } = node;
+  const entity = operand.kind === 'name' ? lookUpName(checker, operand.name)?.entity : undefined;
+  if (entity?.kind === 'field' && !entity.field.isReference)
+    return { ...byValue(entity.field.type), isConst: entity.field.isConst };
+  const { type, isConst, isLvalue } = checker.checkExpression(operand);
+  const isNamed = operand.kind === 'name' || operand.kind === 'member';
+  const isReference = isNamed
+    ? entity?.kind === 'variable' && entity.variable.isReference
+    : isLvalue;
+  return { type, isConst, isReference: isReference && !dropsReference };
+}
+
 /** `autoType` is what `auto` stands for, if it has been deduced. */
 export function resolveType(checker: Checker, node: TypeNode, autoType?: Type): QualifiedType {
   const resolveInner = (inner: TypeNode) => resolveType(checker, inner, autoType);
@@ -108,20 +121,8 @@ export function resolveType(checker: Checker, node: TypeNode, autoType?: Type): 
       return resolveTypeName(checker, node.name);
     case 'auto':
       return byValue(autoType ?? rejectUnsupported(node.line, '`auto` in this position'));
-    case 'decltype': {
-      const value = checker.checkExpression(node.operand);
-      const entity =
-        node.operand.kind === 'name' ? lookUpName(checker, node.operand.name)?.entity : undefined;
-      const isNamed = node.operand.kind === 'name' || node.operand.kind === 'member';
-      const isReference = isNamed
-        ? entity?.kind === 'variable' && entity.variable.isReference
-        : value.isLvalue;
-      return {
-        type: value.type,
-        isConst: value.isConst,
-        isReference: isReference && !node.dropsReference,
-      };
-    }
+    case 'decltype':
+      return resolveDecltype(checker, node);
     case 'const':
       return { ...resolveInner(node.target), isConst: true };
     case 'pointer': {

@@ -8,7 +8,12 @@ import {
   type Expression,
 } from '../../typedTree/expressions';
 import { visitOperands } from '../../typedTree/statements';
-import { isLibraryClass, isObjectType, isStreamType } from '../../typedTree/typeQueries';
+import {
+  isLibraryClass,
+  isObjectType,
+  isStreamType,
+  listAllFields,
+} from '../../typedTree/typeQueries';
 import type { Checker } from '../checker';
 import { convertTo } from '../conversions/implicit';
 import { matchLibraryMember } from '../library/members';
@@ -74,6 +79,8 @@ function createAssignment(checker: Checker, target: Expression, source: Expressi
   // The target is checked first for a better message, but counts as assigned only after the read.
   if (type.kind === 'array' || target.isConst || !target.isLvalue)
     requireModifiable(checker, target);
+  const constField = type.kind === 'class' && listAllFields(type).find(field => field.isConst);
+  if (constField) reject(line, messages.constAssignment(constField.name));
   if (!isStreamType(source.type)) rejectStreamWithoutArrows(target, line);
   if (isStreamType(type)) reject(line, messages.streamCopy());
   const effects: Expression[] = [];

@@ -47,7 +47,7 @@ export function allocateArray(
   return createSequence(
     [setLength],
     createIntrinsic(
-      { code: 'heap.adoptArray($0,$1)', keepsOperands: true },
+      { code: `heap.adoptArray($0,$1,${!values?.length})`, keepsOperands: true },
       createPointerType(element),
       line,
       operands

@@ -6,13 +6,13 @@ import type { MemberNode, NameNode } from '../../parser/ast';
 import { createExpression, markLvalue, type Expression } from '../../typedTree/expressions';
 import { isIntegral } from '../../typedTree/typeQueries';
 import { OFFSET } from '../../typedTree/types';
-import { checkAccess } from '../calls/functionCalls';
+import { checkAccess, checkBaseAccess } from '../access';
 import { callMethod, findMethods } from '../calls/methods';
 import type { Checker } from '../checker';
 import { convertArithmetic } from '../conversions/arithmetic';
 import { findStaticConstant } from '../library/constants';
 import { callLibraryMember, hasLibraryMember, rejectUnknownMember } from '../library/members';
-import { lookUpName } from '../names';
+import { lookUpName, rejectAmbiguousMember } from '../names';
 import type { Lookup } from '../scope';
 import { createDereference, referToField, toValue } from '../values';
 import { checkUnary } from './unary';
@@ -43,6 +43,7 @@ export function findClassMember(checker: Checker, { type }: Expression, name: Na
   const { scope } = checker.getClassDetails(type);
   const lookup =
     name.qualifiers.length > 0 ? lookUpName(checker, name) : scope.findMember(identifier);
+  if (name.qualifiers.length === 0) rejectAmbiguousMember(scope, name);
   const suggest = () => findNearestName(identifier, scope.listMemberNames());
   return lookup ?? reject(line, messages.unknownMember(type.name, identifier, suggest()));
 }
@@ -58,6 +59,7 @@ export function referToMember(
   switch (entity.kind) {
     case 'field':
       checkAccess(checker, scope, entity.field.access, identifier, line);
+      checkBaseAccess(checker, object.type, scope.ownerClass, line);
       return referToField(object, entity.field, line);
     case 'variable':
       checkAccess(checker, scope, entity.access ?? 'public', identifier, line);

@@ -5,7 +5,12 @@ import { LIBRARY_FUNCTIONS } from '../../library/functions';
 import { findLibraryName, getLibraryNameKind } from '../../library/names';
 import type { ExpressionNode, NameNode } from '../../parser/ast';
 import { createConstant, type Expression } from '../../typedTree/expressions';
-import { isArithmetic, isObjectType, isSameType } from '../../typedTree/typeQueries';
+import {
+  isArithmetic,
+  isLibraryClass,
+  isObjectType,
+  isSameType,
+} from '../../typedTree/typeQueries';
 import { INT, type Type } from '../../typedTree/types';
 import { callFunction, listFunctionCandidates } from '../calls/functionCalls';
 import { findBestMatch, rejectCall } from '../calls/overloads';
@@ -136,6 +141,15 @@ export function matchLibraryFunction(
   return match && { isExact: true, apply: () => callFunction(checker, match, line) };
 }
 
+/** The table's `text` accepts a `string`, which C's own functions do not. */
+function rejectStringArgument(identifier: string, values: Expression[], line: number): void {
+  const header = findLibraryName(identifier)?.header;
+  if (header !== 'cstring' && header !== 'cstdio' && !/^(ato|system)/.test(identifier)) return;
+  const fixedValues = /(printf|scanf)$/.test(identifier) ? values.slice(0, 1) : values;
+  if (fixedValues.some(({ type }) => isLibraryClass(type, 'string')))
+    reject(line, messages.stringAsCString(identifier));
+}
+
 export function applyLibraryFunction(
   checker: Checker,
   name: NameNode,
@@ -144,6 +158,7 @@ export function applyLibraryFunction(
 ): Expression {
   const { identifier } = name;
   if (REFERENCE_TAKING_NAMES.test(identifier)) rejectConflictingValues(values, () => true);
+  rejectStringArgument(identifier, values, line);
   const specialForm = findSpecialForm(identifier);
   if (specialForm) return specialForm(checker, values, line, name);
   const [first, second] = values;
@@ -181,7 +196,8 @@ export function applyLibraryFunction(
   ) {
     if (/^(cin|cout)$/.test(identifier))
       reject(line, messages.streamWithoutArrows(identifier === 'cin' ? '>>' : '<<'));
-    if (/^(endl|flush|ws)$/.test(identifier)) rejectUnsupported(line, `calling \`${identifier}\``);
+    if (findLibraryName(identifier)?.header === 'ios')
+      rejectUnsupported(line, `calling \`${identifier}\``);
     reject(line, messages.notCallable(identifier));
   }
   return rejectCall(checker, identifier, candidates, values, line);

@@ -51,12 +51,29 @@ function synthesizePredicate(
   return createExpression({ kind: 'function', symbol }, createPredicateType(element, 2), line);
 }
 
-/** Numbers and strings use the runtime's own comparisons, which it recognises and inlines. */
+function rejectComparison(checker: Checker, element: Type, operator: string, line: number): never {
+  const scope = element.kind === 'class' ? checker.getClassDetails(element).scope : undefined;
+  const entity = scope?.findMember(`operator${operator}`)?.entity;
+  const isNonConst =
+    entity?.kind === 'functions' &&
+    entity.overloads.some(
+      ({ symbol }) =>
+        !symbol.isConst || symbol.parameterTypes.some(type => type.isReference && !type.isConst)
+    );
+  const explain = isNonConst ? messages.nonConstComparison : messages.missingComparison;
+  return reject(line, explain(element.name, operator));
+}
+
+/**
+ * Numbers and strings use the runtime's own comparisons, which it recognises and inlines. `isConst`
+ * is true where `less<T>` compares, which sees only `const` values.
+ */
 export function createOrdering(
   checker: Checker,
   element: Type,
   operator: string,
-  line: number
+  line: number,
+  isConst = false
 ): Expression {
   const suffix = isLibraryClass(element, 'string') ? 'Text' : '';
   if (suffix || isArithmetic(element))
@@ -68,11 +85,11 @@ export function createOrdering(
     );
   try {
     return synthesizePredicate(checker, element, line, ([left, right]) =>
-      checker.applyBinary(operator, left, right, line)
+      checker.applyBinary(operator, { ...left, isConst }, { ...right, isConst }, line)
     );
   } catch (error) {
     if (error instanceof ProgramError && error.kind === 'compile')
-      reject(line, messages.missingComparison(element.name, operator));
+      rejectComparison(checker, element, operator, line);
     throw error;
   }
 }
@@ -94,7 +111,7 @@ export function findStandardOrdering(
   const { operator = '' } = getLibraryClass(comparator.className);
   const isDirect =
     operator in RUNTIME_COMPARISONS && isSameType(comparator.typeArguments[0] ?? element, element);
-  return isDirect ? createOrdering(checker, element, operator, line) : undefined;
+  return isDirect ? createOrdering(checker, element, operator, line, true) : undefined;
 }
 
 export function createContainerOrdering(
@@ -103,7 +120,7 @@ export function createContainerOrdering(
   comparator: Type | undefined,
   line: number
 ): Expression {
-  if (!comparator) return createOrdering(checker, key, '<', line);
+  if (!comparator) return createOrdering(checker, key, '<', line, true);
   // A lambda or function has no default value: the container's constructor supplies it.
   if (comparator.kind === 'closure' || comparator.kind === 'function')
     return createPureIntrinsic('fail.missingComparator', OPAQUE, line, []);

@@ -91,7 +91,9 @@ const lowerExchange: SpecialForm = (checker, values, line) => {
     type,
     part => part.kind === 'class' && !!part.copyAssignment
   );
-  if (!isObjectType(type) || hasObservableCopy(type) || hasOwnAssignment) {
+  // Copying a few numbers is quicker than exchanging properties by name.
+  const isSmall = !containsType(type, part => part.kind === 'array' || part.kind === 'library');
+  if (isSmall || !isObjectType(type) || hasObservableCopy(type) || hasOwnAssignment) {
     return callPreludeFunction(checker, '__swapByCopy', values, line);
   }
   const operands = values.map(value => requireModifiable(checker, value));

@@ -189,6 +189,27 @@ export const DECLARATION_MESSAGES = {
       'A copy constructor must take a reference.',
       `Write ${code(`${name}(const ${name}& other)`)}.`
     ),
+  constructorDecoration: (name: string) =>
+    say(
+      `The constructor ${code(name)} cannot have a return type or be ${code('virtual')}.`,
+      `Start it with just ${code(`${name}(`)}.`
+    ),
+  destructorParameters: () => say('A destructor cannot have parameters.', 'Leave its `( )` empty.'),
+  memberOperatorParameters: (name: string) =>
+    say(
+      `Inside a class, ${code(name)} takes only its right side: the object itself is the left.`,
+      'Remove the first parameter, or put `friend` in front.'
+    ),
+  builtinOperator: (name: string) =>
+    say(
+      `${code(name)} cannot be redefined for built-in types.`,
+      'Write a function with a name instead.'
+    ),
+  repeatedDefaultArgument: (name: string) =>
+    say(
+      `The default values of ${code(name)} are given twice.`,
+      'Keep them only in the first declaration.'
+    ),
   nothingToOverride: (name: string) =>
     say(
       `${code(name)} does not override a virtual function.`,

@@ -55,6 +55,11 @@ export const EXPRESSION_MESSAGES = {
       `C++ does not know how to compare two ${code(type)} values.`,
       `Pass a compare function, or define ${code(`operator${operator}`)} for it.`
     ),
+  nonConstComparison: (type: string, operator: string) =>
+    say(
+      `The ${code(`operator${operator}`)} of ${code(type)} must work on ${code('const')} values.`,
+      `Write ${code(`bool operator${operator}(const ${type}& other) const`)}.`
+    ),
   notAssignable: () =>
     say(
       'Only a variable can be given a new value.',
@@ -159,6 +164,11 @@ export const EXPRESSION_MESSAGES = {
       `A ${code(name)} cannot be made from ${listTypes(types)}.`,
       'Check the constructor, or use `{ }` for a plain struct.'
     ),
+  stringAsCString: (name: string) =>
+    say(
+      `${code(name)} works on a ${code('char')} array, not on a ${code('string')}.`,
+      'Pass `s.c_str()` if it only reads the text, or use what `string` offers.'
+    ),
   unsignedAbsolute: () =>
     say(
       '`abs` does not take an unsigned value, such as a difference of two sizes.',
@@ -193,6 +203,16 @@ export const EXPRESSION_MESSAGES = {
     say(
       `${code(name)} is ${access} in ${code(owner)}.`,
       'Move it under `public:`, or use a public function.'
+    ),
+  inaccessibleBase: (derived: string, base: string, access: string) =>
+    say(
+      `${code(derived)} inherits from ${code(base)} as ${access}, so that part is hidden here.`,
+      `Write ${code(`class ${derived} : public ${base}`)}.`
+    ),
+  ambiguousMember: (name: string) =>
+    say(
+      `More than one base class has a member called ${code(name)}.`,
+      `Name the class, like ${code(`Base::${name}`)}.`
     ),
   memberWithoutObject: (name: string) =>
     say(
