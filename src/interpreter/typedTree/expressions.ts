@@ -6,8 +6,9 @@ import type { Type } from './types';
 export type Constant = number | bigint;
 
 /**
- * JavaScript for a library operation. `$0`, `$1`… are operands, `$line` is the source line and `$t`
- * a temporary variable. Operands after a `??` are needed only when the operation fails.
+ * JavaScript for a library operation. `$0`, `$1`… are operands, `$line` is the source line, `$t` a
+ * temporary variable and `$name` the container's name for an error message. Operands after a `??`
+ * are needed only when the operation fails.
  */
 export type CodeTemplate = {
   code: string;

@@ -1846,3 +1846,14 @@
     using namespace std;
     int index;
     int main() {}
+
+- name: sort of a const vector
+  line: 4
+  mentions: ['`sort`', '`const`']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    void show(const vector<int>& v) {
+      sort(v.begin(), v.end());
+    }
+    int main() {}

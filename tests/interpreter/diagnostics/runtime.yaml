@@ -245,3 +245,40 @@
     int main() {
         cout << stoi("abc");
     }
+
+- name: large array used after delete
+  line: 6
+  mentions: ["delete"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    int main() {
+        int *values = new int[1000];
+        delete[] values;
+        cout << values[5];
+    }
+
+- name: object used through a second pointer after delete
+  line: 7
+  mentions: ["delete"]
+  source: |
+    #include <iostream>
+    using namespace std;
+    struct Node { int value; };
+    int main() {
+        Node *first = new Node{1}, *second = first;
+        delete first;
+        cout << second->value;
+    }
+
+- name: index error names the row of a vector
+  line: 6
+  mentions: ["grid[…]", "3"]
+  source: |
+    #include <iostream>
+    #include <vector>
+    using namespace std;
+    int main() {
+        vector<vector<int>> grid(2, vector<int>(2));
+        cout << grid[1][3];
+    }

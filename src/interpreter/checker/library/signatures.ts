@@ -151,6 +151,16 @@ function convertOperands(
 
 const REARRANGING_NAMES = /sort|^reverse$|permutation|heap|^nth_element$/;
 
+/** Iterators carry no `const`, so this recognises `v.begin()` on a `const` container itself. */
+function isIteratorOfConst({ kind, operands: [container] }: Expression): boolean {
+  return (
+    kind === 'intrinsic' &&
+    container?.type.kind === 'library' &&
+    container.isConst &&
+    isObjectType(container.type)
+  );
+}
+
 function hasReferenceInScope(scope: Scope | undefined, type: Type): boolean {
   if (!scope) return false;
   const isReference = (entity: Entity) =>
@@ -189,6 +199,8 @@ function applyCandidate(
   const operands = receiver ? [toValue(checker, receiver)] : [];
   const returnsFirstOperand = resultWord === 'Self&';
   const locationIndices = convertOperands(checker, candidate, conversions, operands);
+  if (!receiver && REARRANGING_NAMES.test(name) && isIteratorOfConst(operands[0]))
+    reject(line, messages.constArgument(name));
   if (returnsFirstOperand) operands[0] = bindOnce(checker, operands[0], effects);
   const operandCount = operands.length;
   const withDefaults = protectReferences(checker, candidate).replace(/\$(\d)/g, (match, index) =>
