@@ -15,7 +15,7 @@ import {
   type DiagnosticCase,
   type DiagnosticKind,
 } from './corpus';
-import { createExpressionPrograms } from './expressionPrograms';
+import { createGeneratedPrograms } from './generatedPrograms';
 import { findProgramFailure } from './programFailure';
 import { reportResults } from './report';
 
@@ -56,8 +56,8 @@ async function main(): Promise<void> {
   );
   reportResults('Diagnostic cases against g++', await Promise.all(diagnosticChecks));
 
-  const expressionPrograms = await createExpressionPrograms();
-  reportResults('Expression programs against g++', expressionPrograms.map(findProgramFailure));
+  const generatedPrograms = await createGeneratedPrograms();
+  reportResults('Generated programs against g++', generatedPrograms.map(findProgramFailure));
 }
 
 void main();

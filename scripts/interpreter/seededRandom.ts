@@ -1,15 +1,16 @@
-/** A reproducible source of choices for generated tests: the Park-Miller generator. */
+import { createRandom, pickInteger, type Random } from '../../src/domain/random';
+
+/** A reproducible source of choices for generated tests. */
 export class SeededRandom {
-  private state: number;
+  private readonly random: Random;
 
   constructor(seed: number) {
-    this.state = seed;
+    this.random = createRandom(String(seed));
   }
 
   /** Returns an integer from 0 to `count` - 1. */
   pickIndex(count: number): number {
-    this.state = (this.state * 48271) % 2147483647;
-    return this.state % count;
+    return pickInteger(this.random, 0, count - 1);
   }
 
   pickElement<Element>(elements: readonly Element[]): Element {

@@ -5,7 +5,7 @@ export const DEFAULT_TIMEOUT_MS = 2000;
 export const MEMORY_LIMIT_BYTES = 64 * 1024 * 1024;
 
 /** The estimated JavaScript heap. It leaves room for garbage under a real ceiling of 256 MB. */
-export const HOST_MEMORY_LIMIT_BYTES = 144 * 1024 * 1024;
+export const HOST_MEMORY_LIMIT_BYTES = 170 * 1024 * 1024;
 
 /** Five times the editor's limit, so that it binds only for other callers. */
 export const MAX_SOURCE_LENGTH = 100_000;

@@ -74,6 +74,32 @@ describe('memory', () => {
   });
 
   test.each([
+    [
+      'distinct values past 2^53',
+      'for (int i = 0; i < 7e6; i++) a[i] = (1LL << 60) + i;',
+      'long long a[7000000];',
+    ],
+    ['pointers', 'for (int i = 0; i < 7e6; i++) a[i] = b + i % 2;', 'int *a[7000000], b[2];'],
+    ['structs', 'for (int i = 0; i < 7e6; i++) a[i].x = i;', 'struct P { int x, y; } a[7000000];'],
+  ])('seven million %s are too many for the host', (_name, body, declarations) => {
+    const { error } = runProgram(createProgram(body, declarations), '', LONG_TIMEOUT);
+    expect(error).toMatchObject({
+      kind: 'memoryLimit',
+      message: expect.stringContaining('separate values'),
+    });
+  });
+
+  test.each([
+    [
+      'a table that shares one value past 2^53',
+      'memset(a, 0x3f, sizeof a); for (int i = 0; i < 5e6; i++) if (a[i] + i < 0) a[i] = 0;',
+      'long long a[5000000];',
+    ],
+    [
+      'a vector of two million structs',
+      'vector<P> v; for (int i = 0; i < 2e6; i++) v.push_back({i, i});',
+      'struct P { int x, y; };',
+    ],
     ['a 60 MB array', 'a[14999999] = 1;', 'int a[15000000];'],
     ['60 MB of bool', 'a[59999999] = 1;', 'bool a[60000000];'],
     ['two million small structs', 'a[1999999].y = 1;', 'struct P { int x, y; } a[2000000];'],

@@ -1,12 +1,13 @@
 /** Emits the runtime's description of a type (`Traits` in runtime/storage.ts). */
-import { estimateObjectBytes, HOST_OBJECT_BYTES } from '../runtime/census';
+import { estimateObjectBytes, HOST_BOXED_NUMBER_BYTES, HOST_OBJECT_BYTES } from '../runtime/census';
 import { isUnobservable } from '../typedTree/effects';
-import type { ClassType, FunctionSymbol } from '../typedTree/symbols';
+import type { ClassType, Field, FunctionSymbol } from '../typedTree/symbols';
 import {
   containsType,
   getIntegerType,
   getLeafType,
   getSize,
+  isArithmetic,
   isObjectType,
   listAllFields,
   needsDestructor,
@@ -27,10 +28,17 @@ function getTypedArrayName(type: Type): string | undefined {
 
 /** An array or a container reserves its own storage. */
 function estimateHostSize(type: Type): number {
+  if (type.kind === 'pointer') return HOST_OBJECT_BYTES;
   if (type.kind !== 'class') return isObjectType(type) ? 2 * HOST_OBJECT_BYTES : 0;
+  const estimateField = (field: Field) => {
+    if (field.isReference) return 0;
+    const mayBeBoxed =
+      isArithmetic(field.type) && (field.type.kind === 'float' || getSize(field.type) > 4);
+    return mayBeBoxed ? HOST_BOXED_NUMBER_BYTES : estimateHostSize(field.type);
+  };
   const fields = listAllFields(type);
   return fields.reduce(
-    (size, field) => size + (field.isReference ? 0 : estimateHostSize(field.type)),
+    (size, field) => size + estimateField(field),
     estimateObjectBytes(fields.length)
   );
 }

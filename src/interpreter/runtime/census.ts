@@ -3,7 +3,9 @@ import { isTypedStorage, type Storage, type Value } from './storage';
 /** Estimates for a small JavaScript object and an array slot, on Hermes and V8 alike. */
 export const HOST_OBJECT_BYTES = 72;
 export const HOST_SLOT_BYTES = 8;
-export const HOST_BIGINT_BYTES = 32;
+export const HOST_BIGINT_BYTES = 40;
+/** A field that holds a fraction, or an integer past 32 bits, may point to a number of its own. */
+export const HOST_BOXED_NUMBER_BYTES = 16;
 
 /** What a property adds beyond those that a small object has room for, with spare capacity. */
 const HOST_PROPERTY_BYTES = 12;
@@ -27,7 +29,7 @@ function isContainer(value: object): value is Container {
 
 /** Adds up the memory that values own, in C++ terms and in the host's. */
 export class Census {
-  /** Slots that share one BigInt, as after `memset`, each count. */
+  /** May count one BigInt several times, if slots that are far apart share it. */
   bigIntCount = 0;
 
   constructor(
@@ -47,7 +49,10 @@ export class Census {
     this.hostBytes += estimateObjectBytes(fields.length);
     if (isStorage) this.visitStorage(value, value.length);
     else if (isContainer(value)) value.measure(this);
-    for (const field of fields) this.visit(field);
+    for (const field of fields) {
+      if (typeof field !== 'number') this.visit(field);
+      else if ((field | 0) !== field) this.hostBytes += HOST_BOXED_NUMBER_BYTES;
+    }
   }
 
   /** Visits `storage` and the elements before `end`. */
@@ -61,7 +66,11 @@ export class Census {
     // An odd stride avoids falling into step with the rows of a table.
     const stride = Math.floor(end / MAX_SAMPLE_COUNT) | 1;
     const sample = new Census(0, 0, this.seeksBigInts);
-    for (let index = 0; index < end; index += stride) sample.visit(storage[index]);
+    for (let index = 0; index < end; index += stride) {
+      const value = storage[index];
+      // Equal neighbours share one BigInt, as after `memset`.
+      if (typeof value !== 'bigint' || value !== storage[index + 1]) sample.visit(value);
+    }
     this.bytes += sample.bytes * stride;
     this.hostBytes += sample.hostBytes * stride;
     this.bigIntCount += sample.bigIntCount * stride;

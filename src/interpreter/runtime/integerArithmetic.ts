@@ -89,22 +89,32 @@ export function createWideArithmetic(bitCount: number, isSigned: boolean, memory
     return value;
   }
 
-  /** `onNumbers` may be inexact or out of range; the BigInt form then gives the answer. */
+  /**
+   * `onNumbers` may be inexact or out of range; the BigInt form then gives the answer. Its last
+   * result is kept, because a table that starts at "infinity" repeats one sum for cell after cell.
+   */
   function define(
     onNumbers: (left: number, right: number) => number,
     onBigInts: (left: bigint, right: bigint) => bigint
   ): Operation {
+    let lastLeft: IntegerValue = NaN;
+    let lastRight: IntegerValue = NaN;
+    let lastResult: IntegerValue = 0;
     return (left, right) => {
       if (typeof left === 'number' && typeof right === 'number') {
         const result = onNumbers(left, right);
         if (result <= MAX_SAFE && result >= minNumber) return result + 0;
       }
-      return wrap(
+      if (right === lastRight && left === lastLeft) return lastResult;
+      lastResult = wrap(
         onBigInts(
           typeof left === 'bigint' ? left : convertToBigInt(left),
           typeof right === 'bigint' ? right : convertToBigInt(right)
         )
       );
+      lastLeft = left;
+      lastRight = right;
+      return lastResult;
     };
   }
 

@@ -82,7 +82,9 @@ export class Memory {
     if (length < 0) failAtRuntime(line, messages.negativeArraySize(String(length)));
     const { TypedArray, size, isLazy } = traits;
     const isTyped = TypedArray !== undefined && length >= MIN_TYPED_LENGTH;
-    this.reserve(length * size, length * (isTyped ? size : HOST_SLOT_BYTES));
+    // Objects are reserved as they are created. Storing a pointer reserves nothing, so it counts now.
+    const slotBytes = HOST_SLOT_BYTES + (traits.isObject ? 0 : traits.hostSize);
+    this.reserve(length * size, length * (isTyped ? size : slotBytes));
     if (isTyped) return new TypedArray(length);
     if (!traits.isObject) return createFilledArray(length, traits.create());
     const storage: Storage = createFilledArray(length, undefined);

@@ -61,6 +61,8 @@ export function emitChunkedLoop(
   const { direction, isInclusive, bound, stride, comparedCounter } = loop;
   if (!isInnermost(body) || estimateCost(body) > MAX_BODY_COST || loop.counter.isCaptured)
     return '';
+  // The guard and its variables would slow each call of a search, whose loops are short.
+  if ([...loop.effects.callees].some(callee => emitter.recursion.isRecursive(callee))) return '';
   const invariants = new LoopInvariants(loop, body);
   const isPlainStride =
     stride.kind === 'constant' || (stride.kind === 'variable' && invariants.isInvariant(stride));

@@ -1,4 +1,4 @@
-import { type Container, HOST_SLOT_BYTES, type Census } from '../census';
+import { type Container, HOST_OBJECT_BYTES, HOST_SLOT_BYTES, type Census } from '../census';
 import { throwLibraryException } from '../exceptions';
 import { fail } from '../failures';
 import { createInstance } from '../instances';
@@ -158,7 +158,8 @@ export class ByteString implements Container {
 
   measure(census: Census): void {
     if (this.size > INLINE_CAPACITY) census.bytes += this.size;
-    census.hostBytes += 32 + (this.text?.length ?? 0) + this.capacity * HOST_SLOT_BYTES;
+    census.hostBytes += HOST_OBJECT_BYTES + (this.text?.length ?? 0);
+    if (this.capacity > 0) census.hostBytes += HOST_OBJECT_BYTES + this.capacity * HOST_SLOT_BYTES;
   }
 
   private takeContents(source: Contents): void {

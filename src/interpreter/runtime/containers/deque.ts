@@ -23,7 +23,8 @@ export class Deque extends Sequence {
   }
 
   pushBack(value: Value): void {
-    if (this.head + this.size === this.data.length) this.relocate(this.toArray(), false);
+    if (this.head + this.size === this.data.length)
+      this.relocate(this.head === 0 ? this.data : this.toArray(), false);
     this.data[this.head + this.size++] = value;
   }
 
@@ -109,13 +110,14 @@ export class Deque extends Sequence {
   }
 
   private relocate(values: Value[], needsFrontRoom: boolean): void {
-    const spare = createFilledArray(Math.max(values.length, MIN_SPARE_LENGTH), undefined);
+    const spareLength = Math.max(values.length, MIN_SPARE_LENGTH);
+    this.reserveSlots(spareLength, values.length + spareLength * (needsFrontRoom ? 2 : 1));
+    const spare = createFilledArray(spareLength, undefined);
     const front = needsFrontRoom ? spare : [];
-    const length = front.length + values.length + spare.length;
-    this.reserveSlots(spare.length, length);
+    const data = front.concat(values, spare);
     this.forwardPinnedSlots();
     this.totalShift += front.length - this.head;
-    this.data = front.concat(values, spare);
+    this.data = data;
     this.head = front.length;
     this.size = values.length;
   }

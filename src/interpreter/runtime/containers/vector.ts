@@ -97,7 +97,8 @@ export class Vector extends Sequence {
     }
     const element = value ?? traits.create();
     const isTyped = traits.TypedArray && count >= MIN_TYPED_LENGTH;
-    traits.memory.reserve(count * traits.size, count * (isTyped ? traits.size : HOST_SLOT_BYTES));
+    const slotBytes = isTyped ? traits.size : HOST_SLOT_BYTES + traits.hostSize;
+    traits.memory.reserve(count * traits.size, count * slotBytes);
     const storage =
       isTyped && traits.TypedArray
         ? new traits.TypedArray(count)
