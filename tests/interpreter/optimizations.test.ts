@@ -29,6 +29,17 @@ describe('an index that is out of range is still reported', () => {
   });
 });
 
+test.each([
+  ['i > -2 && i < 4', -1],
+  ['i >= -1 && i < 4', -1],
+  ['i >= 0 && i < 5', 4],
+  ['i >= 0 && i <= 4', 4],
+  ['!(i < 0 || 4 < i)', 4],
+])('the condition %s lets index %i reach the bounds check', (condition, index) => {
+  const source = createProgram(`int i; cin >> i; if (${condition}) a[1][i] = 1;`, DECLARATIONS);
+  expect(runProgram(source, String(index)).error?.message).toContain(`Index ${index} `);
+});
+
 describe('a long run of integers', () => {
   const COUNT = 500;
   const numbers = Array.from({ length: COUNT }, (_, index) => index + 1);
