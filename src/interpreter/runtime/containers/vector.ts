@@ -39,7 +39,8 @@ function moveElements(data: Storage, start: number, end: number, distance: numbe
 
 /**
  * `vector`, and also `stack`, `array` and `initializer_list`. The capacity grows as libstdc++'s
- * does, so iterators stay valid exactly as long. Slots past `size` hold `undefined`.
+ * does, so iterators stay valid exactly as long. Slots past `size` hold `undefined`, except in a
+ * typed array, which cannot: there they keep their old values, as in C++.
  */
 export class Vector extends Sequence {
   data: Storage = NO_STORAGE;
@@ -68,7 +69,8 @@ export class Vector extends Sequence {
 
   popBack(operation: string, line: number): void {
     if (this.size === 0) fail.emptyContainer(operation, line);
-    this.data[--this.size] = undefined;
+    const size = --this.size;
+    if (this.capacity < MIN_TYPED_LENGTH || !isTypedStorage(this.data)) this.data[size] = undefined;
   }
 
   clear(): void {
@@ -182,7 +184,7 @@ export class Vector extends Sequence {
     const count = end - start;
     this.traits.memory.deadline.spend(size - start, line);
     moveElements(data, end, size, -count);
-    for (let index = size - count; index < size; index++) data[index] = undefined;
+    if (Array.isArray(data)) data.fill(undefined, size - count, size);
     this.size -= count;
     return first;
   }
