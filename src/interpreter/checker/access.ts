@@ -50,7 +50,7 @@ export function checkBaseAccess(
   const index = derived.bases.findIndex(base => isDerivedFrom(base, ancestor));
   if (index < 0) return;
   const base = derived.bases[index];
-  const access = checker.getClassDetails(derived).baseAccesses[index];
+  const access = derived.baseAccesses[index];
   if (!isAccessible(checker, derived, access))
     reject(line, messages.inaccessibleBase(derived.name, base.name, access));
   checkBaseAccess(checker, base, ancestor, line);

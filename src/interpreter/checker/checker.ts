@@ -1,6 +1,6 @@
 import type { Message } from '../diagnostics/programError';
 import { MAX_WARNING_COUNT } from '../limits';
-import { type Access, type LambdaNode, type TypeNode } from '../parser/ast';
+import type { LambdaNode, TypeNode } from '../parser/ast';
 import type { Deadline } from '../runtime/deadline';
 import type { Statement, StatementOf } from '../typedTree/statements';
 import type { ClassType, ClosureType, FunctionSymbol, Variable } from '../typedTree/symbols';
@@ -31,8 +31,6 @@ export type ClassDetails = {
   scope: Scope;
   constructors: Overload[];
   friendNames: Set<string>;
-  /** How each of the type's `bases` is inherited. */
-  baseAccesses: Access[];
   /** True when `{a, b}` initializes the fields directly. */
   isAggregate: boolean;
   isAbstract: boolean;

@@ -64,6 +64,8 @@ export function lookUpName(checker: Checker, name: NameNode): Lookup | undefined
   }
   const scope = findQualifierScope(checker, qualifiers, line);
   if (!scope) return undefined;
+  if (identifier === 'operator=' && !scope.entities.has(identifier))
+    rejectUnsupported(line, 'calling the built-in `operator=` by its name');
   const qualifier = qualifiers[qualifiers.length - 1].identifier;
   const suggestion = () => findNearestName(identifier, scope.listMemberNames());
   return (

@@ -62,6 +62,8 @@ export type ClassType = NamedType<'class'> & {
   size: number;
   alignment: number;
   bases: ClassType[];
+  /** How each of `bases` is inherited. */
+  baseAccesses: Access[];
   fields: Field[];
   constructors: FunctionSymbol[];
   /** Each is absent when the implicit operation runs none of the learner's code by itself. */

@@ -148,3 +148,14 @@
     int main() {
       hex(cout);
     }
+
+- name: implicit assignment operator called by name
+  line: 5
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    struct A {};
+    struct B : A {
+      void copy(const B& other) { A::operator=(other); }
+    };
+    int main() {}

@@ -1,4 +1,5 @@
 /** Decides what a call expression calls. */
+import { findLibraryName } from '../../library/names';
 import type { CallNode, MemberNode, NameNode } from '../../parser/ast';
 import type { Expression } from '../../typedTree/expressions';
 import { BOOL } from '../../typedTree/types';
@@ -10,6 +11,7 @@ import { createNot } from '../expressions/operators';
 import { findSelf } from '../expressions/variables';
 import { callLibraryFunction, matchLibraryFunction } from '../library/functions';
 import { callLibraryMember } from '../library/members';
+import { findSpecialForm } from '../library/specialForms';
 import { callTupleMember } from '../library/tuples';
 import { isLibraryNameVisible, lookUpName } from '../names';
 import type { FunctionSet } from '../scope';
@@ -28,7 +30,13 @@ export function callNamedFunction(
   const candidates = listFunctionCandidates(checker, functions, values, name.templateArguments);
   const match = findBestMatch(checker, candidates, values, line);
   const isExact = match?.conversions.every(({ rank }) => rank < Rank.promotion);
-  if (!isExact && isLibraryNameVisible(checker, name)) {
+  const entry = findLibraryName(name.identifier);
+  // C++11 has no `gcd` or `lcm`, so there the learner's has no rival.
+  const hasRival = !match || entry?.isInCpp11;
+  if (!isExact && hasRival && isLibraryNameVisible(checker, name)) {
+    const meansLibrary = !match && (entry?.isGlobal || name.templateArguments);
+    if (meansLibrary && findSpecialForm(name.identifier))
+      return checker.applyLibraryFunction(name, values, line);
     const libraryMatch = matchLibraryFunction(checker, name, values, line);
     if (libraryMatch && (!match || libraryMatch.isExact)) return libraryMatch.apply();
   }

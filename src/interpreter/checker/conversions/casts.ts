@@ -58,6 +58,9 @@ export function castTo(checker: Checker, operand: Expression, declared: Qualifie
   if (isObjectType(type)) return checker.construct(type, [operand], line);
   const value = toValue(checker, operand);
   const from = value.type;
+  // A cast reaches a private base class, which an implicit conversion does not.
+  const isClassPointer = from.kind === 'pointer' && from.target.kind === 'class';
+  if (isClassPointer && type.kind === 'pointer') return castPointer(checker, value, from, type);
   const result =
     isNumeric(from) && isNumeric(type)
       ? convertArithmetic(value, type)

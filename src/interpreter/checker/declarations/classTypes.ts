@@ -18,6 +18,7 @@ export function createClass(checker: Checker, name: string, enclosingScope: Scop
     size: 0,
     alignment: 1,
     bases: [],
+    baseAccesses: [],
     fields: [],
     constructors: [],
     virtualFunctions: new Map(),
@@ -27,7 +28,6 @@ export function createClass(checker: Checker, name: string, enclosingScope: Scop
     scope,
     constructors: [],
     friendNames: new Set(),
-    baseAccesses: [],
     isAggregate: false,
     isAbstract: false,
   });

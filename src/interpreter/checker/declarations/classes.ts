@@ -167,7 +167,7 @@ function inheritFrom(
     isDerivedFrom(type, ancestor) || ancestor.bases.some(sharesAncestor);
   if (sharesAncestor(base)) rejectUnsupported(name.line, 'inheriting from one class twice');
   type.bases.push(base);
-  checker.getClassDetails(type).baseAccesses.push(access);
+  type.baseAccesses.push(access);
   base.virtualFunctions.forEach((symbol, slot) => type.virtualFunctions.set(slot, symbol));
   checker.getClassDetails(type).scope.importedScopes.push(checker.getClassDetails(base).scope);
 }

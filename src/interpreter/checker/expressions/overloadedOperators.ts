@@ -1,10 +1,12 @@
 import type { Expression } from '../../typedTree/expressions';
-import type { Type } from '../../typedTree/types';
+import { isLibraryClass, isStreamType } from '../../typedTree/typeQueries';
+import { CHAR, type Type } from '../../typedTree/types';
 import { callFunction, matchFunction } from '../calls/functionCalls';
 import { applyMethod, findMethods, matchMethod } from '../calls/methods';
 import type { Checker } from '../checker';
 import { isComparisonOperator } from '../constantFolding';
 import { Rank } from '../conversions/ranks';
+import type { FunctionSet } from '../scope';
 
 function isUserOperand({ type }: Expression): boolean {
   return type.kind === 'class' || type.kind === 'library' || type.kind === 'enum';
@@ -15,6 +17,22 @@ function involvesUserType(type: Type): boolean {
   if (type.kind === 'pointer') return involvesUserType(type.target);
   if (type.kind !== 'class') return type.kind === 'enum';
   return !type.tupleKind || type.fields.some(field => involvesUserType(field.type));
+}
+
+/**
+ * The library streams every number and appends a `char` to a string without converting it, so
+ * `cout << 'a'` cannot reach the learner's `operator<<` for `__int128`.
+ */
+function dropOutrankedOverloads(functions: FunctionSet, [left, right]: Expression[]): FunctionSet {
+  const isNumber = right?.type.kind === 'integer' || right?.type.kind === 'float';
+  const hasLibraryOverload =
+    isNumber &&
+    (isStreamType(left.type) || (isLibraryClass(left.type, 'string') && right.type === CHAR));
+  if (!hasLibraryOverload) return functions;
+  const overloads = functions.overloads.filter(
+    ({ symbol }) => symbol.parameterTypes[1]?.type.key === right.type.key
+  );
+  return { ...functions, overloads };
 }
 
 /** Calls the learner's own operator for these operands, as a member or a free function. */
@@ -41,16 +59,23 @@ export function findUserOperation(
   );
   const match =
     entity?.kind === 'functions'
-      ? matchFunction(checker, entity, operands, line, hasOwnClass)
+      ? matchFunction(
+          checker,
+          dropOutrankedOverloads(entity, operands),
+          operands,
+          line,
+          hasOwnClass
+        )
       : undefined;
-  const needsConstruction = (conversions: { rank: number }[]) =>
-    conversions.some(({ rank }) => rank >= Rank.userDefined);
   const prefersFunction =
     match &&
-    !needsConstruction(match.conversions) &&
     methodMatch &&
-    needsConstruction(methodMatch.conversions);
+    match.conversions[0].rank < Rank.userDefined &&
+    methodMatch.conversions.some(
+      ({ rank }, index) => Math.floor(match.conversions[index + 1].rank) < Math.floor(rank)
+    );
   if (methodMatch && !prefersFunction) return applyMethod(checker, methodMatch, object, line);
-  const isConverted = match && !hasOwnClass && needsConstruction(match.conversions);
+  const isConverted =
+    match && !hasOwnClass && match.conversions.some(({ rank }) => rank >= Rank.userDefined);
   return match && !isConverted ? callFunction(checker, match, line) : undefined;
 }

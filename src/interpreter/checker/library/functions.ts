@@ -31,6 +31,7 @@ import {
 import { findSpecialForm } from './specialForms';
 import { hasTypeQualifier } from './types';
 
+const NUMERIC_TEMPLATE_NAMES = /^(min|max|minmax|swap|__gcd)$/;
 const REFERENCE_TAKING_NAMES = /^(min|max|swap|make_pair|make_tuple)$/;
 
 /** Deduces `T` from the first argument. Returns null if the signature has a `T` that it cannot be. */
@@ -135,10 +136,14 @@ export function matchLibraryFunction(
   // `<cmath>` has templates that take any numbers exactly, so they beat a learner's converting overload.
   const isMathTemplate =
     findLibraryName(name.identifier)?.header === 'cmath' &&
+    seesOverloads(checker, name) &&
     values.every(({ type }) => isArithmetic(type));
   if (tableMatch) return isMathTemplate ? { ...tableMatch, isExact: true } : tableMatch;
   const match = findBestMatch(checker, listPreludeCandidates(checker, name, values), values, line);
-  return match && { isExact: true, apply: () => callFunction(checker, match, line) };
+  // A number is no iterator or container, so the learner's own `next(int)` has no rival.
+  const isExact =
+    !values[0] || !isArithmetic(values[0].type) || NUMERIC_TEMPLATE_NAMES.test(name.identifier);
+  return match && { isExact, apply: () => callFunction(checker, match, line) };
 }
 
 /** The table's `text` accepts a `string`, which C's own functions do not. */
