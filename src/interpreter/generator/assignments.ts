@@ -1,3 +1,4 @@
+import { CREATE_STRING_CODE } from '../library/strings';
 import type { Expression } from '../typedTree/expressions';
 import { visitOperands } from '../typedTree/statements';
 import { isObjectType, ownsMemory } from '../typedTree/typeQueries';
@@ -89,6 +90,12 @@ export function emitAssignment(
   { operands: [target, value] }: Expression
 ): string {
   const setup: string[] = [];
+  // A new string's text goes straight into the target, without an object of its own.
+  if (value.kind === 'intrinsic' && value.template.code === CREATE_STRING_CODE) {
+    const text = emitter.store(emitter.emitValue(value.operands[0]), setup);
+    emitter.frame.callsRuntime = true;
+    return joinCode(setup, `${emitter.emitValue(target)}.setText(${text})`);
+  }
   const source = emitSource(emitter, target, value, setup);
   if (isObjectType(target.type)) {
     return joinCode(

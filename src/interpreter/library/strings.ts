@@ -20,7 +20,7 @@ const SEARCHES: OperationTable = Object.fromEntries(
     [`unsigned long ${name}(text, index?) const`, `strings.${method}($0.getText(),$1,$2)`],
     [
       `unsigned long ${name}(char, index?) const`,
-      `strings.${method}($0.getText(),strings.fromChar($1),$2)`,
+      `strings.${method}($0.getText(),characters[$1&255],$2)`,
     ],
   ])
 );
@@ -37,6 +37,8 @@ function describeCharacter(code: string, index: string): CodeTemplate {
 function describeCheckedCharacter(index: string): CodeTemplate {
   return describeCharacter(`$0.read(${index},$line)`, index);
 }
+
+export const CREATE_STRING_CODE = 'createString(memory,$0)';
 
 export const C_STRING_CODE = '({index:0,storage:$0.pin()})';
 
@@ -76,7 +78,7 @@ const STRING_MEMBERS: OperationTable = {
   'int compare(text) const': 'strings.compare($0.getText(),$1)',
   'int compare(index, index, text, index?, index?) const':
     'strings.compare($0.substring($1,$2,$line),strings.slice($3,$4,$5,$line))',
-  'Self& operator=(char)': '$0.setText(strings.fromChar($1))',
+  'Self& operator=(char)': '$0.setText(characters[$1&255])',
   'Self& operator+=(char)': PUSH,
   'Self& operator+=(text)': '$0.append($1)',
   'Self& operator+=(Elements)': '$0.append(strings.fromElements($1))',
@@ -98,7 +100,7 @@ const STRING_MEMBERS: OperationTable = {
     '$0.replace($1,0,cstrings.readBytes($2,$3,$line),$line)',
   'Self& insert(index, index, char)': '$0.replace($1,0,strings.repeat($2,$3,$line),$line)',
   'Self& insert(index, text, index, index)': '$0.replace($1,0,strings.slice($2,$3,$4,$line),$line)',
-  'iterator insert(iterator, char)': '$0.replaceRange($1,$1,strings.fromChar($2),$line)',
+  'iterator insert(iterator, char)': '$0.replaceRange($1,$1,characters[$2&255],$line)',
   'iterator insert(iterator, index, char)':
     '$0.replaceRange($1,$1,strings.repeat($2,$3,$line),$line)',
   'iterator insert(iterator, Elements)': '$0.replaceRange($1,$1,strings.fromElements($2),$line)',
@@ -124,8 +126,8 @@ const STRING_MEMBERS: OperationTable = {
 /** These apply when at least one operand is a `string`. Byte strings compare as C++ strings do. */
 export const STRING_OPERATORS: OperationTable = {
   'text operator+(text, text) const': 'strings.concat($0,$1)',
-  'text operator+(text, exact char) const': 'strings.concat($0,strings.fromChar($1))',
-  'text operator+(exact char, text) const': 'strings.concat(strings.fromChar($0),$1)',
+  'text operator+(text, exact char) const': 'strings.concat($0,characters[$1&255])',
+  'text operator+(exact char, text) const': 'strings.concat(characters[$0&255],$1)',
   'bool operator==(text, text) const': '($0===$1)',
   'bool operator!=(text, text) const': '($0!==$1)',
   ...Object.fromEntries(

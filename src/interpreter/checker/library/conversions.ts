@@ -1,6 +1,6 @@
 /** Conversions that involve strings and other library classes. */
 import { getLibraryClass } from '../../library/classes';
-import { C_STRING_CODE } from '../../library/strings';
+import { C_STRING_CODE, CREATE_STRING_CODE } from '../../library/strings';
 import {
   createExpression,
   createPureIntrinsic,
@@ -11,8 +11,6 @@ import { TEXT, type Type } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { Rank, type Conversion } from '../conversions/ranks';
 import { getDecayedType, toValue } from '../values';
-
-const CREATE_STRING = 'createString(memory,$0)';
 
 export function isLibrarySubclass(type: Type, base: Type): boolean {
   if (type.kind !== 'library' || base.kind !== 'library') return false;
@@ -25,7 +23,7 @@ export function createText(bytes: string, line: number): Expression {
 
 export function createString(checker: Checker, text: Expression): Expression {
   return createPureIntrinsic(
-    CREATE_STRING,
+    CREATE_STRING_CODE,
     checker.getLibraryType('string', [], text.line),
     text.line,
     [text]
@@ -41,7 +39,8 @@ export function isCString(value: Expression): boolean {
 function toText(checker: Checker, value: Expression): Expression {
   const { line } = value;
   if (value.kind === 'bytes') return createText(value.bytes.split('\0')[0], line);
-  if (value.kind === 'intrinsic' && value.template.code === CREATE_STRING) return value.operands[0];
+  if (value.kind === 'intrinsic' && value.template.code === CREATE_STRING_CODE)
+    return value.operands[0];
   if (value.kind === 'intrinsic' && value.template.code === C_STRING_CODE) {
     return createPureIntrinsic('strings.cutAtZero($0)', TEXT, line, [
       toText(checker, value.operands[0]),

@@ -41,22 +41,24 @@ export class ByteString implements Container {
     return text;
   }
 
-  setText(text: string): void {
+  setText(text: string): this {
     if (text.length > INLINE_CAPACITY) this.memory.reserve(text.length, text.length);
     this.text = text;
     this.size = text.length;
     this.data = NO_DATA;
     this.capacity = this.detourCost = 0;
     this.isPinned = false;
+    return this;
   }
 
   /** Reads a character that is not in `data`. Building `data` pays off only after several reads. */
   read(index: number, line: number, name?: string): Value {
-    if (!(index >= 0 && index < this.size))
-      return index === this.size ? 0 : fail.index(index, this.size, line, name);
-    if (this.text === null) return this.data[index];
-    if (++this.detourCost > this.size / 2 + 16) this.buildData();
-    return (this.text.charCodeAt(index) << 24) >> 24;
+    const { size, text } = this;
+    if (!(index >= 0 && index < size))
+      return index === size ? 0 : fail.index(index, size, line, name);
+    if (text === null) return this.data[index];
+    if (++this.detourCost > size / 8 + 12) this.buildData();
+    return (text.charCodeAt(index) << 24) >> 24;
   }
 
   getReadableData(): Value[] {

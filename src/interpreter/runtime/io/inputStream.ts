@@ -79,16 +79,25 @@ export class InputStream {
 
   /** Returns a signed `char`, from -128 to 127. */
   readChar(currentValue: number): number {
-    return this.beginFormattedRead() ? (this.buffer.readByte() << 24) >> 24 : currentValue;
+    const { buffer } = this;
+    // Fast path: a visible character comes next, as in most cells of a grid.
+    const isReady = this.state.errorBits === 0 && !buffer.integerBatch.isActive;
+    const code = isReady ? buffer.bytes.charCodeAt(buffer.position) : EOF;
+    if (code > 32 && code < 128) {
+      buffer.position++;
+      return code;
+    }
+    return this.beginFormattedRead() ? (buffer.readByte() << 24) >> 24 : currentValue;
   }
 
   /** `>> string`. For a `char` array, pass null to learn whether anything is to be stored. */
   readWord<Current extends string | null>(currentValue: Current): string | Current {
     if (!this.beginFormattedRead()) return currentValue;
     const state = this.state;
-    const word = this.buffer.readWord(state.width > 0 ? state.width : Infinity);
+    const { buffer } = this;
+    const word = buffer.readWord(state.width > 0 ? state.width : buffer.bytes.length);
     state.width = 0;
-    this.updateEofBit();
+    if (buffer.position >= buffer.bytes.length) state.errorBits |= EOF_BIT;
     return word === '' ? this.failWith(word) : word;
   }
 
