@@ -5,9 +5,10 @@ import {
   convertToDouble,
   WIDE_OPERATION_NAMES,
 } from '../runtime/integerArithmetic';
-import type { Constant } from '../typedTree/expressions';
+import { math } from '../runtime/math';
+import { createConstant, type Constant, type Expression } from '../typedTree/expressions';
 import { getIntegerType } from '../typedTree/typeQueries';
-import { BOOL, FLOAT, OFFSET, type IntegerType, type Type } from '../typedTree/types';
+import { BOOL, DOUBLE, FLOAT, OFFSET, type IntegerType, type Type } from '../typedTree/types';
 
 const FLOAT_OPERATIONS: Record<string, (left: number, right: number) => number> = {
   '+': (left, right) => left + right,
@@ -63,4 +64,34 @@ export function foldArithmetic(operator: string, left: Constant, right: Constant
 
 export function foldComparison(operator: string, left: Constant, right: Constant): Constant {
   return Number(COMPARISONS[operator](left, right));
+}
+
+/** Unlike the run-time `cbrt`, the compiler's is exact on perfect cubes. */
+function computeExactCubeRoot(value: number): number {
+  const root = Math.cbrt(value);
+  const nearest = Math.round(root);
+  return nearest * nearest * nearest === value ? nearest : root;
+}
+
+/** g++ computes these while it compiles, so `const int SIDE = sqrt(100);` can size an array. */
+const MATH_FUNCTIONS = new Map<string, (first: number, second: number) => number>([
+  ['ceil', Math.ceil],
+  ['floor', Math.floor],
+  ['log2', math.log2],
+  ['log10', math.log10],
+  ['pow', math.pow],
+  ['round', math.round],
+  ['sqrt', Math.sqrt],
+  ['cbrt', computeExactCubeRoot],
+]);
+
+/** Returns `call`, which is to the library function `name`, or its value if that is a constant. */
+export function foldMathCall(name: string, call: Expression): Expression {
+  const compute = MATH_FUNCTIONS.get(name);
+  if (!compute || call.type !== DOUBLE) return call;
+  const values = call.operands.map(operand =>
+    operand.kind === 'constant' ? Number(operand.value) : NaN
+  );
+  const result = values.some(Number.isNaN) ? NaN : compute(values[0], values[1]);
+  return Number.isFinite(result) ? createConstant(result, DOUBLE, call.line) : call;
 }

@@ -6,7 +6,7 @@ import type { Expression } from '../../typedTree/expressions';
 import type { QualifiedType } from '../../typedTree/types';
 import type { Checker } from '../checker';
 import { findBinding } from '../conversions/implicit';
-import type { Conversion } from '../conversions/ranks';
+import { CONST_BINDING_PENALTY, type Conversion } from '../conversions/ranks';
 import type { Overload } from '../scope';
 
 export type Candidate = {
@@ -57,9 +57,13 @@ function matchArguments(
 
 /** True when no argument converts worse for `left`, and one converts better or it has priority. */
 export function isBetterMatch(left: Match<Candidate>, right: Match<Candidate>): boolean {
-  const differences = left.conversions.map(
-    ({ rank }, index) => rank - right.conversions[index].rank
-  );
+  const differences = left.conversions.map(({ rank }, index) => {
+    const difference = rank - right.conversions[index].rank;
+    const areReferences =
+      left.candidate.parameterTypes[index].isReference &&
+      right.candidate.parameterTypes[index].isReference;
+    return areReferences || Math.abs(difference) > 2 * CONST_BINDING_PENALTY ? difference : 0;
+  });
   if (differences.some(difference => difference > 0)) return false;
   return (
     differences.some(difference => difference < 0) ||

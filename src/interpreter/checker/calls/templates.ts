@@ -209,13 +209,18 @@ function instantiate(
   return overload;
 }
 
-/** 1 for a bare `T`, and half as much for each pointer, array or class around it. */
+/** 1 for a bare `T`, a little less for `const T&`, and half for each pointer, array or class around it. */
 function measureGenerality(type: TypeNode): number {
-  if (type.kind === 'const' || type.kind === 'reference') return measureGenerality(type.target);
+  if (type.kind === 'reference')
+    return measureGenerality(type.target) * (type.target.kind === 'const' ? 0.9 : 1);
+  if (type.kind === 'const') return measureGenerality(type.target);
   if (type.kind === 'pointer') return measureGenerality(type.target) / 2;
   if (type.kind === 'array') return measureGenerality(type.element) / 2;
   if (type.kind !== 'named') return 0;
-  return type.name.templateArguments ? 1 / 2 : 1;
+  const innerGeneralities = type.name.templateArguments?.map(argument =>
+    'type' in argument ? measureGenerality(argument.type) : 0
+  );
+  return innerGeneralities ? Math.max(0, ...innerGeneralities) / 2 : 1;
 }
 
 /** The more specialized template wins a tie. */

@@ -34,7 +34,7 @@ import type { Checker } from '../checker';
 import { findLibraryConversion, isLibrarySubclass } from '../library/conversions';
 import { mayHoldState, reinterpret, toOwned, toReference, toValue } from '../values';
 import { convertArithmetic, promoteType } from './arithmetic';
-import { Rank, type Conversion } from './ranks';
+import { CONST_BINDING_PENALTY, Rank, type Conversion } from './ranks';
 
 const TIE_BREAK = 0.1;
 
@@ -166,13 +166,13 @@ export function findBinding(
   if (value.isLvalue && isBaseOf(type, value.type)) {
     if (isRvalueReference || (value.isConst && !isConst)) return undefined;
     const rank = isSameType(type, value.type) ? Rank.exact : Rank.standard;
-    const tieBreak = isConst && !value.isConst ? TIE_BREAK / 100 : 0;
+    const tieBreak = isConst && !value.isConst ? CONST_BINDING_PENALTY : 0;
     return { rank: rank + tieBreak, apply: () => bindAsBase(checker, value, type) };
   }
   if (!isConst && !isRvalueReference) return undefined;
   const conversion = findConversion(checker, value, type, allowsUserDefined);
   return conversion && isConst
-    ? { ...conversion, rank: conversion.rank + TIE_BREAK / 100 }
+    ? { ...conversion, rank: conversion.rank + CONST_BINDING_PENALTY }
     : conversion;
 }
 

@@ -15,6 +15,7 @@ import { callLibraryMember, hasLibraryMember, rejectUnknownMember } from '../lib
 import { lookUpName, rejectAmbiguousMember } from '../names';
 import type { Lookup } from '../scope';
 import { createDereference, referToField, toValue } from '../values';
+import { toBuiltinOperand } from './binary';
 import { checkUnary } from './unary';
 
 export function checkMemberObject(checker: Checker, node: MemberNode): Expression {
@@ -103,8 +104,8 @@ export function checkSubscript(
   }
   if (type.kind !== 'array' && type.kind !== 'pointer')
     reject(line, messages.notIndexable(type.name));
-  if (!isIntegral(index.type)) reject(line, messages.nonIntegerIndex(index.type.name));
-  const indexValue = toValue(checker, index);
+  const indexValue = toBuiltinOperand(checker, index);
+  if (!isIntegral(indexValue.type)) reject(line, messages.nonIntegerIndex(index.type.name));
   if (type.kind === 'pointer' || type.length === undefined) {
     return createDereference(
       { ...toValue(checker, object), line },

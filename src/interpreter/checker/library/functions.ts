@@ -15,6 +15,7 @@ import { INT, type Type } from '../../typedTree/types';
 import { callFunction, listFunctionCandidates } from '../calls/functionCalls';
 import { findBestMatch, rejectCall } from '../calls/overloads';
 import type { Checker } from '../checker';
+import { foldMathCall } from '../constantFolding';
 import { rejectConflictingValues } from '../expressions/unsequenced';
 import { isInStd, requireLibraryName } from '../names';
 import { getDecayedType } from '../values';
@@ -183,7 +184,7 @@ export function applyLibraryFunction(
     );
   }
   const match = matchLibraryFunction(checker, name, values, line);
-  if (match) return match.apply();
+  if (match) return foldMathCall(identifier, match.apply());
   if (
     /^(min|max|swap|__gcd)$/.test(identifier) &&
     values.length === 2 &&
@@ -201,6 +202,8 @@ export function applyLibraryFunction(
   ) {
     if (/^(cin|cout)$/.test(identifier))
       reject(line, messages.streamWithoutArrows(identifier === 'cin' ? '>>' : '<<'));
+    if (getLibraryNameKind(identifier) === 'typeTemplate' && values.length === 0)
+      reject(line, messages.missingTemplateArguments(identifier));
     if (findLibraryName(identifier)?.header === 'ios')
       rejectUnsupported(line, `calling \`${identifier}\``);
     reject(line, messages.notCallable(identifier));
