@@ -12,7 +12,7 @@ function parseTemplateParameter(parser: Parser): TemplateParameterNode & { isPac
   const isType = parser.accept('typename') || parser.accept('class');
   const valueType = isType ? undefined : parseTypeSpecifier(parser);
   const isPack = isType && parser.accept('...');
-  if (/^[,>=*&]$/.test(parser.token.text))
+  if (/^[,>=*&(]$/.test(parser.token.text))
     rejectUnsupported(line, 'this kind of template parameter');
   const name = parser.expectIdentifier();
   parser.declareName(name, isType ? 'type' : 'value');

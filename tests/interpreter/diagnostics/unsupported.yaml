@@ -159,3 +159,12 @@
       void copy(const B& other) { A::operator=(other); }
     };
     int main() {}
+
+- name: function pointer as a template parameter
+  line: 3
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    template <class T, T (*combine)(T, T)>
+    struct Tree {};
+    int main() {}
