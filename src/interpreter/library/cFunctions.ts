@@ -41,6 +41,10 @@ function describeMath(functions: Record<string, string>, arity: number): Operati
   );
 }
 
+/** The first and second string of a `strn…` function, cut at the count in `$2`. */
+const FIRST_PREFIX = 'cstrings.readPrefix($0,$2,$line)';
+const SECOND_PREFIX = 'cstrings.readPrefix($1,$2,$line)';
+
 const WIDE_ABSOLUTE = '($0<0?int64.subtract(0,$0):$0)';
 
 export const C_FUNCTIONS: Record<string, OperationTable> = {
@@ -131,13 +135,13 @@ export const C_FUNCTIONS: Record<string, OperationTable> = {
   cstring: {
     'size_t strlen(const char*) const': 'cstrings.measure($0,$line)',
     'int strcmp(const char*, const char*) const': 'cstrings.compareInPlace($0,$1,$line)',
-    'int strncmp(text, text, index) const': 'cstrings.compare($0,$1,$2)',
-    'int strcasecmp(text, text) const': 'cstrings.compareIgnoringCase($0,$1,-1)',
-    'int strncasecmp(text, text, index) const': 'cstrings.compareIgnoringCase($0,$1,$2)',
+    'int strncmp(const char*, const char*, index) const': `cstrings.compare(${FIRST_PREFIX},${SECOND_PREFIX})`,
+    'int strcasecmp(text, text) const': 'cstrings.compareIgnoringCase($0,$1)',
+    'int strncasecmp(const char*, const char*, index) const': `cstrings.compareIgnoringCase(${FIRST_PREFIX},${SECOND_PREFIX})`,
     'char* strcpy(char*, text)': 'cstrings.write($0,$1,$line)',
-    'char* strncpy(char*, text, index)': 'cstrings.writePadded($0,$1,$2,$line)',
-    'char* strcat(char*, text)': 'cstrings.append($0,$1,-1,$line)',
-    'char* strncat(char*, text, index)': 'cstrings.append($0,$1,$2,$line)',
+    'char* strncpy(char*, const char*, index)': `cstrings.writePadded($0,${SECOND_PREFIX},$2,$line)`,
+    'char* strcat(char*, text)': 'cstrings.append($0,$1,$line)',
+    'char* strncat(char*, const char*, index)': `cstrings.append($0,${SECOND_PREFIX},$line)`,
     'char* strstr(const char*, text) const': 'cstrings.find($0,$1,false,$line)',
     'char* strchr(const char*, char) const': 'cstrings.find($0,strings.fromChar($1),false,$line)',
     'char* strrchr(const char*, char) const': 'cstrings.find($0,strings.fromChar($1),true,$line)',

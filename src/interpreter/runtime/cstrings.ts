@@ -16,10 +16,6 @@ function offsetPointer({ storage, index }: Pointer, offset: number): Pointer {
   return { storage, index: index + offset };
 }
 
-function truncate(text: string, maxLength: number): string {
-  return maxLength < 0 ? text : text.slice(0, maxLength);
-}
-
 export class CStrings {
   /** Where `strtok` continues. */
   private tokenStart = NULL;
@@ -44,6 +40,17 @@ export class CStrings {
 
   read(pointer: Pointer, line: number): string {
     return this.readBytes(pointer, this.measure(pointer, line), line);
+  }
+
+  /** Reads up to a zero byte or `maxLength` bytes, so the array need not hold a terminator. */
+  readPrefix(pointer: Pointer, maxLength: number, line: number): string {
+    if (maxLength < 0) return this.read(pointer, line);
+    const { storage, index } = pointer;
+    let length = 0;
+    while (length < maxLength && storage[index + length]) length++;
+    if (length < maxLength) locate(pointer, length, line);
+    this.memory.deadline.spend(length, line);
+    return this.readBytes(pointer, length, line);
   }
 
   readBytes(pointer: Pointer, count: number, line: number): string {
@@ -71,22 +78,16 @@ export class CStrings {
   /** `strncpy` */
   writePadded(pointer: Pointer, text: string, count: number, line: number): Pointer {
     checkSpan(pointer, count, line);
-    return this.writeBytes(pointer, text.slice(0, count).padEnd(count, '\0'), line);
+    return this.writeBytes(pointer, text.padEnd(count, '\0'), line);
   }
 
-  append(pointer: Pointer, text: string, maxLength: number, line: number): Pointer {
-    this.write(
-      offsetPointer(pointer, this.measure(pointer, line)),
-      truncate(text, maxLength),
-      line
-    );
+  append(pointer: Pointer, text: string, line: number): Pointer {
+    this.write(offsetPointer(pointer, this.measure(pointer, line)), text, line);
     return pointer;
   }
 
   /** Like glibc, returns the difference of the first bytes that differ. */
-  compare(leftText: string, rightText: string, maxLength: number): number {
-    const left = truncate(leftText, maxLength);
-    const right = truncate(rightText, maxLength);
+  compare(left: string, right: string): number {
     if (left === right) return 0;
     let index = 0;
     while (left[index] === right[index]) index++;
@@ -112,9 +113,9 @@ export class CStrings {
     return (Number(byte) & 0xff) - (Number(rightByte) & 0xff);
   }
 
-  compareIgnoringCase(left: string, right: string, maxLength: number): number {
+  compareIgnoringCase(left: string, right: string): number {
     const toLower = (text: string) => text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
-    return this.compare(toLower(left), toLower(right), maxLength);
+    return this.compare(toLower(left), toLower(right));
   }
 
   find(pointer: Pointer, needle: string, isLast: boolean, line: number): Pointer {

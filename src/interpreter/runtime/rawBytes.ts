@@ -86,11 +86,9 @@ export const bytes = {
     const lastIndex = locate(target, remainder > 0 ? count : count - 1, line);
     if (remainder > 0) {
       const last = storage[lastIndex];
-      const isInteger =
-        typeof last === 'bigint' ||
-        (typeof last === 'number' &&
-          Number.isInteger(traits.fillBytes(0, 1)) &&
-          traits.fillBytes(0, 1) !== 0);
+      // Only an integer is whole and not zero when each of its bytes is 1.
+      const ones = traits.isObject ? undefined : traits.fillBytes(0, 1);
+      const isInteger = typeof ones === 'bigint' || (Number.isInteger(ones) && ones !== 0);
       if (!isInteger) checkWholeElements(byteCount, traits, 'memset', line);
       storage[lastIndex] = fillPartially(last as IntegerValue, byte, remainder, traits);
     }

@@ -1857,3 +1857,12 @@
       sort(v.begin(), v.end());
     }
     int main() {}
+
+- name: two main functions with different parameters
+  line: 4
+  mentions: ['`main`', 'twice']
+  source: |
+    #include <bits/stdc++.h>
+    using namespace std;
+    int main(int argc, char** argv) {}
+    int main() {}

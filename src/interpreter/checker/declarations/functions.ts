@@ -38,11 +38,15 @@ export function resolveParameterTypes(
 
 export function resolveResultType(
   checker: Checker,
-  { returnType }: FunctionTypeNode
+  { returnType, parameters }: FunctionTypeNode
 ): QualifiedType {
   if (returnType.kind === 'auto') return UNDEDUCED;
   // `-> decltype(a + b)` may name the parameters, and the first `return` gives the same type.
-  if (returnType.kind === 'decltype') return UNDEDUCED;
+  if (returnType.kind === 'decltype') {
+    const { operand } = returnType;
+    if (operand.kind !== 'name' || parameters.some(({ name }) => name === operand.name.identifier))
+      return UNDEDUCED;
+  }
   return checker.resolveType(returnType);
 }
 
@@ -141,12 +145,8 @@ export function declareFunction(checker: Checker, node: FunctionNode): void {
     createOverload(checker, node, resolveParameterTypes(checker, node.type))
   );
   const { result } = declared.symbol;
-  if (
-    name.identifier === 'main' &&
-    scope === checker.globalScope &&
-    (result.type !== INT || result.isConst)
-  )
-    reject(line, messages.mainResultType());
+  const isMain = name.identifier === 'main' && scope === checker.globalScope;
+  if (isMain && (result.type !== INT || result.isConst)) reject(line, messages.mainResultType());
   if (node.type.isConstMethod && !qualifiedScope?.ownerClass)
     reject(line, messages.constOnFunction());
   const overloads = listOverloads(
@@ -160,6 +160,7 @@ export function declareFunction(checker: Checker, node: FunctionNode): void {
   if (existing && existing.symbol.result.type.key !== declared.symbol.result.type.key) {
     reject(line, messages.conflictingResult(name.identifier));
   }
+  if (isMain && !existing && overloads.length > 0) reject(line, messages.redefinition('main'));
   if (!qualifiedScope) checkFreeOperator(declared.symbol);
   const repeatsDefault = existing?.defaultValues.some(
     (value, index) => value && declared.defaultValues[index]
