@@ -65,8 +65,11 @@ function emitByteFill(emitter: Emitter, type: Type): string {
   return `bytes.toInteger(byte,${size},${isSigned})`;
 }
 
+/** A handler catches a class through its public bases only. */
 function listTypeKeys(type: Type): string[] {
-  return [type.key, ...(type.kind === 'class' ? type.bases.flatMap(listTypeKeys) : [])];
+  if (type.kind !== 'class') return [type.key];
+  const publicBases = type.bases.filter((_, index) => type.baseAccesses[index] === 'public');
+  return [type.key, ...publicBases.flatMap(listTypeKeys)];
 }
 
 export function emitTraits(emitter: Emitter, type: Type): string {

@@ -40,6 +40,8 @@ function describeCheckedCharacter(index: string): CodeTemplate {
 
 export const CREATE_STRING_CODE = 'createString(memory,$0)';
 
+export const GET_TEXT_CODE = '($0.text??$0.getText())';
+
 export const C_STRING_CODE = '({index:0,storage:$0.pin()})';
 
 const PUSH = '($0.text===null&&$0.size<$0.capacity?$0.data[$0.size++]=$1:$0.pushBack($1))';

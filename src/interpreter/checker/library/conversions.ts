@@ -1,6 +1,6 @@
 /** Conversions that involve strings and other library classes. */
 import { getLibraryClass } from '../../library/classes';
-import { C_STRING_CODE, CREATE_STRING_CODE } from '../../library/strings';
+import { C_STRING_CODE, CREATE_STRING_CODE, GET_TEXT_CODE } from '../../library/strings';
 import {
   createExpression,
   createPureIntrinsic,
@@ -48,7 +48,7 @@ function toText(checker: Checker, value: Expression): Expression {
   }
   if (isCString(value))
     return createPureIntrinsic('cstrings.read($0,$line)', TEXT, line, [toValue(checker, value)]);
-  return createPureIntrinsic('$0.getText()', TEXT, line, [value]);
+  return createPureIntrinsic(GET_TEXT_CODE, TEXT, line, [value]);
 }
 
 export function findLibraryConversion(

@@ -6,6 +6,7 @@ import {
   parsePrintfFormat,
   parseScanfFormat,
   type FormatArgumentType,
+  type PrintfFormat,
   type ScanfFormat,
 } from '../../runtime/io';
 import {
@@ -124,12 +125,17 @@ function warnAboutFormat(
 function toPrintfArgument(
   checker: Checker,
   value: Expression,
-  expected: FormatArgumentType | undefined
+  expected: PrintfFormat['arguments'][number] | undefined
 ): Expression {
   const { type, line } = value;
   if (type === VOID) reject(line, messages.voidValue());
-  if (isCString(value) && (!expected || expected.kind === 'string'))
-    return convertTo(checker, value, TEXT);
+  if (isCString(value) && (!expected || expected.type.kind === 'string')) {
+    // With a precision, as in `%.3s`, the array needs no terminator.
+    const precision = expected?.precision;
+    return typeof precision === 'number' && precision >= 0
+      ? createPureIntrinsic(`cstrings.readPrefix($0,${precision},$line)`, TEXT, line, [value])
+      : convertTo(checker, value, TEXT);
+  }
   if (type.kind === 'pointer')
     return createPureIntrinsic('pointers.getAddress($0,1)', LONG, line, [value]);
   if (isArithmetic(type) || type.kind === 'enum') return value;
@@ -148,7 +154,7 @@ export const lowerPrintf: SpecialForm = (checker, values, line, name) => {
   const printed = rest.map(value => toValue(checker, value));
   if (parsed) warnAboutFormat(checker, parsed, printed, line, matchesPrintfDirective);
   const converted = printed.map((value, index) =>
-    toPrintfArgument(checker, value, parsed?.arguments[index]?.type)
+    toPrintfArgument(checker, value, parsed?.arguments[index])
   );
   const plainPrint =
     name.identifier === 'printf' && parsed && findPlainPrint(parsed, converted, line);

@@ -1,5 +1,5 @@
 /** Binary operators whose operands are library classes. */
-import { STRING_OPERATORS } from '../../library/strings';
+import { GET_TEXT_CODE, STRING_OPERATORS } from '../../library/strings';
 import type { Expression } from '../../typedTree/expressions';
 import { isLibraryClass, isSameType } from '../../typedTree/typeQueries';
 import { TEXT } from '../../typedTree/types';
@@ -98,7 +98,7 @@ export function findStringAppend(
     return undefined;
   const [head, tail] = concatenation.operands;
   const headString =
-    head.kind === 'intrinsic' && head.template.code === '$0.getText()'
+    head.kind === 'intrinsic' && head.template.code === GET_TEXT_CODE
       ? head.operands[0]
       : undefined;
   const isSameVariable =

@@ -27,7 +27,7 @@ export type PrintfFormat = {
   /** Literal byte strings and directives, in order. */
   parts: (string | PrintfDirective)[];
   /** One entry per argument that the format consumes, `*` included. */
-  arguments: { directiveText: string; type: FormatArgumentType }[];
+  arguments: { directiveText: string; type: FormatArgumentType; precision?: number | '*' }[];
   /** Directives with an unknown conversion, which print as written, as in glibc. */
   invalidDirectives: string[];
 };
@@ -79,7 +79,11 @@ function appendDirective(parsed: PrintfFormat, match: RegExpExecArray): void {
     if (count === '*')
       parsed.arguments.push({ directiveText: text, type: getIntegerType('d', '') });
   }
-  parsed.arguments.push({ directiveText: text, type: argumentType });
+  parsed.arguments.push({
+    directiveText: text,
+    type: argumentType,
+    precision: directive.precision,
+  });
 }
 
 function parseCount(text: string): number | '*' {
