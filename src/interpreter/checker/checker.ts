@@ -58,8 +58,6 @@ export class CheckerState {
   readonly expiredNames = new Set<string>();
   /** Static variables that are declared but not yet defined. */
   readonly undefinedVariables = new Set<Variable>();
-  /** Variables that g++ passes to the library by reference, although the generated code does not. */
-  readonly referencedVariables = new Set<Variable>();
   /** The types that a `void*` may point to. */
   readonly erasedTypes = new Set<Type>();
   readonly pureFunctions = new Set<FunctionSymbol>();

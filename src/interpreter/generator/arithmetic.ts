@@ -8,7 +8,7 @@ import { computeExactRange, getTypeRange, includesZero, isWithin } from './optim
 import { emitModularMultiplication } from './optimizations/modularMultiplication';
 import { emitPowerOfTwoDivision } from './optimizations/powersOfTwo';
 import { emitWideSum } from './optimizations/wideSums';
-import { isPrivateVariable } from './variables';
+import { isRegisterVariable } from './variables';
 import { emitWideOperation, type Operation } from './wideArithmetic';
 
 const NON_COMMUTING_OPERATORS = new Set(['-', '/', '%', '<<', '>>']);
@@ -59,7 +59,7 @@ export function emitOrderedOperands(
   setup: string[]
 ): string[] {
   const isStable =
-    left.kind === 'constant' || (left.kind === 'variable' && isPrivateVariable(left.variable));
+    left.kind === 'constant' || (left.kind === 'variable' && isRegisterVariable(left.variable));
   const leftCode = emitter.emitValue(left);
   const rightCode = emitter.emitValue(right);
   if (

@@ -5,7 +5,7 @@ import { isObjectType, ownsMemory } from '../typedTree/typeQueries';
 import { joinCode, type Emitter } from './emitter';
 import { emitLocation } from './locations';
 import { emitObjectAssignment } from './objects';
-import { isPrivateVariable } from './variables';
+import { isRegisterVariable } from './variables';
 
 function containsNode(root: Expression, matches: (expression: Expression) => boolean): boolean {
   let isFound = false;
@@ -30,7 +30,7 @@ function canMoveStorage(target: Expression, value: Expression): boolean {
 function isReadLate(operand: Expression): boolean {
   if (
     operand.kind === 'constant' ||
-    (operand.kind === 'variable' && isPrivateVariable(operand.variable))
+    (operand.kind === 'variable' && isRegisterVariable(operand.variable))
   )
     return true;
   return operand.isLvalue && (isObjectType(operand.type) || operand.type.kind === 'array');

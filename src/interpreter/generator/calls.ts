@@ -4,14 +4,14 @@ import { isObjectType } from '../typedTree/typeQueries';
 import { getFunctionName, joinCode, type Emitter } from './emitter';
 import { emitShell } from './objects';
 import { emitInlinedCall } from './optimizations/inlining';
-import { isPrivateVariable } from './variables';
+import { isRegisterVariable } from './variables';
 
 /** True when no other operand's side effect can change the value. */
 function isStable(operand: Expression): boolean {
   if (operand.hasSideEffects) return false;
   if (operand.kind === 'variable')
     return (
-      isPrivateVariable(operand.variable) ||
+      isRegisterVariable(operand.variable) ||
       isObjectType(operand.type) ||
       operand.type.kind === 'array'
     );

@@ -7,7 +7,7 @@ import type { ArrayPosition } from './arrays';
 import type { EmitterEntryPoints } from './entryPoints';
 import { Recursion } from './optimizations/recursion';
 import type { Range } from './optimizations/intervals';
-import { unboxVariables } from './optimizations/unboxing';
+import { markPointerTargets } from './optimizations/unboxing';
 import { ValueRanges } from './optimizations/valueRanges';
 
 /** The JavaScript labels that `break` and `continue` go to. */
@@ -60,7 +60,7 @@ export class EmitterState {
     readonly traceMap?: TraceMap
   ) {
     this.recursion = new Recursion(program);
-    unboxVariables(this.recursion.functions);
+    markPointerTargets(this.recursion.functions);
     this.ranges = new ValueRanges(this.recursion.functions, !traceMap);
     this.frame = new Frame(program.entry, false);
   }

@@ -11,8 +11,10 @@ export type Variable = QualifiedType & {
   owner?: FunctionSymbol;
   /** Replaces each read of a `const` variable with a constant initializer. */
   constant?: Constant;
-  /** Set when a pointer or reference to it exists, so that it must live in storage. */
+  /** Set by any `&` or reference. g++ then keeps it in memory, which changes when it is read. */
   isAddressTaken: boolean;
+  /** Set by the generator when a pointer to it remains in the tree, so that it must live in storage. */
+  hasPointer?: boolean;
   /** Set when a lambda refers to it, and so may change it during any call. */
   isCaptured: boolean;
   /** Set when the function's result takes over the object, which is then not destroyed. */

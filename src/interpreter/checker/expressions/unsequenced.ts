@@ -38,14 +38,9 @@ function rejectConflict({ name }: Variable, line: number): never {
   return rejectUnsupported(line, `changing \`${name}\` and using it again in the same statement`);
 }
 
-/** A `variable` in memory is marked so that the generator orders its reads likewise. */
 function isInRegister(checker: Checker, variable: Variable, line: number): boolean {
-  const isInMemory = () =>
-    !variable.owner || variable.isAddressTaken || checker.referencedVariables.has(variable);
-  if (isInMemory()) {
-    variable.isAddressTaken ||= variable.owner !== undefined;
-    return false;
-  }
+  const isInMemory = () => !variable.owner || variable.isAddressTaken;
+  if (isInMemory()) return false;
   // g++ decides this from the whole function, including the statements still to come.
   checker.finalChecks.push(() => isInMemory() && rejectConflict(variable, line));
   return true;

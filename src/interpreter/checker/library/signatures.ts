@@ -139,7 +139,7 @@ function convertOperands(
     const isBorrowed = signature.parameterWords[index].endsWith('&');
     const variable = findDenotedVariable(value);
     if (variable && REFERENCE_WORD.test(signature.parameterWords[index]))
-      checker.referencedVariables.add(variable);
+      variable.isAddressTaken = true;
     if (isReference && !isObjectType(type)) locationIndices.push(operands.length);
     if (isReference) operands.push(requireModifiable(checker, value));
     else if (isBorrowed)

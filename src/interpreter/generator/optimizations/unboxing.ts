@@ -1,19 +1,14 @@
 /**
- * The checker marks a variable as soon as its address is taken, but some addresses leave no trace
- * in the tree, such as that in `scanf("%d", &n)`. Such a variable needs no storage of its own.
+ * Some addresses leave no trace in the tree, such as those of `scanf("%d", &n)` and `cin >> n`. Only
+ * a variable whose address does remain needs storage of its own.
  */
 import { getBody, visitExpressions } from '../../typedTree/statements';
-import type { FunctionSymbol, Variable } from '../../typedTree/symbols';
+import type { FunctionSymbol } from '../../typedTree/symbols';
 
-export function unboxVariables(functions: FunctionSymbol[]): void {
-  const marked = new Set<Variable>();
-  const addressed = new Set<Variable>();
+export function markPointerTargets(functions: FunctionSymbol[]): void {
   for (const symbol of functions) {
-    visitExpressions(getBody(symbol), node => {
-      const location = node.kind === 'address' ? node.operands[0] : node;
-      if (location.kind !== 'variable' || !location.variable.isAddressTaken) return;
-      (location === node ? marked : addressed).add(location.variable);
+    visitExpressions(getBody(symbol), ({ kind, operands: [location] }) => {
+      if (kind === 'address' && location.kind === 'variable') location.variable.hasPointer = true;
     });
   }
-  for (const variable of marked) variable.isAddressTaken = addressed.has(variable);
 }
